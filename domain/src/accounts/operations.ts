@@ -1,0 +1,3 @@
+export const accountOperations = {};
+
+export type AccountRefusalReason = never;

@@ -1,0 +1,1 @@
+export type AmenityDocuments = Record<never, never>;

@@ -1,0 +1,3 @@
+export const amenityOperations = {};
+
+export type AmenityRefusalReason = never;

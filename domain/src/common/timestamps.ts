@@ -1,0 +1,19 @@
+function isTimestamp(value: object): value is { toDate(): Date } {
+  return "toDate" in value && typeof value.toDate === "function";
+}
+
+/** Returns Firestore data with each timestamp, at any depth, replaced by a `Date`. */
+export function convertTimestamps(value: unknown): unknown {
+  if (
+    typeof value !== "object" ||
+    value === null ||
+    ArrayBuffer.isView(value) ||
+    value instanceof Date
+  )
+    return value;
+  if (Array.isArray(value)) return value.map(convertTimestamps);
+  if (isTimestamp(value)) return value.toDate();
+  return Object.fromEntries(
+    Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]),
+  );
+}

@@ -1,0 +1,1 @@
+export type CommunityDocuments = Record<never, never>;

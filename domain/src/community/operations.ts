@@ -1,0 +1,3 @@
+export const communityOperations = {};
+
+export type CommunityRefusalReason = never;

@@ -1,0 +1,3 @@
+export const diagnosisOperations = {};
+
+export type DiagnosisRefusalReason = never;

@@ -1,0 +1,47 @@
+import type { Money } from "../common/money";
+import type { Category, Trade, Urgency } from "../common/trades";
+
+/** The copy of a request that a provider may read. An offer that ends unaccepted loses it. */
+export interface WorkScope {
+  description: string;
+  likelyCause: string;
+  address: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  photoKeys: string[];
+  urgency: Urgency;
+}
+
+/** Labels that offers and jobs carry for their lists. */
+export interface WorkLabels {
+  orgId: string;
+  orgName: string;
+  requestId: string;
+  requestNumber: number | null;
+  title: string;
+  category: Category;
+  trade: Trade;
+  providerId: string;
+  providerName: string;
+  businessName: string;
+  currency: string;
+  capAmount: Money | null;
+  /** The manager's note to the provider. */
+  managerNote: string | null;
+  /** The manager who sent the offer. */
+  dispatcherId: string;
+  dispatcherName: string;
+}
+
+export interface Offer extends WorkLabels, Partial<WorkScope> {
+  id: string;
+  status: "sent" | "accepted" | "declined" | "expired" | "withdrawn";
+  score: number;
+  expiresAt: Date;
+  createdAt: Date;
+}
+
+export interface DispatchDocuments {
+  offers: Offer;
+}

@@ -1,0 +1,3 @@
+export const dispatchOperations = {};
+
+export type DispatchRefusalReason = never;

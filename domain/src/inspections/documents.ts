@@ -1,0 +1,1 @@
+export type InspectionDocuments = Record<never, never>;

@@ -1,0 +1,3 @@
+export const inspectionOperations = {};
+
+export type InspectionRefusalReason = never;

@@ -1,0 +1,1 @@
+export type InvoiceDocuments = Record<never, never>;

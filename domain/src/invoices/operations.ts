@@ -1,0 +1,3 @@
+export const invoiceOperations = {};
+
+export type InvoiceRefusalReason = never;

@@ -1,0 +1,3 @@
+export const jobOperations = {};
+
+export type JobRefusalReason = never;

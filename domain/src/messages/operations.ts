@@ -1,0 +1,3 @@
+export const messageOperations = {};
+
+export type MessageRefusalReason = never;

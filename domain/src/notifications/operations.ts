@@ -1,0 +1,3 @@
+export const notificationOperations = {};
+
+export type NotificationRefusalReason = never;

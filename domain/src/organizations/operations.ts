@@ -1,0 +1,3 @@
+export const organizationOperations = {};
+
+export type OrganizationRefusalReason = never;

@@ -1,0 +1,28 @@
+import type { Trade } from "../common/trades";
+
+export interface ProviderProfile {
+  /** The provider's uid. */
+  id: string;
+  userId: string;
+  displayName: string;
+  businessName: string;
+  trades: Trade[];
+  address: string;
+  lat: number;
+  lng: number;
+  /** `geohashForLocation([lat, lng])` of geofire-common. */
+  geohash: string;
+  radiusKm: number;
+  licenceNo: string;
+  /** `yyyy-mm-dd`; valid through that date in the property's time zone. */
+  insuranceExpiry: string;
+  ratingAvg: number;
+  ratingCount: number;
+  jobsDone: number;
+  payoutAccountId: string | null;
+  payoutReady: boolean;
+}
+
+export interface ProviderDocuments {
+  providerProfiles: ProviderProfile;
+}

@@ -1,0 +1,3 @@
+export const providerOperations = {};
+
+export type ProviderRefusalReason = never;

@@ -1,0 +1,3 @@
+export const requestOperations = {};
+
+export type RequestRefusalReason = never;

@@ -1,0 +1,71 @@
+import { convertTimestamps } from "@commonkeep/domain/common/timestamps";
+import type { CollectionId, Documents } from "@commonkeep/domain/documents";
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  FirestoreDataConverter,
+  Query,
+  Transaction,
+} from "firebase-admin/firestore";
+
+type Stored<Id extends CollectionId> = Omit<Documents[Id], "id">;
+export type Reference<Id extends CollectionId> = DocumentReference<Documents[Id], Stored<Id>>;
+
+/** Anything that has subcollections: the database or a document. */
+type Parent = Pick<Firestore, "collection">;
+
+const converter: FirestoreDataConverter<DocumentData> = {
+  toFirestore: ({ id: _id, ...fields }: DocumentData) => fields,
+  fromFirestore: (snapshot) => ({
+    ...(convertTimestamps(snapshot.data()) as DocumentData),
+    id: snapshot.id,
+  }),
+};
+
+/** Returns a typed collection. Its documents are read with `id` and with `Date`s, and written without `id`. */
+export function getCollection<Id extends CollectionId>(parent: Parent, collectionId: Id) {
+  return parent.collection(collectionId).withConverter(converter) as CollectionReference<
+    Documents[Id],
+    Stored<Id>
+  >;
+}
+
+export function getReference<Id extends CollectionId>(
+  parent: Parent,
+  collectionId: Id,
+  documentId: string,
+): Reference<Id> {
+  return getCollection(parent, collectionId).doc(documentId);
+}
+
+type DataOf<References> = {
+  [Index in keyof References]: References[Index] extends DocumentReference<infer Data>
+    ? Data | undefined
+    : never;
+};
+
+/** Reads `references` in one round trip. A missing document yields `undefined` at its index. */
+export async function readDocuments<References extends DocumentReference<unknown>[]>(
+  reader: Transaction | Firestore,
+  ...references: References
+): Promise<DataOf<References>> {
+  const snapshots =
+    references.length > 0 ? await reader.getAll(...(references as DocumentReference[])) : [];
+  return snapshots.map((snapshot) => snapshot.data()) as DataOf<References>;
+}
+
+export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Yields every result of `query`, `pageSize` documents at a time. */
+export async function* readPages<Data>(query: Query<Data>, pageSize = 200): AsyncGenerator<Data[]> {
+  let page = await query.limit(pageSize).get();
+  while (!page.empty) {
+    yield page.docs.map((snapshot) => snapshot.data());
+    if (page.size < pageSize) return;
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}

@@ -1,0 +1,25 @@
+import type { Job } from "@commonkeep/domain/jobs/documents";
+import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
+import type { RequestStateChange } from "@commonkeep/domain/requests/requestState";
+import { getReference } from "../core/documents";
+import type { Action } from "../core/runAction";
+import { updateRequestState } from "../requests/updateRequestState";
+
+/** Writes `jobFields` to `job` and applies `requestChange` to its request, keeping the job summary there current. */
+export function updateJob(
+  action: Action,
+  { job, request }: { job: Job; request: MaintenanceRequest },
+  jobFields: Partial<Job>,
+  requestChange: RequestStateChange = {},
+): { job: Job; request: MaintenanceRequest } {
+  const updatedJob = { ...job, ...jobFields, updatedAt: action.now };
+  action.transaction.set(getReference(action.firestore, "jobs", job.id), updatedJob);
+  const { status, visitAt, completionPhotoKeys, completionNotes } = updatedJob;
+  const summary = request.job
+    ? { ...request.job, status, visitAt, completionPhotoKeys, completionNotes }
+    : null;
+  return {
+    job: updatedJob,
+    request: updateRequestState(action, request, { job: summary, ...requestChange }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ServerContext } from "../core/types";
+
+export function createPhotoFunctions(_context: ServerContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geocoder } from "./geocoder";
+
+export function createNominatimGeocoder(_environment: NodeJS.ProcessEnv): Geocoder {
+  return {};
+}

@@ -1,0 +1,16 @@
+import { defineConfig } from "vitest/config";
+
+const emulatorTimeouts = { testTimeout: 90_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    silent: "passed-only",
+    projects: [
+      { test: { name: "domain", include: ["domain/**/*.test.ts"], testTimeout: 30_000 } },
+      { test: { name: "rules", include: ["test/rules/**/*.test.ts"], ...emulatorTimeouts } },
+      { test: { name: "server", include: ["test/server/**/*.test.ts"], ...emulatorTimeouts } },
+      { test: { name: "browser", include: ["test/browser/**/*.test.ts"], ...emulatorTimeouts } },
+    ],
+  },
+});
