@@ -1,0 +1,80 @@
+import type { ExpoConfig } from "expo/config";
+
+const BUNDLE_IDENTIFIER = "com.commonkeep.app";
+
+const REQUIRED_SETTINGS = [
+  "EXPO_PUBLIC_FIREBASE_PROJECT_ID",
+  "EXPO_PUBLIC_FIREBASE_API_KEY",
+  "EXPO_PUBLIC_FIREBASE_APP_ID",
+  "EXPO_PUBLIC_PRIVACY_POLICY_URL",
+  "EXPO_PUBLIC_SUPPORT_URL",
+  "GOOGLE_MAPS_ANDROID_API_KEY",
+  "GOOGLE_MAPS_IOS_API_KEY",
+];
+
+const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+if (missingSettings.length > 0) {
+  throw new Error(`Set ${missingSettings.join(", ")} in app/.env; see app/.env.example.`);
+}
+
+const config: ExpoConfig = {
+  name: "Commonkeep",
+  slug: "commonkeep",
+  scheme: "commonkeep",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: BUNDLE_IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: BUNDLE_IDENTIFIER,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#14432F" },
+    // The offline mirror holds other people's data and must not be copied to a cloud backup.
+    allowBackup: false,
+    // Libraries declare these, but the system photo picker and calendar editor need none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 112,
+        backgroundColor: "#FBF7EE",
+        dark: { image: "./assets/splash-icon.png", backgroundColor: "#0B1220" },
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Commonkeep uses the camera so you can show what needs fixing.",
+        photosPermission:
+          "Commonkeep lets you attach photos to requests, messages and inspections.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#15773A" }],
+    [
+      "expo-calendar",
+      { calendarPermission: "Commonkeep adds the community events you choose to your calendar." },
+    ],
+    [
+      "react-native-maps",
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    "@react-native-community/datetimepicker",
+  ],
+};
+
+export default config;

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Keyboard, Pressable, StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useTheme } from "../../theme/useTheme";
+
+/** Dims the screen behind a sheet or dialog. A tap on it, or Android's back button, calls `onDismiss`. */
+export function Backdrop({ onDismiss }: { onDismiss(): void }) {
+  const { colors } = useTheme();
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(160)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.overlay }]}
+    >
+      <Pressable
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())}
+      />
+    </Animated.View>
+  );
+}

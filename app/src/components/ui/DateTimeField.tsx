@@ -1,0 +1,64 @@
+import { DateTime } from "luxon";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { formatDate, formatTimeOfDay } from "../../i18n/formatters";
+import type { DateTimePickerProps } from "../../services/types";
+import { useServices } from "../../services/useServices";
+import { PickerField, type PickerFieldProps } from "./PickerField";
+
+const DEFAULT_TIME = "09:00";
+
+interface DateTimeFieldProps
+  extends
+    Pick<PickerFieldProps, "label" | "hint" | "error" | "fill" | "disabled">,
+    Pick<DateTimePickerProps, "mode" | "minimumDate" | "maximumDate"> {
+  /** `yyyy-mm-dd` or `HH:mm`; empty while unset. */
+  value: string;
+  onChange(value: string): void;
+}
+
+/** A field that opens the native date or time picker. */
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  ...fieldProps
+}: DateTimeFieldProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = mode === "date";
+  const formatValue = () => (isDate ? formatDate(value, "full") : formatTimeOfDay(value));
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon={isDate ? "calendar-outline" : "time-outline"}
+        placeholder={t(isDate ? "chooseDate" : "chooseTime")}
+        valueText={value ? formatValue() : undefined}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      {isOpen ? (
+        <DateTimePicker
+          title={fieldProps.label}
+          mode={mode}
+          value={value || (isDate ? (minimumDate ?? DateTime.now().toISODate()) : DEFAULT_TIME)}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onCancel={() => setIsOpen(false)}
+          onConfirm={(selection) => {
+            setIsOpen(false);
+            onChange(selection);
+          }}
+        />
+      ) : null}
+    </>
+  );
+}

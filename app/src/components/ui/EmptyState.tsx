@@ -1,0 +1,52 @@
+import { StyleSheet } from "react-native";
+import type { Tone } from "../../theme/colors";
+import { spacing } from "../../theme/scales";
+import { Button } from "./Button";
+import type { IconName } from "./Icon";
+import { IconBox } from "./IconBox";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress(): unknown };
+  /** For one section of a screen. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = "primary",
+  action,
+  compact,
+}: EmptyStateProps) {
+  return (
+    <Column
+      gap={compact ? "md" : "lg"}
+      align="center"
+      style={compact ? styles.compact : styles.full}
+    >
+      <IconBox icon={icon} tone={tone} size={compact ? 56 : 96} round />
+      <Column gap="xs" align="center" style={styles.texts}>
+        <Text role="heading" variant={compact ? "subheading" : "heading"} align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action ? <Button compact {...action} /> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  full: { paddingTop: spacing.xxxl * 2, paddingBottom: spacing.xxl, paddingHorizontal: spacing.lg },
+  compact: { padding: spacing.lg },
+  texts: { maxWidth: 320 },
+});

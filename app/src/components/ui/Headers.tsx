@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { sizes, spacing } from "../../theme/scales";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+/** Headers do not scroll, so their text grows less than the content's. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Round buttons or a chip at the trailing edge. */
+  actions?: ReactNode;
+}
+
+/** The large header of a tab, with `subtitle` above the title. */
+export function TabHeader({ title, subtitle, actions }: HeaderProps) {
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Column gap="none" fill>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+/** The header of a pushed screen. It has a back button if there is a screen to return to, or an `onBack`. */
+export function StackHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: HeaderProps & { onBack?(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      {onBack || navigation.canGoBack() ? (
+        <IconButton label={t("back")} icon="chevron-back" onPress={onBack ?? navigation.goBack} />
+      ) : null}
+      <Column gap="none" fill>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions ? <Row gap="sm">{actions}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget + spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,104 @@
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, type ReactElement, type ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import type { LiveQuery } from "../../hooks/useLiveQuery";
+import { useIsOffline } from "../../stores/sessionStore";
+import { radius, spacing } from "../../theme/scales";
+import { createStyles, useTheme } from "../../theme/useTheme";
+import type { EmptyStateProps } from "./EmptyState";
+import { Column, Divider } from "./Layout";
+import { QueryFallback, useMirrorAge } from "./QueryView";
+import { useContentBottomPadding } from "./Screen";
+
+interface QueryListProps<Item> {
+  /** To show derived rows, pass `{ ...query, data: rows }`. */
+  query: LiveQuery<Item>;
+  /** Render a memoized row component, so that a change to one item renders only its row. */
+  renderItem(item: Item, index: number): ReactElement;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  /** Draws the rows inside one card, with dividers, in place of spaced cards. */
+  grouped?: boolean;
+}
+
+function getItemKey(item: { id: string }): string {
+  return item.id;
+}
+
+/** The paged, virtualized list of a `<Screen scroll={false}>`, with every state of its query. */
+export function QueryList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  grouped,
+}: QueryListProps<Item>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const paddingBottom = useContentBottomPadding();
+  const canLoadMore = !useIsOffline() && query.hasMore;
+  const lastIndex = query.data.length - 1;
+  useMirrorAge(query);
+
+  const renderRow: ListRenderItem<Item> = useCallback(
+    ({ item, index }) => (
+      <View
+        style={
+          grouped
+            ? [
+                styles.groupedRow,
+                index === 0 && styles.firstRow,
+                index === lastIndex && styles.lastRow,
+              ]
+            : styles.spacedRow
+        }
+      >
+        {grouped && index > 0 ? <Divider /> : null}
+        {renderItem(item, index)}
+      </View>
+    ),
+    [grouped, lastIndex, renderItem, styles],
+  );
+
+  return (
+    <FlashList
+      data={query.data}
+      renderItem={renderRow}
+      keyExtractor={getItemKey}
+      // New items at the top must come into view, not push the scroll position down.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      ListHeaderComponent={header ? <Column style={styles.spacedRow}>{header}</Column> : null}
+      ListEmptyComponent={<QueryFallback query={query} empty={empty} />}
+      ListFooterComponent={
+        canLoadMore ? <ActivityIndicator color={colors.primary} style={styles.spinner} /> : null
+      }
+      onEndReached={canLoadMore ? query.loadMore : undefined}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  spacedRow: { paddingBottom: spacing.md },
+  groupedRow: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  spinner: { padding: spacing.lg },
+}));

@@ -1,0 +1,108 @@
+import { useId, useLayoutEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { SlideInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { removeLayer, setLayer } from "../../stores/overlayStore";
+import { radius, spacing } from "../../theme/scales";
+import { createStyles } from "../../theme/useTheme";
+import { Backdrop } from "./Backdrop";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** The primary action; it stays visible while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function SheetFrame({ title, subtitle, onClose, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Backdrop onDismiss={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-Math.max(insets.bottom - spacing.md, 0)}
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(240)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        >
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Column gap="none" fill>
+              <Text role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="detail" color="textSecondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton label={t("close")} icon="close" variant="plain" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          ) : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted. It is drawn by `OverlayHost`, not in a native
+ * modal, because iOS presents only one of those at a time. Its children can use the services, the
+ * session and `useNavigation`, but no context of the screen that opened it.
+ */
+export function Sheet(props: SheetProps) {
+  const id = useId();
+  useLayoutEffect(() => setLayer(id, <SheetFrame {...props} />));
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id]);
+  return null;
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,3 @@
+export function useOpenOfferCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export const accountStrings = {} as const;
+
+export const accountErrors = {} as const;

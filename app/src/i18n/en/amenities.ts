@@ -1,0 +1,3 @@
+export const amenityStrings = {} as const;
+
+export const amenityErrors = {} as const;

@@ -1,0 +1,3 @@
+export const diagnosisStrings = {} as const;
+
+export const diagnosisErrors = {} as const;

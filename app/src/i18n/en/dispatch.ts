@@ -1,0 +1,3 @@
+export const dispatchStrings = {} as const;
+
+export const dispatchErrors = {} as const;

@@ -1,0 +1,3 @@
+export const inspectionStrings = {} as const;
+
+export const inspectionErrors = {} as const;

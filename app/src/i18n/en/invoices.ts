@@ -1,0 +1,3 @@
+export const invoiceStrings = {} as const;
+
+export const invoiceErrors = {} as const;

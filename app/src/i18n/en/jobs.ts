@@ -1,0 +1,3 @@
+export const jobStrings = {} as const;
+
+export const jobErrors = {} as const;

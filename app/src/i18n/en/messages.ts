@@ -1,0 +1,3 @@
+export const messageStrings = {} as const;
+
+export const messageErrors = {} as const;

@@ -1,0 +1,3 @@
+export const notificationStrings = {} as const;
+
+export const notificationErrors = {} as const;

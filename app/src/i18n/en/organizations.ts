@@ -1,0 +1,3 @@
+export const organizationStrings = {} as const;
+
+export const organizationErrors = {} as const;

@@ -1,0 +1,3 @@
+export const photoStrings = {} as const;
+
+export const photoErrors = {} as const;

@@ -1,0 +1,3 @@
+export const providerStrings = {} as const;
+
+export const providerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const requestStrings = {} as const;
+
+export const requestErrors = {} as const;

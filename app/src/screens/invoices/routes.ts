@@ -1,0 +1,24 @@
+import type { AreaRoutes } from "../../navigation/types";
+import { InvoiceDetailScreen } from "./InvoiceDetailScreen";
+import { InvoiceEditorScreen } from "./InvoiceEditorScreen";
+import { PaymentsScreen } from "./PaymentsScreen";
+
+export type InvoiceParams = {
+  InvoiceEditor: { jobId: string };
+  InvoiceDetail: { invoiceId: string };
+  Payments: undefined;
+};
+
+export const invoiceRoutes: AreaRoutes<InvoiceParams> = {
+  InvoiceEditor: {
+    component: InvoiceEditorScreen,
+    accountRoutes: ["provider"],
+    path: "jobs/:jobId/invoice",
+  },
+  InvoiceDetail: {
+    component: InvoiceDetailScreen,
+    accountRoutes: ["manager", "provider"],
+    path: "invoices/:invoiceId",
+  },
+  Payments: { component: PaymentsScreen, accountRoutes: ["manager"], path: "payments" },
+};

@@ -1,0 +1,35 @@
+import type { AreaRoutes } from "../../navigation/types";
+import { MyRequestsScreen } from "./MyRequestsScreen";
+import { NewRequestScreen } from "./NewRequestScreen";
+import { RequestDetailScreen } from "./RequestDetailScreen";
+
+/** Values that another screen hands to the request form. */
+export interface RequestPrefill {
+  propertyId?: string;
+  unit?: string;
+  /** The member for whom a manager files the request. */
+  residentId?: string;
+  locationInUnit?: string;
+  description?: string;
+  photoKeys?: string[];
+}
+
+export type RequestParams = {
+  NewRequest: { prefill?: RequestPrefill } | undefined;
+  RequestDetail: { requestId: string };
+  MyRequests: undefined;
+};
+
+export const requestRoutes: AreaRoutes<RequestParams> = {
+  NewRequest: {
+    component: NewRequestScreen,
+    accountRoutes: ["manager", "member"],
+    path: "new-request",
+  },
+  RequestDetail: {
+    component: RequestDetailScreen,
+    accountRoutes: ["manager", "member"],
+    path: "requests/:requestId",
+  },
+  MyRequests: { component: MyRequestsScreen, accountRoutes: ["manager"], path: "my-requests" },
+};

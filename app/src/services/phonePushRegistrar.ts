@@ -1,0 +1,3 @@
+import type { PushRegistrar } from "./pushRegistrar";
+
+export const phonePushRegistrar: PushRegistrar = {};

@@ -1,0 +1,3 @@
+import type { Calendar } from "@commonkeep/app/src/services/calendar";
+
+export const browserCalendar: Calendar = {};

@@ -1,0 +1,3 @@
+import type { PhotoPicker } from "@commonkeep/app/src/services/photoPicker";
+
+export const browserPhotoPicker: PhotoPicker = {};

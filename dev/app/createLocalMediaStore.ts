@@ -1,0 +1,5 @@
+import type { MediaStore } from "@commonkeep/app/src/services/mediaStore";
+
+export function createLocalMediaStore(): MediaStore {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Screenshot } from "../types";
+
+export const invoiceScreenshots: Screenshot[] = [];

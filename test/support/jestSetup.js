@@ -1,0 +1,30 @@
+// Native modules have no implementation under Jest. These are their publishers' mocks, or equivalents.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-linking", () => ({
+  createURL: (path) => `commonkeep://${path.replace(/^\//, "")}`,
+}));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
+}));
+
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 30_000 });
+
+// Updates arrive from real Firestore listeners at any time, so they cannot be wrapped in act().
+const { console } = globalThis;
+const logError = console.error;
+console.error = (message, ...args) => {
+  if (!String(message).includes("not wrapped in act(")) logError(message, ...args);
+};
