@@ -18,6 +18,7 @@ export function getAccountRoute(
   const { user, membership, providerProfile } = session;
   if (!user) return "profileSetup";
   if (membership) return membership.role;
-  if (user.role === "provider") return providerProfile ? "provider" : "providerSetup";
+  if (user.role === "provider")
+    return providerProfile?.payoutAccountId ? "provider" : "providerSetup";
   return user.role === "manager" ? "application" : "join";
 }

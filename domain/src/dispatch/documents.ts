@@ -42,6 +42,25 @@ export interface Offer extends WorkLabels, Partial<WorkScope> {
   createdAt: Date;
 }
 
+/** What an organization and a provider have decided about each other. An absent document means all false. */
+export interface ProviderRelation {
+  /** See `getProviderRelationId`. */
+  id: string;
+  orgId: string;
+  orgName: string;
+  providerId: string;
+  businessName: string;
+  /** One of the organization's own technicians. */
+  isPreferred: boolean;
+  isBlockedByOrganization: boolean;
+  isBlockedByProvider: boolean;
+}
+
 export interface DispatchDocuments {
   offers: Offer;
+  providerRelations: ProviderRelation;
+}
+
+export function getProviderRelationId(orgId: string, providerId: string): string {
+  return `${orgId}_${providerId}`;
 }
