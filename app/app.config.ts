@@ -2,21 +2,6 @@ import type { ExpoConfig } from "expo/config";
 
 const BUNDLE_IDENTIFIER = "com.commonkeep.app";
 
-const REQUIRED_SETTINGS = [
-  "EXPO_PUBLIC_FIREBASE_PROJECT_ID",
-  "EXPO_PUBLIC_FIREBASE_API_KEY",
-  "EXPO_PUBLIC_FIREBASE_APP_ID",
-  "EXPO_PUBLIC_PRIVACY_POLICY_URL",
-  "EXPO_PUBLIC_SUPPORT_URL",
-  "GOOGLE_MAPS_ANDROID_API_KEY",
-  "GOOGLE_MAPS_IOS_API_KEY",
-];
-
-const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
-if (missingSettings.length > 0) {
-  throw new Error(`Set ${missingSettings.join(", ")} in app/.env; see app/.env.example.`);
-}
-
 const config: ExpoConfig = {
   name: "Commonkeep",
   slug: "commonkeep",
@@ -69,8 +54,8 @@ const config: ExpoConfig = {
     [
       "react-native-maps",
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
       },
     ],
     "@react-native-community/datetimepicker",

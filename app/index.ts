@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { Platform } from "react-native";
 import { App } from "./src/App";
 import { createFirebaseClient } from "./src/services/createFirebaseClient";
 import { createPhoneServices } from "./src/services/createPhoneServices";
@@ -15,6 +16,15 @@ const projectId = requireSetting(
   "FIREBASE_PROJECT_ID",
   process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 );
+
+// app.config.ts hands the keys to the native map, which would otherwise crash on the first address.
+if (Platform.OS === "ios")
+  requireSetting("GOOGLE_MAPS_IOS_API_KEY", process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY);
+else
+  requireSetting(
+    "GOOGLE_MAPS_ANDROID_API_KEY",
+    process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+  );
 
 const firebase = createFirebaseClient({
   projectId,
