@@ -1,4 +1,24 @@
 import type { accountOperations } from "@commonkeep/domain/accounts/operations";
-import type { Scenarios } from "./types";
+import type { ActorName, Scenarios } from "./types";
 
-export const accountScenarios: Scenarios<keyof typeof accountOperations> = {};
+/** For an operation that any signed-in user may call, because it concerns only the caller. */
+export const ALL_ACTORS: ActorName[] = [
+  "outsider",
+  "manager",
+  "member",
+  "neighbor",
+  "otherManager",
+  "provider",
+  "otherProvider",
+  "platformAdmin",
+];
+
+export const accountScenarios: Scenarios<keyof typeof accountOperations> = {
+  createUserProfile: {
+    allowedActors: ALL_ACTORS,
+    async prepare({ server, actors }) {
+      await server.firestore.doc(`users/${actors.outsider.id}`).delete();
+      return { role: "member", displayName: "Sam Okafor" };
+    },
+  },
+};

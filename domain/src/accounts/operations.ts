@@ -1,3 +1,14 @@
-export const accountOperations = {};
+import { z } from "zod";
+import { createTextSchema } from "../common/schemas";
+import { ROLES } from "./documents";
 
-export type AccountRefusalReason = never;
+export const displayNameSchema = createTextSchema(1, 80);
+
+export const accountOperations = {
+  createUserProfile: {
+    input: z.object({ role: z.enum(ROLES), displayName: displayNameSchema }),
+    output: z.void(),
+  },
+};
+
+export type AccountRefusalReason = "role_already_set" | "open_jobs";

@@ -1,7 +1,22 @@
 export const ORGANIZATION_TYPES = ["association", "landlord"] as const;
 export type OrganizationType = (typeof ORGANIZATION_TYPES)[number];
 
-export type MembershipRole = "manager" | "member";
+export const MEMBERSHIP_ROLES = ["manager", "member"] as const;
+export type MembershipRole = (typeof MEMBERSHIP_ROLES)[number];
+
+/** Only currencies with two decimal places, which the invoice arithmetic assumes. */
+export const CURRENCIES = ["USD", "CAD", "MXN", "EUR", "GBP", "AUD", "NZD"] as const;
+
+/** One street-level point. */
+export interface ResolvedAddress {
+  placeId: string;
+  /** The geocoder's spelling, which resolves to the same point again. */
+  address: string;
+  lat: number;
+  lng: number;
+  /** IANA zone of the coordinates. */
+  timeZone: string;
+}
 
 export interface Organization {
   id: string;
@@ -9,9 +24,15 @@ export interface Organization {
   type: OrganizationType;
   status: "pending" | "approved" | "declined";
   declineReason: string | null;
-  applicantId: string;
+  /** Grants read access, so it becomes null when the applicant's membership ends. */
+  applicantId: string | null;
   applicantName: string;
+  /** For the platform admin. Approval deletes it, because residents can read this document. */
+  applicantEmail?: string;
   address: string;
+  /** The property that was created with the application. A decline deletes that property. */
+  firstPropertyId?: string;
+  reviewedAt?: Date;
   /** In joining order: index 0 is the "first manager". */
   managerIds: string[];
   currency: string;
@@ -23,16 +44,10 @@ export interface Organization {
   createdAt: Date;
 }
 
-export interface Property {
+export interface Property extends ResolvedAddress {
   id: string;
   orgId: string;
   name: string;
-  address: string;
-  lat: number;
-  lng: number;
-  placeId: string;
-  /** IANA zone of the coordinates. */
-  timeZone: string;
   maintenanceContactId: string | null;
   selfInspectionEnabled: boolean;
   inspectionIntervalDays: number | null;
@@ -50,6 +65,26 @@ export interface Membership {
   propertyId: string | null;
   unit: string | null;
   unitKey: string | null;
+  /** Orders a property's people by unit (2A before 10A), then by name. */
+  sortKey: string;
+  /** Prefixes of the name and the unit. */
+  searchTokens: string[];
+  createdAt: Date;
+}
+
+export interface InviteCode {
+  /** The normalized code. */
+  id: string;
+  orgId: string;
+  role: MembershipRole;
+  /** Always set for the role `member`. */
+  propertyId: string | null;
+  /** Only a manager's code becomes `used`. */
+  status: "active" | "used" | "revoked";
+  createdById: string;
+  usedById: string | null;
+  /** Null for the role `member`. */
+  expiresAt: Date | null;
   createdAt: Date;
 }
 
@@ -57,6 +92,7 @@ export interface OrganizationDocuments {
   organizations: Organization;
   properties: Property;
   memberships: Membership;
+  inviteCodes: InviteCode;
 }
 
 export function getMembershipId(orgId: string, userId: string): string {
