@@ -1,3 +1,3 @@
 export function createFakeCalendar() {
-  return {};
+  return { openEventEditor: jest.fn(async () => {}) };
 }

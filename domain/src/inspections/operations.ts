@@ -1,3 +1,32 @@
-export const inspectionOperations = {};
+import { z } from "zod";
+import { idSchema, photoKeysSchema } from "../common/schemas";
+import { answersSchema } from "./checklist";
+
+const MAX_INTERVAL_DAYS = 730;
+
+export const intervalDaysSchema = z.number().int().min(1).max(MAX_INTERVAL_DAYS);
+
+const inspectionIdSchema = z.object({ inspectionId: idSchema });
+
+export const inspectionOperations = {
+  updateInspectionSettings: {
+    input: z.object({
+      propertyId: idSchema,
+      selfInspectionEnabled: z.boolean(),
+      inspectionIntervalDays: intervalDaysSchema.nullish(),
+    }),
+    output: z.void(),
+  },
+  submitInspection: {
+    input: inspectionIdSchema.extend({
+      answers: answersSchema,
+      /** Photos of the unit as a whole. An item's photos are in its answer. */
+      photoKeys: photoKeysSchema.nullish(),
+    }),
+    output: z.void(),
+  },
+  reviewInspection: { input: inspectionIdSchema, output: z.void() },
+  sendInspectionReminder: { input: inspectionIdSchema, output: z.void() },
+};
 
 export type InspectionRefusalReason = never;

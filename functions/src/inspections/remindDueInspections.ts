@@ -1,0 +1,28 @@
+import { calculateNextReminderAt } from "@commonkeep/domain/inspections/schedule";
+import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { runAction } from "../core/runAction";
+import type { ScheduledJob, ServerContext } from "../core/types";
+import { notifyInspectionDue } from "./inspectionNotifications";
+
+function sendAutomaticReminder(context: ServerContext, inspectionId: string) {
+  return runAction(context, async (action) => {
+    const { firestore, transaction, now } = action;
+    const reference = getReference(firestore, "inspections", inspectionId);
+    const [inspection] = await readDocuments(transaction, reference);
+    if (!inspection?.nextReminderAt || inspection.nextReminderAt > now) return;
+    transaction.update(reference, { nextReminderAt: calculateNextReminderAt(inspection, now) });
+    notifyInspectionDue(action, inspection, null);
+  });
+}
+
+export const remindDueInspections: ScheduledJob = {
+  intervalMinutes: 60,
+  async run(context) {
+    const query = getCollection(context.firestore, "inspections")
+      .where("nextReminderAt", "<=", context.services.clock.now())
+      .orderBy("nextReminderAt");
+    for await (const inspections of readPages(query)) {
+      await Promise.all(inspections.map(({ id }) => sendAutomaticReminder(context, id)));
+    }
+  },
+};
