@@ -1,0 +1,71 @@
+import type { Membership } from "@commonkeep/domain/organizations/documents";
+import { useTranslation } from "react-i18next";
+import { selectProperty } from "../../api/session";
+import { useMemberSearch } from "../../hooks/organizations/useMemberSearch";
+import { useLiveDocument } from "../../hooks/useLiveQuery";
+import { Button } from "../ui/Button";
+import { Column } from "../ui/Layout";
+import { QueryView } from "../ui/QueryView";
+import { SearchField } from "../ui/SearchField";
+import { Sheet } from "../ui/Sheet";
+import { MemberRow } from "./MemberRow";
+
+interface MemberPickerSheetProps {
+  /** Limits the choice to one property's residents. */
+  propertyId?: string;
+  /** The sheet stays open until its owner unmounts it. */
+  onSelect(membership: Membership): void;
+  onClose(): void;
+}
+
+type ListProps = Omit<MemberPickerSheetProps, "onClose">;
+
+function ResidentRow({ membership, propertyId, onSelect }: ListProps & { membership: Membership }) {
+  const shownPropertyId = propertyId ? null : membership.propertyId;
+  const property = useLiveDocument(shownPropertyId ? selectProperty(shownPropertyId) : null);
+  return (
+    <MemberRow membership={membership} propertyName={property.data?.name} onPress={onSelect} />
+  );
+}
+
+function ResidentList(props: ListProps) {
+  const { t } = useTranslation("organizations");
+  const { searchText, setSearchText, isSearching, members } = useMemberSearch(props.propertyId);
+  const emptyKey = isSearching ? "people.noMatch" : "people.empty";
+  return (
+    <>
+      <SearchField label={t("people.search")} value={searchText} onChange={setSearchText} />
+      <QueryView
+        compact
+        skeleton="row"
+        query={{ ...members, data: members.data.filter(({ unit }) => unit !== null) }}
+        empty={{
+          icon: "people-outline",
+          title: t(`${emptyKey}Title`),
+          message: t(`${emptyKey}Message`),
+        }}
+      >
+        {(residents) => (
+          <Column gap="none">
+            {residents.map((membership) => (
+              <ResidentRow key={membership.id} membership={membership} {...props} />
+            ))}
+          </Column>
+        )}
+      </QueryView>
+      {members.hasMore ? (
+        <Button variant="link" label={t("showMore")} onPress={members.loadMore} />
+      ) : null}
+    </>
+  );
+}
+
+/** Lets a manager choose one of the people who live in the organization. */
+export function MemberPickerSheet({ onClose, ...listProps }: MemberPickerSheetProps) {
+  const { t } = useTranslation("organizations");
+  return (
+    <Sheet title={t("people.pickerTitle")} onClose={onClose}>
+      <ResidentList {...listProps} />
+    </Sheet>
+  );
+}
