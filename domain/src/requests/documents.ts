@@ -108,6 +108,18 @@ export interface RequestStateFields {
   updatedAt: Date;
 }
 
+/** A repair that the organization arranged outside the app. */
+export interface ExternalHandling {
+  handlerName: string;
+  visitAt: Date | null;
+}
+
+/** A request that was closed as a duplicate, recorded on its original. */
+export interface DuplicateReport {
+  requestId: string;
+  residentId: string;
+}
+
 export interface MaintenanceRequest
   extends RequestSubmission, RequestDiagnosisFields, Partial<RequestStateFields> {
   id: string;
@@ -121,9 +133,25 @@ export interface MaintenanceRequest
   searchTokens?: string[];
   rejectReason?: string;
   closeReason?: string;
+  /** Fixed without a job of its own: outside the app, or through the request that it duplicates. */
+  closedAsFixed?: boolean;
   duplicateOfId?: string;
+  duplicates?: DuplicateReport[];
+  /** Current only while `isHandledExternally` holds. */
+  externalHandling?: ExternalHandling;
+}
+
+/** A managers' private note, at `requests/{id}/notes/{id}`. */
+export interface RequestNote {
+  id: string;
+  orgId: string;
+  authorId: string;
+  authorName: string;
+  text: string;
+  createdAt: Date;
 }
 
 export interface RequestDocuments {
   requests: MaintenanceRequest;
+  notes: RequestNote;
 }

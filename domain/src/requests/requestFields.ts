@@ -1,3 +1,4 @@
+import { JOB_STATUSES } from "../jobs/documents";
 import type { MaintenanceRequest } from "./documents";
 
 const MAX_FALLBACK_TITLE_LENGTH = 60;
@@ -17,4 +18,19 @@ export function getResidentId(
   request: Pick<MaintenanceRequest, "reporterId" | "residentId">,
 ): string {
   return request.residentId ?? request.reporterId;
+}
+
+/** True while the repair is arranged outside the app. Sending offers ends that. */
+export function isHandledExternally(request: MaintenanceRequest): boolean {
+  return (
+    request.status === "approved" &&
+    request.pendingAction === null &&
+    request.externalHandling !== undefined
+  );
+}
+
+/** True once a manager has confirmed the work or closed the request as fixed. */
+export function isRequestFixed({ closedAsFixed, job }: MaintenanceRequest): boolean {
+  if (closedAsFixed) return true;
+  return job ? JOB_STATUSES.indexOf(job.status) >= JOB_STATUSES.indexOf("confirmed") : false;
 }

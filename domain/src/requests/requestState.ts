@@ -19,12 +19,21 @@ const NEXT_STATUSES: Record<RequestStatus, readonly RequestStatus[]> = {
   closed: [],
 };
 
+/** The statuses before a manager's decision. */
+export const REVIEW_STATUSES: readonly RequestStatus[] = ["submitted", "diagnosed"];
+export const OPEN_STATUSES: readonly RequestStatus[] = [
+  ...REVIEW_STATUSES,
+  "approved",
+  "dispatched",
+];
+export const FINAL_STATUSES: readonly RequestStatus[] = ["rejected", "closed"];
+
 export function canTransitionRequest(from: RequestStatus, to: RequestStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
 }
 
 export function isRequestOpen(status: RequestStatus): boolean {
-  return NEXT_STATUSES[status].length > 0;
+  return OPEN_STATUSES.includes(status);
 }
 
 /** Omitted fields keep their current value. */

@@ -1,0 +1,5 @@
+import { defineDocument } from "./queries";
+
+export function selectRequest(requestId: string) {
+  return defineDocument("requests", requestId);
+}

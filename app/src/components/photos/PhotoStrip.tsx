@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { radius, spacing } from "../../theme/scales";
+import { Row } from "../ui/Layout";
+import { Touchable } from "../ui/Touchable";
+import { Photo } from "./Photo";
+import { PhotoViewer } from "./PhotoViewer";
+
+/** More photos than this scroll sideways. */
+const MAX_FITTED_COUNT = 2;
+
+function getTileStyle(index: number, photoCount: number): ViewStyle {
+  if (photoCount > MAX_FITTED_COUNT) return { width: index === 0 ? 184 : 124 };
+  return { flex: index === 0 ? 7 : 4 };
+}
+
+/** A row of photos; a tap opens the fullscreen viewer. Renders nothing without photos. */
+export function PhotoStrip({ photoKeys }: { photoKeys: readonly string[] }) {
+  const { t } = useTranslation("photos");
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  if (photoKeys.length === 0) return null;
+
+  const tiles = photoKeys.map((photoKey, index) => (
+    <Touchable
+      key={index}
+      label={t("photo", { number: index + 1, count: photoKeys.length })}
+      onPress={() => setOpenIndex(index)}
+      style={getTileStyle(index, photoKeys.length)}
+    >
+      <Photo photoKey={photoKey} size={index === 0 ? "full" : "thumbnail"} style={styles.photo} />
+    </Touchable>
+  ));
+
+  return (
+    <>
+      {photoKeys.length > MAX_FITTED_COUNT ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {tiles}
+        </ScrollView>
+      ) : (
+        <Row gap="sm">{tiles}</Row>
+      )}
+      {openIndex === null ? null : (
+        <PhotoViewer
+          photoKeys={photoKeys}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 140, borderRadius: radius.control },
+  scroll: { flexGrow: 0, borderRadius: radius.control },
+  scrollContent: { gap: spacing.sm },
+});

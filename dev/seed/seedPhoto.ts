@@ -1,0 +1,20 @@
+import { storePhoto } from "@commonkeep/functions/photos/storePhoto";
+import sharp from "sharp";
+import { resolveFromRoot } from "../../scripts/paths";
+import type { SeedContext } from "./seedContext";
+
+/** Renders a 400 × 300 drawing at 1000 × 750. */
+const RENDER_DENSITY_DPI = 180;
+
+/** Stores the drawing `dev/seed/art/<artName>.svg` as a photo of `ownerId` and returns its key. */
+export async function seedPhoto(
+  seed: SeedContext,
+  ownerId: string,
+  artName: string,
+): Promise<string> {
+  const artPath = resolveFromRoot("dev/seed/art", `${artName}.svg`);
+  const bytes = await sharp(artPath, { density: RENDER_DENSITY_DPI })
+    .jpeg({ quality: 95 })
+    .toBuffer();
+  return storePhoto(seed, ownerId, bytes);
+}
