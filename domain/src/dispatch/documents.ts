@@ -37,7 +37,15 @@ export interface WorkLabels {
 export interface Offer extends WorkLabels, Partial<WorkScope> {
   id: string;
   status: "sent" | "accepted" | "declined" | "expired" | "withdrawn";
+  propertyId: string;
   score: number;
+  /** From the provider's base to the property. */
+  distanceKm: number;
+  /** The ids of all offers that were sent together, this one included. */
+  roundOfferIds: string[];
+  /** Set on acceptance. */
+  jobId: string | null;
+  declineReason: string | null;
   expiresAt: Date;
   createdAt: Date;
 }
@@ -50,15 +58,27 @@ export interface ProviderRelation {
   orgName: string;
   providerId: string;
   businessName: string;
+  /** Copied from the profile when the provider becomes preferred. */
+  providerName?: string;
+  trades?: Trade[];
   /** One of the organization's own technicians. */
   isPreferred: boolean;
   isBlockedByOrganization: boolean;
   isBlockedByProvider: boolean;
 }
 
+/** The code with which a provider becomes one of an organization's own technicians. No client reads it. */
+export interface TechnicianInvite {
+  /** The organization's id. */
+  id: string;
+  code: string;
+  createdAt: Date;
+}
+
 export interface DispatchDocuments {
   offers: Offer;
   providerRelations: ProviderRelation;
+  technicianInvites: TechnicianInvite;
 }
 
 export function getProviderRelationId(orgId: string, providerId: string): string {
