@@ -4,7 +4,7 @@ import type { Action } from "../core/runAction";
 
 export interface NotificationDraft extends Omit<
   UserNotification,
-  "createdAt" | "readAt" | "shouldPush"
+  "createdAt" | "readAt" | "pushedAt" | "shouldPush"
 > {
   recipientIds: readonly string[];
   /** The user who caused it, who is never notified; null for the system. */
