@@ -1,0 +1,41 @@
+import type { ParsedInput } from "@commonkeep/domain/operations";
+import { getMembershipReference, requireManager, requireMembership } from "../core/authorization";
+import { getReference, readDocuments } from "../core/documents";
+import { createRefusal, requireDocument } from "../core/refusals";
+import { runAction } from "../core/runAction";
+import type { OperationContext } from "../core/types";
+import { releaseBooking } from "./releaseBooking";
+
+export function cancelBooking(
+  { bookingId, reason }: ParsedInput<"cancelBooking">,
+  context: OperationContext,
+): Promise<void> {
+  const { firestore, uid } = context;
+  return runAction(context, async (action) => {
+    const { transaction, now } = action;
+    const [stored] = await readDocuments(
+      transaction,
+      getReference(firestore, "bookings", bookingId),
+    );
+    const booking = requireDocument(stored, `booking ${bookingId}`);
+    const [membership] = await readDocuments(
+      transaction,
+      getMembershipReference(firestore, booking.orgId, uid),
+    );
+    const isOwnBooking = booking.userId === uid;
+    if (isOwnBooking) requireMembership(membership);
+    else requireManager(membership);
+
+    if (booking.status === "cancelled") return;
+    if (booking.startsAt <= now) {
+      throw createRefusal(
+        "booking_started",
+        `Booking ${bookingId} started at ${booking.startsAt.toISOString()}`,
+      );
+    }
+    releaseBooking(action, booking, {
+      cause: isOwnBooking ? "resident" : "manager",
+      reason: reason ?? null,
+    });
+  });
+}

@@ -1,0 +1,24 @@
+import type { ZonedAmenity } from "@commonkeep/domain/amenities/documents";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
+import { getMembershipReference, requireManager } from "../core/authorization";
+import { getReference, readDocuments } from "../core/documents";
+import { requireDocument } from "../core/refusals";
+import type { OperationContext } from "../core/types";
+
+/** Reads an amenity and its time zone, and refuses unless the caller manages its organization. */
+export async function readManagedAmenity(
+  reader: Transaction | Firestore,
+  amenityId: string,
+  { firestore, uid }: OperationContext,
+): Promise<ZonedAmenity> {
+  const [stored] = await readDocuments(reader, getReference(firestore, "amenities", amenityId));
+  const amenity = requireDocument(stored, `amenity ${amenityId}`);
+  const [membership, property] = await readDocuments(
+    reader,
+    getMembershipReference(firestore, amenity.orgId, uid),
+    getReference(firestore, "properties", amenity.propertyId),
+  );
+  requireManager(membership);
+  const { timeZone } = requireDocument(property, `property ${amenity.propertyId}`);
+  return { ...amenity, timeZone };
+}
