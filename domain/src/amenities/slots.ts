@@ -42,7 +42,7 @@ export function getOpeningInterval(
 export function listSlots(hours: OpeningHours & { slotMinutes: number }, date: string): Interval[] {
   const { startsAt, endsAt } = getOpeningInterval(hours, date);
   const slotMs = hours.slotMinutes * MINUTE_MS;
-  const slotCount = Math.floor((endsAt.getTime() - startsAt.getTime()) / slotMs);
+  const slotCount = Math.max(Math.floor((endsAt.getTime() - startsAt.getTime()) / slotMs), 0);
   return Array.from({ length: slotCount }, (_, index) => ({
     startsAt: new Date(startsAt.getTime() + index * slotMs),
     endsAt: new Date(startsAt.getTime() + (index + 1) * slotMs),

@@ -11,7 +11,7 @@ const CONFLICT_EXPLANATIONS: Record<ConflictCause, string> = {
 };
 
 function formatStart({ startsAt, timeZone }: Booking, format = "ccc, LLL d 'at' h:mm a"): string {
-  return DateTime.fromJSDate(startsAt, { zone: timeZone, locale: "en-US" }).toFormat(format);
+  return DateTime.fromJSDate(startsAt, { zone: timeZone }).toFormat(format, { locale: "en-US" });
 }
 
 function notifyResident(

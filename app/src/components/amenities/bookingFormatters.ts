@@ -16,7 +16,7 @@ const MINUTES_PER_HOUR = 60;
 export function formatTimeRange({ startsAt, endsAt }: Interval, timeZone: string): string {
   const start = formatInstant(startsAt, "time", timeZone);
   const end = formatInstant(endsAt, "time", timeZone);
-  const [startClock, startPeriod] = start.split(" ");
+  const [startClock = start, startPeriod] = start.split(" ");
   const hasOnePeriod = startPeriod === end.split(" ")[1];
   return i18n.t("amenities:range", { start: hasOnePeriod ? startClock : start, end });
 }
