@@ -83,6 +83,10 @@ service cloud.firestore {
         && changesOnly(['displayName', 'phone', 'notificationSettings'])
         && isValidUser(request.resource.data);
 
+      match /unreadSummaries/{summaryId} {
+        allow get: if isUser(uid);
+      }
+
       match /notifications/{notificationId} {
         allow read: if isUser(uid);
         allow update: if isUser(uid) && changesOnly(['readAt']) && request.resource.data.readAt is timestamp;
@@ -296,6 +300,10 @@ service cloud.firestore {
     }
 
     // Inspections
+
+    match /inspectionSchedules/{propertyId} {
+      allow get: if isManager(getData('properties', propertyId).orgId);
+    }
 
     match /inspections/{inspectionId} {
       allow read: if isManager(resource.data.orgId)

@@ -11,7 +11,12 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: BUNDLE_IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    config: { usesNonExemptEncryption: false },
+    // Lets an emergency push break through a Focus mode.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
   android: {
     package: BUNDLE_IDENTIFIER,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
@@ -28,6 +33,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Before Android 10 (API 29), the camera needs a storage permission.
+    ["expo-build-properties", { android: { minSdkVersion: 29 } }],
     [
       "expo-splash-screen",
       {
@@ -46,7 +53,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#15773A" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: "#15773A", defaultChannel: "updates" },
+    ],
     [
       "expo-calendar",
       { calendarPermission: "Commonkeep adds the community events you choose to your calendar." },

@@ -34,7 +34,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
   // One loaded query can start the next, so check twice.
   for (let checkIndex = 0; checkIndex < 2; checkIndex++) {
     await page.waitForFunction(
-      "![...document.querySelectorAll('[aria-label=Loading]')].some((element) => element.checkVisibility()) && [...document.images].every((image) => image.complete)",
+      "![...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]:not([role=button])')].some((element) => element.checkVisibility()) && [...document.images].every((image) => image.complete)",
     );
     await page.waitForTimeout(SETTLE_DELAY_MS);
   }

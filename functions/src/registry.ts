@@ -11,6 +11,7 @@ import { messageFunctions } from "./messages";
 import { notificationFunctions } from "./notifications";
 import { organizationFunctions } from "./organizations";
 import { providerFunctions } from "./providers";
+import { reminderFunctions } from "./reminders";
 import { requestFunctions } from "./requests";
 import type { OperationHandlers, ScheduledJob, Trigger } from "./core/types";
 
@@ -27,6 +28,7 @@ const areas = [
   notificationFunctions,
   organizationFunctions,
   providerFunctions,
+  reminderFunctions,
   requestFunctions,
 ];
 

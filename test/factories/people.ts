@@ -1,11 +1,10 @@
 import type { Role, User } from "@commonkeep/domain/accounts/documents";
-import { getUnitKey } from "@commonkeep/domain/common/units";
-import {
-  getMembershipId,
-  type Membership,
-  type Organization,
-  type Property,
+import type {
+  Membership,
+  Organization,
+  Property,
 } from "@commonkeep/domain/organizations/documents";
+import { buildMembership } from "@commonkeep/domain/organizations/memberships";
 import type { ProviderProfile } from "@commonkeep/domain/providers/documents";
 import { getReference } from "@commonkeep/functions/core/documents";
 import { FieldValue } from "firebase-admin/firestore";
@@ -57,16 +56,13 @@ async function createMembership(
   user: User,
   fields: Pick<Membership, "orgId" | "role" | "propertyId" | "unit">,
 ) {
-  const id = getMembershipId(fields.orgId, user.id);
-  const unitKey = fields.unit === null ? null : getUnitKey(fields.unit);
-  await getReference(server.firestore, "memberships", id).set({
-    id,
+  const membership = buildMembership({
     userId: user.id,
     displayName: user.displayName,
-    unitKey,
     createdAt: new Date(),
     ...fields,
   });
+  await getReference(server.firestore, "memberships", membership.id).set(membership);
 }
 
 export async function addMember(

@@ -270,5 +270,13 @@ export const ACCESS_ROWS: AccessRow[] = [
     readers: [...MANAGERS, "member"],
     list: { filters: [IN_ORG, where("memberIds", "array-contains", "member")] },
   },
-  ...["photos/key", "rateLimits/counter"].map(buildServerOnlyRow),
+  { path: "inspectionSchedules/property", data: { orgId: "org" }, readers: MANAGERS },
+  { path: "users/member/unreadSummaries/s", data: { counts: {} }, readers: ["member"] },
+  ...[
+    "photos/key",
+    "rateLimits/counter",
+    "broadcasts/b",
+    "operationResults/r",
+    "pushTokenOwners/hash",
+  ].map(buildServerOnlyRow),
 ];

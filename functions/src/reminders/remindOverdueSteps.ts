@@ -1,0 +1,99 @@
+import type { Job, JobStatus } from "@commonkeep/domain/jobs/documents";
+import type { MaintenanceRequest, PendingAction } from "@commonkeep/domain/requests/documents";
+import { getRequestTitle } from "@commonkeep/domain/requests/requestFields";
+import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { runAction, type Action } from "../core/runAction";
+import type { ServerContext } from "../core/types";
+import { queueNotification, type NotificationDraft } from "../notifications/queueNotification";
+import { updateRequestState } from "../requests/updateRequestState";
+
+const MANAGER_REMINDERS: Record<PendingAction, string> = {
+  review: "A request is still waiting for your review",
+  dispatch: "An approved request still needs a technician",
+  redispatch: "A request still needs a technician",
+  approve_cap: "A technician is still waiting for your answer on a higher limit",
+  confirm: "Finished work is still waiting for your confirmation",
+  pay: "An invoice is still waiting for payment",
+};
+
+const PROVIDER_REMINDERS: Partial<Record<JobStatus, string>> = {
+  assigned: "This job still needs a visit time",
+  scheduled: "This visit's time has passed. Start the job or move the visit",
+  in_progress: "This job is still marked in progress",
+  completed: "This job is still waiting for another visit",
+  confirmed: "This job is ready to invoice",
+  invoiced: "A disputed invoice is still waiting for your revision",
+};
+
+type Reminder = Pick<NotificationDraft, "recipientIds" | "kind" | "title" | "target">;
+
+async function readProviderReminder(
+  { firestore, transaction }: Action,
+  job: Job,
+): Promise<Reminder | null> {
+  const title = PROVIDER_REMINDERS[job.status];
+  if (!title) return null;
+  const recipientIds = [job.providerId];
+  if (job.status !== "invoiced")
+    return { recipientIds, kind: "jobs", title, target: { type: "job", id: job.id } };
+  // An invoice that is being paid waits for the gateway, not for a person.
+  const [invoice] = await readDocuments(transaction, getReference(firestore, "invoices", job.id));
+  return invoice?.status === "disputed"
+    ? { recipientIds, kind: "invoices", title, target: { type: "invoice", id: job.id } }
+    : null;
+}
+
+/** Returns the reminder for whoever has the next step of `request`. */
+async function readReminder(action: Action, request: MaintenanceRequest): Promise<Reminder | null> {
+  const { firestore, transaction } = action;
+  if (request.pendingAction) {
+    const [organization] = await readDocuments(
+      transaction,
+      getReference(firestore, "organizations", request.orgId),
+    );
+    return {
+      recipientIds: organization?.managerIds ?? [],
+      kind: request.urgency === "emergency" ? "emergency" : "requests",
+      title: MANAGER_REMINDERS[request.pendingAction],
+      target: { type: "request", id: request.id },
+    };
+  }
+  if (!request.activeJobId) return null;
+  const [job] = await readDocuments(
+    transaction,
+    getReference(firestore, "jobs", request.activeJobId),
+  );
+  return job ? readProviderReminder(action, job) : null;
+}
+
+function markRequestOverdue(context: ServerContext, requestId: string): Promise<void> {
+  return runAction(context, async (action) => {
+    const [request] = await readDocuments(
+      action.transaction,
+      getReference(action.firestore, "requests", requestId),
+    );
+    if (!request?.overdueAt || request.overdueAt > action.now) return;
+    const reminder = await readReminder(action, request);
+    // Marking the request clears `overdueAt`, so each step is reminded once.
+    updateRequestState(action, { ...request, isOverdue: true }, {});
+    if (!reminder) return;
+    const id = `overdue_${request.id}_${request.overdueAt.getTime()}`;
+    queueNotification(action, {
+      ...reminder,
+      id,
+      orgId: request.orgId,
+      actorId: null,
+      body: getRequestTitle(request),
+    });
+  });
+}
+
+/** Marks each request whose current step has passed its `overdueAt`, and reminds the person it waits for. */
+export async function remindOverdueSteps(context: ServerContext): Promise<void> {
+  const query = getCollection(context.firestore, "requests")
+    .where("overdueAt", "<=", context.services.clock.now())
+    .orderBy("overdueAt");
+  for await (const requests of readPages(query)) {
+    await Promise.all(requests.map((request) => markRequestOverdue(context, request.id)));
+  }
+}
