@@ -12,10 +12,14 @@ export interface ProviderProfile {
   lng: number;
   /** `geohashForLocation([lat, lng])` of geofire-common. */
   geohash: string;
+  /** IANA zone of the base address. */
+  timeZone?: string;
   radiusKm: number;
   licenceNo: string;
   /** `yyyy-mm-dd`; valid through that date in the property's time zone. */
   insuranceExpiry: string;
+  /** The id of the last insurance reminder that was sent. */
+  insuranceReminderId?: string;
   ratingAvg: number;
   ratingCount: number;
   jobsDone: number;

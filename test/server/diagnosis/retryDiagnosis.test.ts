@@ -1,0 +1,85 @@
+import { DIAGNOSIS_RATE_LIMIT } from "@commonkeep/functions/diagnosis/consultModel";
+import { createChatCompletionsModel } from "@commonkeep/functions/services/chatCompletionsModel";
+import { expect, it } from "vitest";
+import { createUndiagnosedRequest } from "../../factories/diagnosis";
+import { createRequest } from "../../factories/maintenance";
+import { MODEL_MARKERS } from "../../fakes/fakeDiagnosisModel";
+import { expectRefusal } from "../support";
+import { createTestCommunity, GAS_REPORT, storeSubmission, stubModelAnswer } from "./support";
+
+const FAILING_DESCRIPTION = `The sink drips. ${MODEL_MARKERS.error}`;
+
+async function createRetrier() {
+  const { server, community } = await createTestCommunity();
+  const retry = (requestId: string) =>
+    server.call(community.manager, "retryDiagnosis", { requestId });
+  return { server, community, retry };
+}
+
+it("a manager's retry diagnoses the request", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await createUndiagnosedRequest(server, community);
+
+  expect(await retry(id)).toEqual({ diagnosisStatus: "ready" });
+  expect(await server.read("requests", id)).toMatchObject({
+    status: "diagnosed",
+    diagnosis: { source: "ai" },
+  });
+});
+
+it("a retry that fails leaves the request submitted", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await createUndiagnosedRequest(server, community, {
+    description: FAILING_DESCRIPTION,
+  });
+
+  expect(await retry(id)).toEqual({ diagnosisStatus: "unavailable" });
+  expect((await server.read("requests", id)).status).toBe("submitted");
+});
+
+it("a retry of a diagnosed request calls no model", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await createRequest(server, community);
+  const diagnose = stubModelAnswer(server);
+
+  expect(await retry(id)).toEqual({ diagnosisStatus: "ready" });
+  expect(diagnose).not.toHaveBeenCalled();
+});
+
+it("a retry of a request whose trigger never ran also finds its hazards and numbers it", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await storeSubmission(server, community, { description: GAS_REPORT });
+
+  await retry(id);
+
+  expect(await server.read("requests", id)).toMatchObject({
+    urgency: "emergency",
+    requestNumber: 1001,
+  });
+});
+
+it("a retry of a rejected request is refused", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await createUndiagnosedRequest(server, community, { status: "rejected" });
+
+  await expectRefusal(retry(id), "invalid_status");
+});
+
+it("a retry is refused while no model is configured", async () => {
+  const { server, community, retry } = await createRetrier();
+  const { id } = await createUndiagnosedRequest(server, community);
+  server.services.diagnosisModel = createChatCompletionsModel({});
+
+  await expectRefusal(retry(id), "service_not_configured");
+});
+
+it("a retry is refused past the manager's hourly limit", async () => {
+  const { server, community, retry } = await createRetrier();
+  server.setTime(Date.now());
+  const { id } = await createUndiagnosedRequest(server, community, {
+    description: FAILING_DESCRIPTION,
+  });
+  for (let callCount = 0; callCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; callCount++) await retry(id);
+
+  await expectRefusal(retry(id), "rate_limited");
+});
