@@ -6,9 +6,10 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createURL } from "expo-linking";
-import { useMemo, type ComponentType } from "react";
+import { useEffect, useMemo, useState, type ComponentType } from "react";
 import { NotificationListener } from "../components/notifications/NotificationListener";
 import { OverlayHost } from "../components/ui/OverlayHost";
+import { useSessionStore } from "../stores/sessionStore";
 import { useTheme } from "../theme/useTheme";
 import type { AccountRoute } from "./getAccountRoute";
 import { ManagerTabs, MemberTabs, ProviderTabs } from "./RoleTabs";
@@ -52,16 +53,28 @@ function createLinking(accountRoute: AccountRoute): LinkingOptions<RootParams> {
   };
 }
 
+/** Returns the state to start in, or undefined to open the launch link. That link waits for sign-in and opens once. */
+function useInitialState(accountRoute: AccountRoute) {
+  const [wasLaunchLinkUsed] = useState(() => useSessionStore.getState().isLaunchLinkUsed);
+  useEffect(() => {
+    if (accountRoute !== "signedOut" && accountRoute !== "profileSetup")
+      useSessionStore.setState({ isLaunchLinkUsed: true });
+  }, [accountRoute]);
+  return wasLaunchLinkUsed ? { routes: [{ name: INITIAL_ROUTE_NAMES[accountRoute] }] } : undefined;
+}
+
 /** The navigator for one account state. Give it a new `key` when that state changes. */
 export function RootNavigator({ accountRoute }: { accountRoute: AccountRoute }) {
   const { colors, scheme } = useTheme();
   const linking = useMemo(() => createLinking(accountRoute), [accountRoute]);
+  const initialState = useInitialState(accountRoute);
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   const Tabs = TABS_BY_ACCOUNT_ROUTE[accountRoute];
 
   return (
     <NavigationContainer
       linking={linking}
+      initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <OverlayHost>

@@ -1,5 +1,6 @@
 import { QueryView } from "../components/ui/QueryView";
 import { Screen } from "../components/ui/Screen";
+import { useRemovalCleanup } from "../hooks/accounts/useRemovalCleanup";
 import { SessionContext } from "../hooks/useSession";
 import { useSessionData } from "../hooks/useSessionData";
 import { useSessionSync } from "../hooks/useSessionSync";
@@ -9,6 +10,7 @@ import { RootNavigator } from "./RootNavigator";
 
 function SignedInNavigator({ uid }: { uid: string }) {
   const session = useSessionData(uid);
+  useRemovalCleanup(session.data.user, session.retry);
   if (session.status !== "ready") {
     return (
       <Screen>

@@ -5,12 +5,15 @@ interface SessionState {
   uid: string | null | undefined;
   isDeviceOffline: boolean;
   isServerUnreachable: boolean;
+  /** True once a navigator has had its turn to open the deep link that started the app. */
+  isLaunchLinkUsed: boolean;
 }
 
 export const INITIAL_SESSION_STATE: SessionState = {
   uid: undefined,
   isDeviceOffline: false,
   isServerUnreachable: false,
+  isLaunchLinkUsed: false,
 };
 
 export const useSessionStore = create<SessionState>(() => INITIAL_SESSION_STATE);
