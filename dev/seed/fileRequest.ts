@@ -1,6 +1,6 @@
 import type { RequestSubmission } from "@commonkeep/domain/requests/documents";
 import { getReference } from "@commonkeep/functions/core/documents";
-import { triggers } from "@commonkeep/functions/registry";
+import { diagnosisFunctions } from "@commonkeep/functions/diagnosis/index";
 import { randomUUID } from "node:crypto";
 import type { LoginName } from "../logins";
 import type { SeedContext } from "./seedContext";
@@ -38,7 +38,7 @@ export async function fileRequest(
     id: requestId,
     ...submission,
   });
-  await triggers.diagnoseRequest?.run(
+  await diagnosisFunctions.triggers.diagnoseRequest.run(
     { params: { requestId }, before: undefined, after: submission },
     seed,
   );

@@ -12,6 +12,7 @@ import { getReference, readDocuments } from "../core/documents";
 import { createRefusal, requireDocument, requireStatus } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
+import { endOffers, readActiveOffers } from "../dispatch/endOffers";
 import { queueNotification } from "../notifications/queueNotification";
 import { notifyRequestFixed } from "./notifyRequestFixed";
 import { notifyDuplicatesOfNoRepair, notifyResident } from "./requestNotifications";
@@ -114,12 +115,13 @@ export function closeRequest(input: Input, context: OperationContext): Promise<v
       getReference(firestore, "requests", requestId),
     );
     const request = requireDocument(storedRequest, `request ${requestId}`);
-    const [[membership, storedOrganization]] = await Promise.all([
+    const [[membership, storedOrganization], offers] = await Promise.all([
       readDocuments(
         transaction,
         getMembershipReference(firestore, request.orgId, context.uid),
         getReference(firestore, "organizations", request.orgId),
       ),
+      readActiveOffers(action, request),
     ]);
     const caller = authorizeCaller(membership, request, input);
     const organization = requireDocument(storedOrganization, `organization ${request.orgId}`);
@@ -127,6 +129,7 @@ export function closeRequest(input: Input, context: OperationContext): Promise<v
     requireClosable(request, caller);
 
     const original = duplicateOfId ? await mergeIntoOriginal(action, request, duplicateOfId) : null;
+    endOffers(action, offers, "withdrawn", context.uid);
     const closedRequest = updateRequestState(
       action,
       request,
