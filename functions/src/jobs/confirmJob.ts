@@ -6,6 +6,7 @@ import { createRefusal, requireStatus } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { appendJobEvent } from "../messages/jobThreads";
+import { notifyRequestFixed } from "../requests/notifyRequestFixed";
 import { notifyProvider } from "./jobNotifications";
 import { readJob, requireActiveJob } from "./readJob";
 import { updateJob } from "./updateJob";
@@ -30,7 +31,7 @@ export function confirmJob(
   const rating = input.rating ?? null;
   return runAction(context, async (action) => {
     const records = await readJob(action, input.jobId, uid, "manager");
-    const { job, providerProfile, actorName } = records;
+    const { job, request, providerProfile, actorName } = records;
     requireActiveJob(records);
     if (job.status === "confirmed") return;
     requireStatus(job, ["completed"]);
@@ -61,5 +62,6 @@ export function confirmJob(
       title: `Work confirmed: ${job.title}`,
       body: `${job.orgName} confirmed your work. You can send the invoice now.`,
     });
+    if (!job.noAccess) notifyRequestFixed(action, request, uid);
   });
 }

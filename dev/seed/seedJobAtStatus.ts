@@ -1,0 +1,105 @@
+import type { JobStatus } from "@commonkeep/domain/jobs/documents";
+import { hasJobReached } from "@commonkeep/domain/jobs/jobState";
+import { DateTime } from "luxon";
+import type { LoginName } from "../logins";
+import { backdateSeed } from "./backdateSeed";
+import {
+  seedApprovedRequest,
+  type ApprovedRequestSeed,
+  type Classification,
+} from "./seedApprovedRequest";
+import type { SeedContext } from "./seedContext";
+import { seedPhoto } from "./seedPhoto";
+
+/** The hours from sending the offer to each status. */
+const STEP_HOURS = {
+  assigned: 0.4,
+  scheduled: 1,
+  in_progress: 22,
+  completed: 23.5,
+  confirmed: 26,
+} satisfies Partial<Record<JobStatus, number>>;
+
+const PLUMBING: Classification = { category: "plumbing", suggestedTrade: "plumber" };
+const DEFAULT_CLASSIFICATIONS: Partial<Record<LoginName, Classification>> = {
+  electrician: { category: "electrical", suggestedTrade: "electrician" },
+  handyman: { category: "doors_windows", suggestedTrade: "handyman" },
+};
+
+interface JobSeed extends ApprovedRequestSeed {
+  status: keyof typeof STEP_HOURS;
+  provider: LoginName;
+  capAmount?: string;
+  /** The manager's note on the offer. */
+  note?: string;
+  /** Defaults to the quarter hour at which the work starts. */
+  visitAt?: Date;
+  completionNotes?: string;
+  completionArtNames?: string[];
+  noAccess?: boolean;
+  rating?: number;
+}
+
+function floorToQuarterHour(instant: Date): Date {
+  const time = DateTime.fromJSDate(instant).startOf("minute");
+  return time.minus({ minutes: time.minute % 15 }).toJSDate();
+}
+
+/**
+ * Takes a new request through the real operations to a job at `status`, and returns the job's id.
+ * The last step happens at the seed's clock, and the earlier ones up to 27 hours before it.
+ */
+export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Promise<string> {
+  const {
+    status,
+    provider,
+    capAmount,
+    note,
+    visitAt,
+    completionNotes,
+    completionArtNames = [],
+    noAccess,
+    rating,
+    ...requestSeed
+  } = jobSeed;
+  const { manager } = requestSeed;
+  const getStepSeed = (step: JobSeed["status"]) =>
+    backdateSeed(seed, STEP_HOURS[status] - STEP_HOURS[step]);
+
+  const offerSeed = backdateSeed(seed, STEP_HOURS[status]);
+  const requestId = await seedApprovedRequest(offerSeed, {
+    classification: DEFAULT_CLASSIFICATIONS[provider] ?? PLUMBING,
+    ...requestSeed,
+  });
+  const {
+    offerIds: [offerId = ""],
+  } = await offerSeed.call(manager, "sendOffers", {
+    requestId,
+    providerIds: [provider],
+    capAmount,
+    note,
+  });
+  const { jobId } = await getStepSeed("assigned").call(provider, "acceptOffer", { offerId });
+
+  if (hasJobReached(jobSeed, "scheduled")) {
+    const startTime = floorToQuarterHour(getStepSeed("in_progress").services.clock.now());
+    await getStepSeed("scheduled").call(provider, "scheduleJob", {
+      jobId,
+      visitAt: (visitAt ?? startTime).toISOString(),
+    });
+  }
+  if (hasJobReached(jobSeed, "in_progress"))
+    await getStepSeed("in_progress").call(provider, "startJob", { jobId });
+  if (hasJobReached(jobSeed, "completed")) {
+    await getStepSeed("completed").call(provider, "completeJob", {
+      jobId,
+      completionPhotoKeys: await Promise.all(
+        completionArtNames.map((artName) => seedPhoto(seed, provider, artName)),
+      ),
+      notes: completionNotes,
+      noAccess,
+    });
+  }
+  if (status === "confirmed") await seed.call(manager, "confirmJob", { jobId, rating });
+  return jobId;
+}
