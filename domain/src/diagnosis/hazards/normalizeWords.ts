@@ -1,0 +1,113 @@
+import { distance } from "fastest-levenshtein";
+
+/** The words whose misspellings are corrected. */
+const KEYWORDS = `alarm arcing backing balcony breaker burning burnt burst busted carbon ceiling
+  collapse collapsed collapsing coming crackling detector dioxide dizzy electric electrical elevator
+  falling feces fire flames flood flooded flooding fumes gas gushing headache hissing inside leak
+  leaking monoxide nauseous odor outlet overflowed overflowing pouring propane rotten septic sewage
+  sewer shocked smell smelling smells smoke smoking smoldering socket spark sparked sparking sparks
+  spraying stuck sulfur toilet trapped water`.split(/\s+/);
+
+/** Real words that are one edit away from a keyword. */
+const DISTINCT_WORDS = new Set(
+  `arching baking banking barking basking boring breaded breaks bumped burned burping buried busied
+  butted cooling coding coping cracking calling comping failing fees fences faces feeling
+  felling filling flamed flakes flares floor floored flooring frames gashing hitting inset lacking leading
+  leaning leaping leaving outset porting pouting purring rotted rotting server sealer
+  shacked sharks smiling snaking sparkle sparkling spanking spares sparing spelling spells swelling swells
+  shells smalls spaying staying straying stocked shocker tapped tripped trapper`.split(/\s+/),
+);
+
+/** Spellings that no general rule finds. */
+const REPLACEMENTS = new Map(
+  Object.entries({
+    c0: "co",
+    c02: "co",
+    co2: "co",
+    gaz: "gas",
+    leek: "leak",
+    leeks: "leaks",
+    lek: "leak",
+    smelt: "smelled",
+    odour: "odor",
+    oder: "odor",
+    sulphur: "sulfur",
+    egss: "eggs",
+    smok: "smoke",
+    smoek: "smoke",
+    smokey: "smoky",
+    smokin: "smoking",
+    firr: "fire",
+    fyre: "fire",
+    flams: "flames",
+    sparx: "sparks",
+    sparcs: "sparks",
+    flud: "flood",
+    fludding: "flooding",
+    fluded: "flooded",
+    watr: "water",
+    wter: "water",
+    wata: "water",
+    brust: "burst",
+    bursted: "burst",
+    suage: "sewage",
+    sewerage: "sewage",
+    suer: "sewer",
+    faeces: "feces",
+    stuk: "stuck",
+    stuc: "stuck",
+    thru: "through",
+    cannot: "cant",
+    rn: "now",
+    bldg: "building",
+    alot: "lots",
+    n: "and",
+  }),
+);
+
+const MIN_TRANSPOSITION_LENGTH = 4;
+const MIN_ONE_EDIT_LENGTH = 6;
+const MIN_TWO_EDIT_LENGTH = 8;
+
+function collapseDoubleLetters(word: string): string {
+  return word.replace(/(.)\1+/g, "$1");
+}
+
+function isTransposition(word: string, keyword: string): boolean {
+  const sortLetters = (text: string) => text.split("").sort().join("");
+  return distance(word, keyword) === 2 && sortLetters(word) === sortLetters(keyword);
+}
+
+function isMisspelling(word: string, keyword: string): boolean {
+  if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 2) return false;
+  if (collapseDoubleLetters(word) === collapseDoubleLetters(keyword)) return true;
+  if (keyword.length >= MIN_TRANSPOSITION_LENGTH && isTransposition(word, keyword)) return true;
+  // A plural is not a misspelling.
+  if (keyword.length < MIN_ONE_EDIT_LENGTH || word === `${keyword}s`) return false;
+  const isLongNoun = keyword.length >= MIN_TWO_EDIT_LENGTH && /(ide|tor)$/.test(keyword);
+  return distance(word, keyword) <= (isLongNoun && !/(ed|ion)$/.test(word) ? 2 : 1);
+}
+
+function correctWord(word: string): string {
+  const replacement = REPLACEMENTS.get(word);
+  if (replacement) return replacement;
+  if (KEYWORDS.includes(word) || DISTINCT_WORDS.has(word)) return word;
+  return KEYWORDS.find((keyword) => isMisspelling(word, keyword)) ?? word;
+}
+
+/**
+ * Returns `text` as lower-case words without apostrophes or accents, separated by single spaces and
+ * with misspelled keywords corrected. A "." token ends a sentence and a "," token a clause.
+ */
+export function normalizeWords(text: string): string {
+  const tokens =
+    text
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[\u0300-\u036f'’`]/g, "")
+      .replace(/[.!?;\n]+/g, " . ")
+      .replace(/[,:()—–]| - /g, " , ")
+      .replace(/\//g, " or ")
+      .match(/[a-z0-9]+|[.,]/g) ?? [];
+  return tokens.map(correctWord).join(" ");
+}
