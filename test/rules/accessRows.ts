@@ -278,5 +278,8 @@ export const ACCESS_ROWS: AccessRow[] = [
     "broadcasts/b",
     "operationResults/r",
     "pushTokenOwners/hash",
+    "invoiceCounters/provider",
+    "payoutAttempts/job",
+    "technicianInvites/org",
   ].map(buildServerOnlyRow),
 ];

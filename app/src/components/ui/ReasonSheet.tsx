@@ -1,4 +1,8 @@
-import { reasonSchema } from "@commonkeep/domain/common/schemas";
+import {
+  createTextSchema,
+  MAX_REASON_LENGTH,
+  reasonSchema,
+} from "@commonkeep/domain/common/schemas";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -8,7 +12,8 @@ import { Sheet } from "./Sheet";
 import { SubmitButton } from "./SubmitButton";
 import { FormTextField } from "./TextField";
 
-const formSchema = z.object({ reason: reasonSchema });
+const requiredReasonSchema = z.object({ reason: reasonSchema });
+const optionalReasonSchema = z.object({ reason: createTextSchema(0, MAX_REASON_LENGTH) });
 
 interface ReasonSheetProps {
   title: string;
@@ -18,6 +23,10 @@ interface ReasonSheetProps {
   /** Common reasons that one tap fills in. */
   suggestions?: readonly string[];
   isDestructive?: boolean;
+  /** Accepts an empty reason. */
+  isOptional?: boolean;
+  /** The field's label; defaults to "Reason". */
+  label?: string;
   /** The sheet closes once this resolves, and keeps the text if it rejects. */
   onSubmit(reason: string): Promise<unknown>;
   onClose(): void;
@@ -30,11 +39,16 @@ export function ReasonSheet({
   confirmLabel,
   suggestions,
   isDestructive = true,
+  isOptional,
+  label,
   onSubmit,
   onClose,
 }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setValue } = useSchemaForm(formSchema, { reason: "" });
+  const { control, handleSubmit, setValue } = useSchemaForm(
+    isOptional ? optionalReasonSchema : requiredReasonSchema,
+    { reason: "" },
+  );
   const submitReason = handleSubmit(async ({ reason }) => {
     await onSubmit(reason);
     onClose();
@@ -63,7 +77,13 @@ export function ReasonSheet({
           ))}
         </Row>
       ) : null}
-      <FormTextField control={control} name="reason" label={t("reason")} multiline />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={label ?? t("reason")}
+        placeholder={isOptional ? t("optional") : undefined}
+        multiline
+      />
     </Sheet>
   );
 }

@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the field without a message, where several fields share one. */
+  isInvalid?: boolean;
   icon?: IconName;
   /** Text inside the box, before the input: "$". */
   prefix?: string;
@@ -27,6 +29,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  isInvalid,
   icon,
   prefix,
   trailing,
@@ -45,7 +48,7 @@ export function TextField({
         style={[
           fieldStyles.box,
           isFocused && fieldStyles.focused,
-          error ? fieldStyles.invalid : null,
+          error || isInvalid ? fieldStyles.invalid : null,
           inputProps.editable === false && fieldStyles.disabled,
         ]}
       >

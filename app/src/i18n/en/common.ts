@@ -16,6 +16,7 @@ export const commonStrings = {
   clearSearch: "Clear search",
   account: "Account and settings",
   reason: "Reason",
+  cannotCall: "This device can't place calls. The number is {{phone}}.",
   decrease: "Decrease {{label}}",
   increase: "Increase {{label}}",
   map: "Map of {{address}}",
