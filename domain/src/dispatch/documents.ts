@@ -1,10 +1,13 @@
 import type { Money } from "../common/money";
 import type { Category, Trade, Urgency } from "../common/trades";
+import type { Diagnosis } from "../diagnosis/documents";
 
 /** The copy of a request that a provider may read. An offer that ends unaccepted loses it. */
 export interface WorkScope {
   description: string;
   likelyCause: string;
+  /** Whether the model or a manager gave `likelyCause`. */
+  likelyCauseSource?: Diagnosis["source"];
   address: string;
   lat: number;
   lng: number;

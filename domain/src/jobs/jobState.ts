@@ -6,9 +6,6 @@ import { JOB_STATUSES, type CapRequest, type Job, type JobSide, type JobStatus }
 export const MAX_REVISIT_COUNT = 10;
 export const MAX_CAP_REQUEST_COUNT = 10;
 
-/** A visit may be entered this long after it began, by a provider who is already on site. */
-const VISIT_BACKDATE_LIMIT_MS = 3_600_000;
-
 export function hasJobReached(job: { status: JobStatus }, status: JobStatus): boolean {
   return JOB_STATUSES.indexOf(job.status) >= JOB_STATUSES.indexOf(status);
 }
@@ -52,10 +49,6 @@ export function findPendingCapRequest(job: Job): CapRequest | undefined {
 export function getPendingAction(job: Job): PendingAction | null {
   if (findPendingCapRequest(job)) return "approve_cap";
   return isAwaitingConfirmation(job) ? "confirm" : null;
-}
-
-export function isVisitTimePast(visitAt: Date, now: Date): boolean {
-  return visitAt.getTime() < now.getTime() - VISIT_BACKDATE_LIMIT_MS;
 }
 
 /** True if `job` has a cap and `amount` exceeds it. */

@@ -7,6 +7,7 @@ import { getRequestState } from "@commonkeep/domain/requests/requestState";
 export const EMPTY_WORK_SCOPE: Record<keyof WorkScope, undefined> = {
   description: undefined,
   likelyCause: undefined,
+  likelyCauseSource: undefined,
   address: undefined,
   lat: undefined,
   lng: undefined,
@@ -19,6 +20,7 @@ export function buildWorkScope(request: MaintenanceRequest, property: Property):
   return {
     description: request.description,
     likelyCause: request.diagnosis?.likelyCause ?? "",
+    likelyCauseSource: request.diagnosis?.source,
     address: property.address,
     lat: property.lat,
     lng: property.lng,

@@ -1,4 +1,5 @@
-import { canScheduleJob, isVisitTimePast } from "@commonkeep/domain/jobs/jobState";
+import { canScheduleJob } from "@commonkeep/domain/jobs/jobState";
+import { isVisitTimePast } from "@commonkeep/domain/jobs/visitTime";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { DateTime } from "luxon";
 import { createRefusal } from "../core/refusals";

@@ -2,11 +2,13 @@ import type { AreaRoutes } from "../../navigation/types";
 import { MatchScreen } from "./MatchScreen";
 import { OfferDetailScreen } from "./OfferDetailScreen";
 import { OwnTechniciansScreen } from "./OwnTechniciansScreen";
+import { ProviderOrganizationsScreen } from "./ProviderOrganizationsScreen";
 
 export type DispatchParams = {
   Match: { requestId: string };
   OfferDetail: { offerId: string };
   OwnTechnicians: undefined;
+  ProviderOrganizations: undefined;
 };
 
 export const dispatchRoutes: AreaRoutes<DispatchParams> = {
@@ -20,5 +22,10 @@ export const dispatchRoutes: AreaRoutes<DispatchParams> = {
     component: OwnTechniciansScreen,
     accountRoutes: ["manager"],
     path: "technicians",
+  },
+  ProviderOrganizations: {
+    component: ProviderOrganizationsScreen,
+    accountRoutes: ["provider"],
+    path: "clients",
   },
 };

@@ -1,0 +1,62 @@
+import type { Offer } from "@commonkeep/domain/dispatch/documents";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { formatAge, joinDetails } from "../../i18n/formatters";
+import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { PressableCard } from "../ui/Card";
+import { Chip } from "../ui/Chip";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { UrgencyChip } from "../ui/UrgencyChip";
+import { formatCap, formatDistance, formatTimeLeft } from "./formatters";
+import { OfferStatusChip } from "./OfferStatusChip";
+
+export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
+  const { t } = useTranslation(["dispatch", "common"]);
+  const navigation = useNavigation();
+  const { status, jobId, urgency, capAmount } = offer;
+  const isOpen = status === "sent";
+  const details = joinDetails(
+    offer.orgName,
+    isOpen ? formatDistance(offer.distanceKm) : formatAge(offer.createdAt, new Date(), true),
+  );
+  const statusText = isOpen
+    ? formatTimeLeft(offer.expiresAt, new Date())
+    : t(`offerStatus.${status}`);
+
+  return (
+    <PressableCard
+      label={joinDetails(
+        offer.title,
+        urgency && t(`common:urgencies.${urgency}`),
+        details,
+        statusText,
+      )}
+      onPress={() =>
+        jobId
+          ? navigation.navigate("JobDetail", { jobId })
+          : navigation.navigate("OfferDetail", { offerId: offer.id })
+      }
+    >
+      <Row>
+        <PhotoThumbnail photoKey={offer.photoKeys?.[0]} size={56} />
+        <Column gap="none" fill>
+          <Text variant="subheading" numberOfLines={2}>
+            {offer.title}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+            {details}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm" wrap>
+        <OfferStatusChip offer={offer} />
+        {isOpen && urgency ? <UrgencyChip urgency={urgency} /> : null}
+        {isOpen && capAmount ? (
+          <Chip label={formatCap(capAmount, offer.currency)} tone="primary" />
+        ) : null}
+      </Row>
+    </PressableCard>
+  );
+});

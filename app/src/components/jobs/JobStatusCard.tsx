@@ -1,0 +1,61 @@
+import { JOB_STATUSES, type Job, type JobSide } from "@commonkeep/domain/jobs/documents";
+import { getJobPhase } from "@commonkeep/domain/jobs/jobPhase";
+import { findPendingCapRequest, isJobTerminated } from "@commonkeep/domain/jobs/jobState";
+import { useTranslation } from "react-i18next";
+import { formatDayAndTime } from "../../i18n/formatters";
+import { Card } from "../ui/Card";
+import { Column } from "../ui/Layout";
+import { Notice } from "../ui/Notice";
+import { StepProgress } from "../ui/ProgressBar";
+import { Text } from "../ui/Text";
+
+/** Where a job stands, and what `side` can expect next. */
+export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
+  const { t } = useTranslation("jobs");
+  const phase = getJobPhase(job);
+  const headline = t(`phases.${phase}.headline`);
+  const isCapAnswerDue = side === "manager" && findPendingCapRequest(job) !== undefined;
+  const nextStep = isCapAnswerDue
+    ? t("cap.nextStep")
+    : t(`phases.${phase}.${side}`, { name: job.providerName });
+
+  if (isJobTerminated(job)) {
+    const { termination } = job;
+    return (
+      <Notice
+        tone={job.cancelledAt ? "warning" : "neutral"}
+        icon="close-circle"
+        title={headline}
+        message={nextStep}
+      >
+        {termination ? (
+          <Text variant="detail">
+            {t("quote", { name: termination.actorName, text: termination.reason })}
+          </Text>
+        ) : null}
+      </Notice>
+    );
+  }
+  return (
+    <Card variant="brand">
+      <Column gap="none">
+        <Text variant="caption" color="onBrandSurfaceSecondary">
+          {job.visitAt
+            ? t("detail.visit", { time: formatDayAndTime(job.visitAt, job.timeZone) })
+            : job.orgName}
+        </Text>
+        <Text role="heading" variant="heading" color="onBrandSurface">
+          {headline}
+        </Text>
+      </Column>
+      <StepProgress
+        onBrand
+        completedCount={JOB_STATUSES.indexOf(job.status) + 1}
+        stepCount={JOB_STATUSES.length}
+      />
+      <Text variant="detail" color="onBrandSurfaceSecondary">
+        {nextStep}
+      </Text>
+    </Card>
+  );
+}
