@@ -2,7 +2,7 @@ import getPort from "get-port";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createWriteStream, existsSync } from "node:fs";
-import { copyFile, mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { bundleFunctions } from "./bundleFunctions";
@@ -26,6 +26,8 @@ interface EmulatorOptions {
   /** Defaults to free ports. */
   ports?: EmulatorPorts;
   host?: string;
+  /** Defaults to the content of firestore.rules. */
+  rulesText?: string;
   /** Data is imported from this directory at the start and exported to it at the end. */
   dataDirectory?: string;
   onLogLine?: (line: string) => void;
@@ -54,10 +56,13 @@ async function findFreePorts(): Promise<EmulatorPorts> {
 async function writeProject(
   directory: string,
   ports: EmulatorPorts,
-  { host = LOOPBACK, functionsEntry }: EmulatorOptions,
+  { host = LOOPBACK, functionsEntry, rulesText }: EmulatorOptions,
 ) {
   if (functionsEntry) await bundleFunctions(functionsEntry, path.join(directory, "functions"));
-  await copyFile(resolveFromRoot("firestore.rules"), path.join(directory, "firestore.rules"));
+  await writeFile(
+    path.join(directory, "firestore.rules"),
+    rulesText ?? (await readFile(resolveFromRoot("firestore.rules"))),
+  );
   const hub = await createEndpoint();
   const config = {
     firestore: { rules: "firestore.rules" },
