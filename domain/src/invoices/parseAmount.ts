@@ -26,10 +26,11 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '’])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d
 /** A separator that could as well mark thousands as decimals. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Maps full-width and Arabic-Indic characters, which some keypads type, to ASCII. */
+/** Maps the full-width and Arabic-Indic characters that some keypads type, and any space, to ASCII. */
 function normalizeCharacters(text: string): string {
   return text
-    .normalize("NFKC")
+    .replace(/[\uff01-\uff5e]/g, (character) => character.normalize("NFKC"))
+    .replace(/\s/g, " ")
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, ".")
     .trim();

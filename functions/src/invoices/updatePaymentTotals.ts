@@ -1,6 +1,7 @@
 import { convertToCents } from "@commonkeep/domain/invoices/conversions";
 import { UNPAID_PERIOD, type Invoice } from "@commonkeep/domain/invoices/documents";
 import { isInvoiceOwed } from "@commonkeep/domain/invoices/invoiceFields";
+import { getMonth } from "@commonkeep/domain/invoices/paymentPeriods";
 import { FieldValue } from "firebase-admin/firestore";
 import { getReference } from "../core/documents";
 import type { Action } from "../core/runAction";
@@ -52,7 +53,7 @@ export function updatePaymentTotals(
   }
   if (invoice.paidDate && !previous?.paidDate) {
     const increments = createIncrements(convertToCents(invoice.total), 1);
-    incrementTotals(action, invoice, invoice.paidDate.slice(0, "yyyy-mm".length), increments, {
+    incrementTotals(action, invoice, getMonth(invoice.paidDate), increments, {
       properties: { [invoice.propertyId]: { name: invoice.propertyName, ...increments } },
       providers: { [invoice.providerId]: { name: invoice.businessName, ...increments } },
     });
