@@ -32,7 +32,9 @@ const STYLES = `
 `;
 
 function formatDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone, locale: "en-US" }).toFormat("MMMM d, yyyy");
+  return DateTime.fromJSDate(instant, { zone: timeZone })
+    .setLocale("en-US")
+    .toFormat("MMMM d, yyyy");
 }
 
 function renderParagraph(text: string | null | false, className = ""): string {

@@ -51,7 +51,7 @@ function markPaid(
   updateJob(
     action,
     records,
-    { status: "paid", voidedAt: null },
+    { status: "paid", voidedAt: null, termination: undefined },
     { status: "closed", timelineEntry: { event: "paid", actorName } },
   );
   return writeInvoice(

@@ -4,11 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAmountParser } from "../../hooks/invoices/useAmountParser";
 import { TextField, type TextFieldProps } from "../ui/TextField";
 import { getCurrencySymbol } from "./getCurrencySymbol";
-
-export const MAX_AMOUNT_TEXT_LENGTH = 20;
-
-/** Text whose value nobody could misread. */
-const PLAIN_AMOUNT = /^(0|[1-9]\d*)(\.\d{0,2})?$/;
+import { isPlainNumber, NUMBER_INPUT_PROPS } from "./numberInput";
 
 interface AmountFieldProps extends TextFieldProps {
   value: string;
@@ -23,20 +19,17 @@ export function AmountField({ value, currency, error, hint, ...props }: AmountFi
   const parsed = parseAmount(value);
   const parseError = isFocused || parsed.error === "required" ? undefined : parsed.error;
   const reading =
-    parsed.value && !PLAIN_AMOUNT.test(value)
+    parsed.value && !isPlainNumber(value)
       ? t("readAs", { value: formatMoney(parsed.value, currency) })
       : undefined;
 
   return (
     <TextField
+      {...NUMBER_INPUT_PROPS}
       placeholder="0.00"
       {...props}
       value={value}
       prefix={getCurrencySymbol(currency)}
-      keyboardType="decimal-pad"
-      returnKeyType="done"
-      textAlign="right"
-      maxLength={MAX_AMOUNT_TEXT_LENGTH}
       hint={reading ?? hint}
       error={error ?? parseError}
       onFocus={() => setIsFocused(true)}

@@ -1,6 +1,32 @@
-import { TabHeader } from "../../components/ui/Headers";
+import { useTranslation } from "react-i18next";
+import { selectInvoice } from "../../api/invoices";
+import { InvoiceView } from "../../components/invoices/InvoiceView";
+import { StackHeader } from "../../components/ui/Headers";
+import { QueryFallback } from "../../components/ui/QueryView";
 import { Screen } from "../../components/ui/Screen";
+import { useLiveDocument } from "../../hooks/useLiveQuery";
+import { useSession } from "../../hooks/useSession";
+import { useRouteParams } from "../../navigation/useRouteParams";
 
 export function InvoiceDetailScreen() {
-  return <Screen header={<TabHeader title="InvoiceDetail" />}>{null}</Screen>;
+  const { t } = useTranslation("invoices");
+  const { invoiceId } = useRouteParams<"InvoiceDetail">();
+  const { uid } = useSession();
+  const result = useLiveDocument(selectInvoice(invoiceId));
+  const invoice = result.data;
+
+  if (!invoice) {
+    return (
+      <Screen header={<StackHeader title={t("detail.fallbackTitle")} />}>
+        <QueryFallback query={result} skeleton="detail" />
+      </Screen>
+    );
+  }
+  return (
+    <InvoiceView
+      key={`${invoice.id}/${invoice.revision}`}
+      invoice={invoice}
+      side={invoice.providerId === uid ? "provider" : "manager"}
+    />
+  );
 }

@@ -2,11 +2,13 @@ import type { AreaRoutes } from "../../navigation/types";
 import { InvoiceDetailScreen } from "./InvoiceDetailScreen";
 import { InvoiceEditorScreen } from "./InvoiceEditorScreen";
 import { PaymentsScreen } from "./PaymentsScreen";
+import { PaymentTotalsScreen } from "./PaymentTotalsScreen";
 
 export type InvoiceParams = {
   InvoiceEditor: { jobId: string };
   InvoiceDetail: { invoiceId: string };
   Payments: undefined;
+  PaymentTotals: undefined;
 };
 
 export const invoiceRoutes: AreaRoutes<InvoiceParams> = {
@@ -21,4 +23,9 @@ export const invoiceRoutes: AreaRoutes<InvoiceParams> = {
     path: "invoices/:invoiceId",
   },
   Payments: { component: PaymentsScreen, accountRoutes: ["manager"], path: "payments" },
+  PaymentTotals: {
+    component: PaymentTotalsScreen,
+    accountRoutes: ["manager"],
+    path: "payments/totals",
+  },
 };
