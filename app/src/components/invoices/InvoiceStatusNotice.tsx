@@ -10,7 +10,7 @@ import { getDisplayStatus } from "./InvoiceStatusChip";
 export function InvoiceStatusNotice({ invoice, side }: { invoice: Invoice; side: JobSide }) {
   const { t } = useTranslation("invoices");
   const lastEntry = invoice.history.at(-1);
-  const name = lastEntry?.actorName;
+  const name = lastEntry?.actorName ?? "";
   const reason = lastEntry?.reason ?? undefined;
 
   switch (getDisplayStatus(invoice)) {
@@ -72,7 +72,7 @@ export function InvoiceStatusNotice({ invoice, side }: { invoice: Invoice; side:
       return (
         <Notice tone="primary" title={t("notices.paid.title", { date })}>
           <Text variant="detail" selectable>
-            {t("notices.paid.reference", { reference: invoice.paymentId })}
+            {t("notices.paid.reference", { reference: invoice.paymentId ?? "" })}
           </Text>
         </Notice>
       );

@@ -54,7 +54,7 @@ export function InvoicesScreen() {
             <EarningsCard />
             {providerProfile?.payoutReady ? null : <PayoutAccountCard />}
             <JobsToInvoice />
-            <SegmentedControl
+            <SegmentedControl<ProviderInvoiceFilter>
               options={FILTERS.map((value) => ({ value, label: t(`list.filters.${value}`) }))}
               value={filter}
               onChange={setFilter}

@@ -97,7 +97,7 @@ export function PaymentTotalsScreen() {
               />
               {summary.months.length > 1 ? <MonthlyChart months={summary.months} /> : null}
             </Card>
-            <SegmentedControl
+            <SegmentedControl<Grouping>
               options={GROUPINGS.map((value) => ({ value, label: t(`totals.groupings.${value}`) }))}
               value={grouping}
               onChange={setGrouping}

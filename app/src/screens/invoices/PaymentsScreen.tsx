@@ -65,7 +65,11 @@ export function PaymentsScreen() {
             {funding.status === "ready" ? (
               <FundingAccountCard orgId={orgId} account={funding.data} />
             ) : null}
-            <SegmentedControl options={options} value={filter} onChange={setFilter} />
+            <SegmentedControl<PaymentFilter>
+              options={options}
+              value={filter}
+              onChange={setFilter}
+            />
           </>
         }
         empty={{
