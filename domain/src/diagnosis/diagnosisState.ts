@@ -1,5 +1,6 @@
 import type { Category, Trade } from "../common/trades";
 import type { MaintenanceRequest, RequestStatus } from "../requests/documents";
+import { isRequestOpen } from "../requests/requestState";
 import type { Classification, DiagnosisStatus } from "./documents";
 
 /** The one deadline of a diagnosis, retries included. */
@@ -59,4 +60,10 @@ export function listChangedFields(
   after: Classification,
 ): (keyof Classification)[] {
   return CLASSIFICATION_FIELDS.filter((field) => before[field] !== after[field]);
+}
+
+/** True until a technician starts work or the request ends. */
+export function isAwaitingRepair({ status, job }: MaintenanceRequest): boolean {
+  if (!isRequestOpen(status)) return false;
+  return !job || job.status === "assigned" || job.status === "scheduled" || job.noAccess;
 }

@@ -1,10 +1,13 @@
+import type { ProfileSection } from "../../hooks/providers/useProviderForm";
 import type { AreaRoutes } from "../../navigation/types";
+import { ProviderProfileEditorScreen } from "./ProviderProfileEditorScreen";
 import { ProviderProfileScreen } from "./ProviderProfileScreen";
 import { ProviderSetupScreen } from "./ProviderSetupScreen";
 
 export type ProviderParams = {
   ProviderSetup: undefined;
   ProviderProfile: undefined;
+  ProviderProfileEditor: { section: ProfileSection };
 };
 
 export const providerRoutes: AreaRoutes<ProviderParams> = {
@@ -17,5 +20,10 @@ export const providerRoutes: AreaRoutes<ProviderParams> = {
     component: ProviderProfileScreen,
     accountRoutes: ["provider"],
     path: "business-profile",
+  },
+  ProviderProfileEditor: {
+    component: ProviderProfileEditorScreen,
+    accountRoutes: ["provider"],
+    path: "business-profile/:section",
   },
 };

@@ -1,0 +1,39 @@
+import { TRADES, type Trade } from "@commonkeep/domain/common/trades";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ProviderForm } from "../../hooks/providers/useProviderForm";
+import { ChoiceChips } from "../ui/ChoiceChips";
+import { FormTextField } from "../ui/TextField";
+
+export function BusinessFields({ form: { control, clearErrors } }: { form: ProviderForm }) {
+  const { t } = useTranslation(["providers", "common"]);
+  const { field: trades, fieldState } = useController({ control, name: "trades" });
+
+  function toggleTrade(trade: Trade) {
+    const otherTrades = trades.value.filter((other) => other !== trade);
+    trades.onChange(trades.value.includes(trade) ? otherTrades : [...otherTrades, trade]);
+    clearErrors("trades");
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="businessName"
+        label={t("fields.businessName")}
+        hint={t("fields.businessNameHint")}
+        onChange={() => clearErrors("businessName")}
+        autoCapitalize="words"
+        textContentType="organizationName"
+        returnKeyType="done"
+      />
+      <ChoiceChips
+        label={t("fields.trades")}
+        options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`) }))}
+        selection={trades.value}
+        onSelect={toggleTrade}
+        error={fieldState.error?.message}
+      />
+    </>
+  );
+}
