@@ -10,9 +10,9 @@ import type { FirebaseClient } from "./client";
 import { getErrorReason } from "./errors";
 import { defineDocument, defineQuery, type Filter } from "./queries";
 
-export type OutgoingMessage = Pick<Message, "id" | "senderId" | "text" | "photoKeys">;
+type OutgoingMessage = Pick<Message, "id" | "senderId" | "text" | "photoKeys">;
 
-export interface ThreadFilter {
+interface ThreadFilter {
   kind?: Thread["kind"];
   isUnreadOnly?: boolean;
   /** From `parseSearchText`. */
@@ -58,6 +58,16 @@ export function selectReadMarkers(threadId: string) {
   return defineQuery("readMarkers", {
     parentPath: `threads/${threadId}`,
     orderBy: [["readAt", "desc"]],
+  });
+}
+
+/** A query, because the rules deny a read of a relation that does not exist. */
+export function selectProviderRelation(orgId: string, providerId: string) {
+  return defineQuery("providerRelations", {
+    where: [
+      ["orgId", "==", orgId],
+      ["providerId", "==", providerId],
+    ],
   });
 }
 

@@ -1,3 +1,4 @@
+import { detectHazards } from "@commonkeep/domain/diagnosis/detectHazards";
 import type { Message, Thread } from "@commonkeep/domain/messages/documents";
 import { buildMessagePreview } from "@commonkeep/domain/messages/messagePreview";
 import { getMembershipReference } from "../core/authorization";
@@ -10,11 +11,12 @@ import { getMessageNotificationId, getReadMarkerReference } from "./references";
 function describeMessage(thread: Thread, message: Message) {
   const { text, photoCount } = buildMessagePreview(message);
   const senderName = thread.participantNames[message.senderId];
-  return {
-    kind: "messages" as const,
-    title: [senderName, thread.jobTitle].filter(Boolean).join(" · "),
-    body: text || (photoCount === 1 ? "Sent a photo" : `Sent ${photoCount} photos`),
-  };
+  const body = text || (photoCount === 1 ? "Sent a photo" : `Sent ${photoCount} photos`);
+  // A resident's report of a hazard must reach a manager who has muted messages.
+  if (message.senderId === thread.memberId && detectHazards(message.text).length > 0)
+    return { kind: "emergency" as const, title: `Possible emergency · ${senderName}`, body };
+  const title = [senderName, thread.jobTitle].filter(Boolean).join(" · ");
+  return { kind: "messages" as const, title, body };
 }
 
 function notifyParticipant(context: ServerContext, thread: Thread, message: Message, uid: string) {

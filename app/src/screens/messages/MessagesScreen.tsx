@@ -1,6 +1,7 @@
-import { TabHeader } from "../../components/ui/Headers";
-import { Screen } from "../../components/ui/Screen";
+import { MemberChat } from "../../components/messages/MemberChat";
+import { ThreadInbox } from "../../components/messages/ThreadInbox";
+import { useSession } from "../../hooks/useSession";
 
 export function MessagesScreen() {
-  return <Screen header={<TabHeader title="Messages" />}>{null}</Screen>;
+  return useSession().membership?.role === "member" ? <MemberChat /> : <ThreadInbox />;
 }

@@ -1,0 +1,75 @@
+import type { ChatRow } from "@commonkeep/domain/messages/chatRows";
+import type { Thread } from "@commonkeep/domain/messages/documents";
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { useCreateRequestFromChat } from "../../hooks/messages/useCreateRequestFromChat";
+import { showToast } from "../../stores/overlayStore";
+import { ActionSheet, type SheetAction } from "../ui/ActionSheet";
+import { splitLinks } from "./splitLinks";
+
+const MAX_LINK_ACTION_COUNT = 3;
+
+interface MessageActionsSheetProps {
+  row: ChatRow;
+  thread: Thread | undefined;
+  onReport(): void;
+  onDiscard(): void;
+  onClose(): void;
+}
+
+export function MessageActionsSheet({ row, thread, ...handlers }: MessageActionsSheetProps) {
+  const { t } = useTranslation("messages");
+  const createRequest = useCreateRequestFromChat(thread);
+  const { message, deliveryStatus } = row;
+
+  async function copyText() {
+    await setStringAsync(message.text);
+    showToast(t("actions.copied"));
+  }
+
+  // A screen reader cannot reach a link inside a bubble, so each is repeated here.
+  const linkActions = splitLinks(message.text).flatMap(({ text, url }): SheetAction[] => {
+    if (!url) return [];
+    const isPhoneNumber = url.startsWith("tel:");
+    const label = t(isPhoneNumber ? "actions.call" : "actions.openLink", { text });
+    const icon = isPhoneNumber ? "call-outline" : "open-outline";
+    return [{ label, icon, onPress: () => Linking.openURL(url) }];
+  });
+
+  return (
+    <ActionSheet
+      title={t("messageActions")}
+      onClose={handlers.onClose}
+      actions={[
+        createRequest !== undefined &&
+          message.senderId === thread?.memberId && {
+            label: t("actions.createRequest"),
+            icon: "construct-outline",
+            onPress: () => createRequest(message),
+          },
+        message.text !== "" && {
+          label: t("actions.copy"),
+          icon: "copy-outline",
+          onPress: copyText,
+        },
+        ...linkActions.slice(0, MAX_LINK_ACTION_COUNT),
+        deliveryStatus === null && {
+          label: t("actions.report"),
+          icon: "flag-outline",
+          isDestructive: true,
+          requiresNetwork: true,
+          onPress: handlers.onReport,
+        },
+        deliveryStatus === "failed" && {
+          label: t("actions.discard"),
+          icon: "trash-outline",
+          isDestructive: true,
+          // Offline, the write may still be queued and would go out after the reconnect.
+          requiresNetwork: true,
+          onPress: handlers.onDiscard,
+        },
+      ]}
+    />
+  );
+}

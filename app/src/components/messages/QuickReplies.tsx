@@ -1,0 +1,42 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { spacing } from "../../theme/scales";
+import { ChoiceChip } from "../ui/ChoiceChips";
+
+const REPLY_NAMES = ["onMyWay", "runningLate", "arrived", "needAccess"] as const;
+/** A second tap on the same reply within this time is a slip. */
+const REPEAT_INTERVAL_MS = 3000;
+
+/** A technician's common messages, each sent with one tap. */
+export function QuickReplies({ onSend }: { onSend(text: string): void }) {
+  const { t } = useTranslation("messages");
+  const lastReplyRef = useRef({ text: "", sentAtMs: 0 });
+
+  function sendReply(text: string) {
+    const lastReply = lastReplyRef.current;
+    if (lastReply.text === text && Date.now() - lastReply.sentAtMs < REPEAT_INTERVAL_MS) return;
+    lastReplyRef.current = { text, sentAtMs: Date.now() };
+    onSend(text);
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      {REPLY_NAMES.map((name) => {
+        const text = t(`quickReplies.${name}`);
+        return <ChoiceChip key={name} label={text} onPress={() => sendReply(text)} />;
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { useAttachPushToken } from "../../hooks/notifications/useAttachPushToken";
+import { useIsAppActive } from "../../hooks/notifications/useIsAppActive";
+import { useServices } from "../../services/useServices";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { Notice } from "../ui/Notice";
+
+/** Explains that pushes are off and offers to turn them on. Renders nothing while they are permitted. */
+export function PushPermissionNotice() {
+  const { t } = useTranslation(["notifications", "common"]);
+  const { permission } = useServices().pushRegistrar;
+  const attachPushToken = useAttachPushToken();
+  const isActive = useIsAppActive();
+  const [state, setState] = useState({ granted: true, canAskAgain: true });
+
+  // Returning from Settings makes the app active again.
+  useEffect(() => {
+    if (isActive) void permission.getState().then(setState);
+  }, [permission, isActive]);
+
+  async function requestPermission() {
+    setState(await permission.request());
+    await attachPushToken();
+  }
+
+  if (state.granted) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off"
+      title={t("refusal.title")}
+      message={t("refusal.message")}
+    >
+      <Row>
+        <Button
+          compact
+          label={t(state.canAskAgain ? "refusal.turnOn" : "common:permissions.openSettings")}
+          onPress={state.canAskAgain ? requestPermission : () => Linking.openSettings()}
+        />
+      </Row>
+    </Notice>
+  );
+}

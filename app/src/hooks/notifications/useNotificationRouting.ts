@@ -1,0 +1,88 @@
+import type { NotificationTarget } from "@commonkeep/domain/notifications/documents";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { markNotificationsRead } from "../../api/notifications";
+import { getAccountRoute } from "../../navigation/getAccountRoute";
+import { ROUTES } from "../../navigation/routes";
+import { useServices } from "../../services/useServices";
+import {
+  openNotification,
+  useNotificationStore,
+  type NotificationTap,
+} from "../../stores/notificationStore";
+import { setActiveOrganization } from "../../stores/preferencesStore";
+import { useSession } from "../useSession";
+
+/** The screen of each target type, and the parameter that takes the target's id. Null opens the tabs. */
+const DESTINATIONS: Record<
+  NotificationTarget["type"],
+  { name: keyof typeof ROUTES; idParam?: string } | null
+> = {
+  request: { name: "RequestDetail", idParam: "requestId" },
+  offer: { name: "OfferDetail", idParam: "offerId" },
+  job: { name: "JobDetail", idParam: "jobId" },
+  invoice: { name: "InvoiceDetail", idParam: "invoiceId" },
+  thread: { name: "Chat", idParam: "threadId" },
+  announcement: { name: "AnnouncementDetail", idParam: "announcementId" },
+  event: { name: "EventDetail", idParam: "eventId" },
+  inspection: { name: "InspectionDetail", idParam: "inspectionId" },
+  booking: { name: "MyBookings" },
+  membership: { name: "People" },
+  providerProfile: { name: "ProviderProfile" },
+  organization: null,
+};
+
+/** Opens the screen of each tapped push, banner or row, first switching to its organization. */
+export function useNotificationRouting(): void {
+  const navigation = useNavigation();
+  const { firebase, pushRegistrar } = useServices();
+  const session = useSession();
+  const pendingTap = useNotificationStore((state) => state.pendingTap);
+
+  useEffect(
+    () =>
+      pushRegistrar.subscribeToTaps(({ notificationId, userId, orgId, targetType, targetId }) =>
+        openNotification({
+          userId,
+          orgId: orgId || null,
+          target: { type: targetType, id: targetId },
+          unreadIds: [notificationId],
+        }),
+      ),
+    [pushRegistrar],
+  );
+
+  function openTarget({ type, id }: NotificationTarget): void {
+    const destination = DESTINATIONS[type];
+    if (
+      !destination ||
+      !ROUTES[destination.name].accountRoutes.includes(getAccountRoute(session))
+    ) {
+      navigation.navigate("Tabs", undefined, { pop: true });
+      return;
+    }
+    const params = destination.idParam ? { [destination.idParam]: id } : undefined;
+    // `navigate` would reuse an open screen of the same name, along with its unsaved state.
+    navigation.dispatch(StackActions.push(destination.name, params));
+  }
+
+  const handleTap = useEffectEvent(({ userId, orgId, target, unreadIds }: NotificationTap) => {
+    const { uid, organization, memberships } = session;
+    const isOwnTap = userId === uid;
+    const membership = memberships.find((candidate) => candidate.orgId === orgId);
+    if (isOwnTap && membership && membership.orgId !== organization?.id) {
+      // The tap stays pending, and the other organization's navigator handles it.
+      setActiveOrganization(uid, membership.orgId);
+      return;
+    }
+    useNotificationStore.setState({ pendingTap: null });
+    if (!isOwnTap) return;
+    openTarget(target);
+    // After a failure the notification merely stays unread.
+    markNotificationsRead(firebase, uid, unreadIds).catch(() => undefined);
+  });
+
+  useEffect(() => {
+    if (pendingTap) handleTap(pendingTap);
+  }, [pendingTap]);
+}
