@@ -9,6 +9,7 @@ import { getAuth } from "firebase-admin/auth";
 import type { Query } from "firebase-admin/firestore";
 import { Duration, type DurationLikeObject } from "luxon";
 import { createDevContext } from "../functions/createDevContext";
+import { keywordDiagnosisModel } from "../functions/keywordDiagnosisModel";
 import { TEST_LOGINS, type LoginName } from "../logins";
 import { DEV_PROJECT_ID } from "../settings";
 
@@ -17,6 +18,8 @@ export function createSeedContext() {
   const app = initializeApp({ projectId: DEV_PROJECT_ID });
   const context: ServerContext = createDevContext(app);
   const { firestore, services } = context;
+  // The seed never calls a real model, even if one is configured.
+  services.diagnosisModel = keywordDiagnosisModel;
 
   return {
     ...context,

@@ -281,5 +281,6 @@ export const ACCESS_ROWS: AccessRow[] = [
     "invoiceCounters/provider",
     "payoutAttempts/job",
     "technicianInvites/org",
+    "requestCounters/org",
   ].map(buildServerOnlyRow),
 ];

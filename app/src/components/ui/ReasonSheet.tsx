@@ -45,7 +45,7 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setValue } = useSchemaForm(
+  const { control, handleSubmit, setValue, formState } = useSchemaForm(
     isOptional ? optionalReasonSchema : requiredReasonSchema,
     { reason: "" },
   );
@@ -58,6 +58,7 @@ export function ReasonSheet({
       title={title}
       subtitle={subtitle}
       onClose={onClose}
+      hasUnsavedEdits={formState.isDirty}
       footer={
         <SubmitButton
           label={confirmLabel}

@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { confirmDiscard } from "../../hooks/useDiscardGuard";
 import { removeLayer, setLayer } from "../../stores/overlayStore";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
@@ -16,18 +17,25 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** Asks before a dismissal loses typed text. */
+  hasUnsavedEdits?: boolean;
   /** The primary action; it stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-function SheetFrame({ title, subtitle, onClose, footer, children }: SheetProps) {
+function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  async function dismissSheet() {
+    if (!hasUnsavedEdits || (await confirmDiscard())) onClose();
+  }
+
   return (
     <>
-      <Backdrop onDismiss={onClose} />
+      <Backdrop onDismiss={dismissSheet} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-Math.max(insets.bottom - spacing.md, 0)}
@@ -35,7 +43,7 @@ function SheetFrame({ title, subtitle, onClose, footer, children }: SheetProps) 
       >
         <Animated.View
           entering={SlideInDown.duration(240)}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={dismissSheet}
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
         >
           <View style={styles.handle} />
@@ -50,7 +58,7 @@ function SheetFrame({ title, subtitle, onClose, footer, children }: SheetProps) 
                 </Text>
               ) : null}
             </Column>
-            <IconButton label={t("close")} icon="close" variant="plain" onPress={onClose} />
+            <IconButton label={t("close")} icon="close" variant="plain" onPress={dismissSheet} />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
