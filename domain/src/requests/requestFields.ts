@@ -29,8 +29,9 @@ export function isHandledExternally(request: MaintenanceRequest): boolean {
   );
 }
 
-/** True once a manager has confirmed the work or closed the request as fixed. */
+/** True once a manager has confirmed the work or closed the request as fixed. A visit without access fixes nothing. */
 export function isRequestFixed({ closedAsFixed, job }: MaintenanceRequest): boolean {
   if (closedAsFixed) return true;
-  return job ? JOB_STATUSES.indexOf(job.status) >= JOB_STATUSES.indexOf("confirmed") : false;
+  if (!job || job.noAccess) return false;
+  return JOB_STATUSES.indexOf(job.status) >= JOB_STATUSES.indexOf("confirmed");
 }

@@ -30,21 +30,23 @@ export const requestFormValuesSchema = z.object({
 });
 export type RequestFormValues = z.infer<typeof requestFormValuesSchema>;
 
+const typedPhoneSchema = z.string().pipe(optionalPhoneSchema as z.ZodType<string | null, string>);
+
 /** The limits are those of `firestore.rules`. */
 export const requestFormSchema = requestFormValuesSchema
   .extend({
     unit: z.string().max(MAX_UNIT_LENGTH),
     contactName: createTextSchema(0, 80),
-    contactPhone: optionalPhoneSchema,
+    contactPhone: typedPhoneSchema,
     locationInUnit: createTextSchema(0, 80),
     description: createTextSchema(0, 2000).min(10, "description_too_short"),
     entryNotes: createTextSchema(0, 500),
-    phone: optionalPhoneSchema,
+    phone: typedPhoneSchema,
   })
   .superRefine((form, context) => {
     const { subject, phoneSharingPermitted } = form;
     const isRequired = {
-      propertyId: subject !== "resident",
+      propertyId: subject === "property" || subject === "contact",
       residentId: subject === "resident",
       contactName: subject === "contact",
       contactPhone: subject === "contact" && phoneSharingPermitted,

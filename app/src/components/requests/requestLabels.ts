@@ -42,8 +42,8 @@ export function getManagerStatus(request: MaintenanceRequest): ChipProps {
     return { label: t(`pendingActions.${pendingAction ?? "review"}`), tone };
   }
   if (job?.status === "paid") return { label: t("managerStages.paid"), tone: "primary" };
-  if (stage === "fixed" && status !== "closed") {
-    const key = job?.status === "invoiced" ? "invoiced" : "awaitingInvoice";
+  if ((job?.status === "confirmed" || job?.status === "invoiced") && status !== "closed") {
+    const key = job.status === "invoiced" ? "invoiced" : "awaitingInvoice";
     return { label: t(`managerStages.${key}`), tone: "neutral" };
   }
   if (stage === "offered" || stage === "external" || stage === "rejected" || stage === "duplicate")

@@ -1,18 +1,8 @@
+import type { RequestPrefill } from "../../hooks/requests/requestDraft";
 import type { AreaRoutes } from "../../navigation/types";
 import { MyRequestsScreen } from "./MyRequestsScreen";
 import { NewRequestScreen } from "./NewRequestScreen";
 import { RequestDetailScreen } from "./RequestDetailScreen";
-
-/** Values that another screen hands to the request form. */
-export interface RequestPrefill {
-  propertyId?: string;
-  unit?: string;
-  /** The member for whom a manager files the request. */
-  residentId?: string;
-  locationInUnit?: string;
-  description?: string;
-  photoKeys?: string[];
-}
 
 export type RequestParams = {
   NewRequest: { prefill?: RequestPrefill } | undefined;

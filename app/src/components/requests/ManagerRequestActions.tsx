@@ -1,0 +1,105 @@
+import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
+import { isHandledExternally } from "@commonkeep/domain/requests/requestFields";
+import { getRequestState } from "@commonkeep/domain/requests/requestState";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useOperation } from "../../hooks/useOperation";
+import { showToast } from "../../stores/overlayStore";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { SubmitButton } from "../ui/SubmitButton";
+import { Text } from "../ui/Text";
+import type { RequestSheetName } from "./RequestSheets";
+
+interface ManagerRequestActionsProps {
+  request: MaintenanceRequest;
+  onOpenSheet(sheetName: RequestSheetName): void;
+}
+
+export function hasManagerActions(request: MaintenanceRequest): boolean {
+  return getRequestState(request).pendingAction !== null || isHandledExternally(request);
+}
+
+function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
+  const { t } = useTranslation("requests");
+  const navigation = useNavigation();
+  const approveRequest = useOperation("approveRequest");
+  const requestId = request.id;
+  const isClassified = request.status === "diagnosed";
+
+  async function approve() {
+    await approveRequest({ requestId });
+    showToast(t("detail.approved"));
+  }
+
+  return (
+    <>
+      {isClassified ? null : (
+        <Text variant="detail" color="textSecondary" align="center">
+          {t("detail.approveHint")}
+        </Text>
+      )}
+      <Row gap="sm" align="stretch">
+        <SubmitButton
+          variant="secondary"
+          label={t("detail.reject")}
+          onPress={() => onOpenSheet("reject")}
+        />
+        <SubmitButton fill label={t("detail.approve")} disabled={!isClassified} onPress={approve} />
+        <Button
+          disabled
+          label={t("detail.match")}
+          hint={t("detail.matchHint")}
+          onPress={() => navigation.navigate("Match", { requestId })}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** The footer of a manager's request detail: the step that the request is waiting for. */
+export function ManagerRequestActions(props: ManagerRequestActionsProps) {
+  const { t } = useTranslation("requests");
+  const navigation = useNavigation();
+  const { request, onOpenSheet } = props;
+  const { pendingAction, job } = getRequestState(request);
+
+  switch (pendingAction) {
+    case "review":
+      return <ReviewActions {...props} />;
+    case "dispatch":
+    case "redispatch":
+      return (
+        <Row gap="sm" align="stretch">
+          <SubmitButton
+            fill
+            variant="secondary"
+            label={t("external.shortAction")}
+            onPress={() => onOpenSheet("external")}
+          />
+          <SubmitButton
+            fill
+            label={t("detail.match")}
+            onPress={() => navigation.navigate("Match", { requestId: request.id })}
+          />
+        </Row>
+      );
+    case "approve_cap":
+    case "confirm":
+      return (
+        <Button
+          label={t(`detail.jobActions.${pendingAction}`)}
+          onPress={() => job && navigation.navigate("JobDetail", { jobId: job.id })}
+        />
+      );
+    case "pay":
+      return (
+        <Button
+          label={t("detail.reviewInvoice")}
+          onPress={() => job && navigation.navigate("InvoiceDetail", { invoiceId: job.id })}
+        />
+      );
+    case null:
+      return <SubmitButton label={t("markFixed.title")} onPress={() => onOpenSheet("markFixed")} />;
+  }
+}

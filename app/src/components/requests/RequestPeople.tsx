@@ -1,0 +1,100 @@
+import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
+import { getResidentId } from "@commonkeep/domain/requests/requestFields";
+import { useTranslation } from "react-i18next";
+import { useOpenChat } from "../../hooks/messages/useOpenChat";
+import { useCommunity } from "../../hooks/useSession";
+import { joinDetails } from "../../i18n/formatters";
+import { callPhoneNumber } from "../../services/callPhoneNumber";
+import { useIsOffline } from "../../stores/sessionStore";
+import { Avatar } from "../ui/Avatar";
+import { IconButton } from "../ui/IconButton";
+import { ListGroup, ListRow } from "../ui/ListRow";
+
+function ContactRow({ name, phone }: { name: string; phone: string | undefined }) {
+  const { t } = useTranslation("requests");
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={40} />}
+      title={name}
+      subtitle={joinDetails(phone, t("detail.contact"))}
+      trailing={
+        phone ? (
+          <IconButton
+            label={t("detail.call", { name })}
+            icon="call-outline"
+            onPress={() => callPhoneNumber(phone)}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+function ResidentRow({ request, name }: { request: MaintenanceRequest; name: string }) {
+  const { t } = useTranslation("requests");
+  const { orgId, organization } = useCommunity();
+  const openChat = useOpenChat();
+  const isOffline = useIsOffline();
+  const memberId = getResidentId(request);
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={40} />}
+      title={name}
+      subtitle={request.propertyName}
+      trailing={
+        organization.managerIds.includes(memberId) ? null : (
+          <IconButton
+            label={t("detail.messageResident", { name })}
+            icon="chatbubble-outline"
+            disabled={isOffline}
+            onPress={() => openChat({ orgId, memberId })}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Whose request it is, who filed it, and how a technician gets in. */
+export function RequestPeople({ request }: { request: MaintenanceRequest }) {
+  const { t } = useTranslation("requests");
+  const { isManager } = useCommunity();
+  const { contactName, reporterName, entryPermitted, entryNotes, phoneSharingPermitted } = request;
+  const residentName = request.residentName ?? reporterName;
+  const isFiledForOther = Boolean(contactName) || getResidentId(request) !== request.reporterId;
+  const entryTitle = t(entryPermitted ? "detail.entryPermitted" : "detail.entryNotPermitted");
+
+  const rows = [
+    isManager && contactName && (
+      <ContactRow key="contact" name={contactName} phone={request.contactPhone} />
+    ),
+    isManager && !contactName && residentName && (
+      <ResidentRow key="resident" request={request} name={residentName} />
+    ),
+    isFiledForOther && reporterName && (
+      <ListRow
+        key="filer"
+        icon="create-outline"
+        title={t("detail.filedBy", { name: reporterName })}
+      />
+    ),
+    (request.unit || entryNotes) && (
+      <ListRow
+        key="entry"
+        icon="key-outline"
+        title={request.unit ? entryTitle : t("detail.access")}
+        subtitle={entryNotes}
+      />
+    ),
+    phoneSharingPermitted && (
+      <ListRow
+        key="phone"
+        icon="call-outline"
+        title={t("detail.phoneShared")}
+        subtitle={t("detail.phoneSharedDetail")}
+      />
+    ),
+  ].filter(Boolean);
+
+  return rows.length > 0 ? <ListGroup>{rows}</ListGroup> : null;
+}
