@@ -1,3 +1,150 @@
+import { DateTime } from "luxon";
+import { backdateSeed } from "./backdateSeed";
 import type { SeedContext } from "./seedContext";
+import { seedJobAtStatus } from "./seedJobAtStatus";
 
-export async function seedJobs(_seed: SeedContext): Promise<void> {}
+const DEMO_TIME_ZONE = "America/Chicago";
+const MAPLE_COURT_JOB = { manager: "manager", provider: "provider" } as const;
+const OAKLINE_JOB = { manager: "landlord", provider: "provider", reporter: "tenant" } as const;
+
+/** Returns the next time that the properties' clocks show `hour`. */
+function findNextHour(hour: number): Date {
+  const now = DateTime.now().setZone(DEMO_TIME_ZONE);
+  const today = now.set({ hour }).startOf("hour");
+  return (today > now ? today : today.plus({ days: 1 })).toJSDate();
+}
+
+async function seedUpcomingJobs(seed: SeedContext): Promise<void> {
+  await seedJobAtStatus(backdateSeed(seed, 2), {
+    ...OAKLINE_JOB,
+    status: "assigned",
+    title: "Toilet keeps running",
+    locationInUnit: "Bathroom",
+    description: "The toilet keeps running after every flush unless I jiggle the handle.",
+  });
+  await seedJobAtStatus(backdateSeed(seed, 1), {
+    ...MAPLE_COURT_JOB,
+    status: "scheduled",
+    reporter: "member",
+    title: "Kitchen sink leak",
+    locationInUnit: "Kitchen",
+    description:
+      "Water drips from the pipe under the kitchen sink whenever it drains. I put a bowl under it.",
+    artNames: ["sink-leak", "ceiling-stain"],
+    entryPermitted: true,
+    entryNotes: "One friendly cat, please keep her in",
+    phoneSharingPermitted: true,
+    capAmount: "100.00",
+    note: "The key is at the office if nobody answers.",
+    visitAt: findNextHour(14),
+  });
+}
+
+async function seedCapRequest(seed: SeedContext): Promise<void> {
+  const jobId = await seedJobAtStatus(backdateSeed(seed, 0.75), {
+    ...MAPLE_COURT_JOB,
+    status: "in_progress",
+    reporter: "secondNeighbor",
+    title: "Water heater drips",
+    locationInUnit: "Utility closet",
+    description: "The water heater drips from the bottom and there is a rusty puddle around it.",
+    artNames: ["water-heater"],
+    entryPermitted: true,
+    capAmount: "200.00",
+  });
+  await backdateSeed(seed, 0.2).call("provider", "requestCapIncrease", {
+    jobId,
+    amount: "1450.00",
+    reason: "The tank has rusted through. It needs a new heater, not a washer.",
+  });
+}
+
+async function seedCompletedJobs(seed: SeedContext): Promise<void> {
+  const jobId = await seedJobAtStatus(backdateSeed(seed, 14), {
+    ...MAPLE_COURT_JOB,
+    status: "completed",
+    reporter: "neighbor",
+    title: "Kitchen drain trap leak",
+    locationInUnit: "Kitchen",
+    description: "The trap under the kitchen sink leaks into the cabinet.",
+    artNames: ["sink-leak"],
+    capAmount: "120.00",
+    completionNotes: "Replaced the trap and both washers, then ran the water for ten minutes.",
+    completionArtNames: ["sink-repaired"],
+  });
+  await backdateSeed(seed, 4).call("neighbor", "submitResidentFeedback", {
+    jobId,
+    isFixed: false,
+    note: "It still drips when the dishwasher drains.",
+  });
+  await seedJobAtStatus(backdateSeed(seed, 15), {
+    manager: "manager",
+    provider: "electrician",
+    status: "completed",
+    reporter: "member",
+    title: "Bedroom outlet has no power",
+    locationInUnit: "Bedroom",
+    description: "The outlet beside the bed has no power. The breaker is on.",
+    artNames: ["outlet"],
+    completionNotes: "A wire had come loose. I replaced the outlet and tested the circuit.",
+  });
+  await seedJobAtStatus(backdateSeed(seed, 16), {
+    ...OAKLINE_JOB,
+    provider: "handyman",
+    status: "completed",
+    title: "Closet door is off its track",
+    locationInUnit: "Bedroom",
+    description: "The sliding closet door came off its track and will not go back.",
+    noAccess: true,
+    completionNotes: "Nobody was home. I waited 20 minutes.",
+  });
+}
+
+async function seedRevisit(seed: SeedContext): Promise<void> {
+  const jobId = await seedJobAtStatus(backdateSeed(seed, 40), {
+    ...OAKLINE_JOB,
+    status: "completed",
+    title: "Washer hookup leaks",
+    locationInUnit: "Laundry closet",
+    description: "The cold water valve behind the washer leaks down the wall.",
+    artNames: ["ceiling-stain"],
+    completionNotes: "Tightened the packing nut on the valve.",
+  });
+  await backdateSeed(seed, 36).call("tenant", "submitResidentFeedback", {
+    jobId,
+    isFixed: false,
+    note: "The wall was wet again by the evening.",
+  });
+  await backdateSeed(seed, 20).call("landlord", "requestRevisit", {
+    jobId,
+    reason: "It still leaks. Please replace the valve.",
+  });
+  await backdateSeed(seed, 19).call("provider", "scheduleJob", {
+    jobId,
+    visitAt: findNextHour(9).toISOString(),
+  });
+}
+
+async function seedCancelledJob(seed: SeedContext): Promise<void> {
+  const jobId = await seedJobAtStatus(backdateSeed(seed, 9), {
+    ...MAPLE_COURT_JOB,
+    status: "assigned",
+    reporter: "manager",
+    title: "Garden spigot will not shut off",
+    locationInUnit: "Courtyard",
+    description:
+      "The garden spigot in the courtyard keeps dripping, however hard we turn the faucet.",
+  });
+  await backdateSeed(seed, 6).call("provider", "cancelJob", {
+    jobId,
+    reason: "My van is in the shop until next week.",
+  });
+}
+
+export async function seedJobs(seed: SeedContext): Promise<void> {
+  await seedRevisit(seed);
+  await seedCompletedJobs(seed);
+  await seedCancelledJob(seed);
+  await seedCapRequest(seed);
+  await seedUpcomingJobs(seed);
+}
