@@ -70,6 +70,7 @@ async function seedApprovedOrganization(
 ) {
   const { orgId, propertyId } = await seed.call(managerId, "submitApplication", application);
   await seed.call("platformAdmin", "reviewApplication", { orgId, decision: "approved" });
+  await seed.call(managerId, "closeApplication", { orgId });
   return { orgId, managerId, firstProperty: { propertyId, address: application.address } };
 }
 

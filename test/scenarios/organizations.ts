@@ -38,6 +38,14 @@ export const organizationScenarios: Scenarios<keyof typeof organizationOperation
       return { orgId: (await createApplication(server)).orgId, decision: "approved" };
     },
   },
+  closeApplication: {
+    allowedActors: ["outsider"],
+    async prepare({ server, actors }) {
+      await resetRateLimits(server);
+      const { orgId } = await server.call(actors.outsider, "submitApplication", APPLICATION);
+      return { orgId };
+    },
+  },
   updateOrganization: {
     allowedActors: ["manager"],
     async prepare({ community }) {

@@ -1,3 +1,4 @@
+import { getLatestRemoval } from "@commonkeep/domain/accounts/removals";
 import type { Session } from "../hooks/useSession";
 
 export type AccountRoute =
@@ -17,8 +18,12 @@ export function getAccountRoute(
   if (!session) return "signedOut";
   const { user, membership, providerProfile } = session;
   if (!user) return "profileSetup";
-  if (membership) return membership.role;
-  if (user.role === "provider")
+  if (user.role === "provider") {
     return providerProfile?.payoutAccountId ? "provider" : "providerSetup";
-  return user.role === "manager" ? "application" : "join";
+  }
+  // An approved applicant stays on the status screen until they open the organization from there.
+  if (membership && membership.orgId !== user.applicationOrgId) return membership.role;
+  if (user.applicationOrgId) return "application";
+  // The join screen explains a removal.
+  return user.role === "manager" && !getLatestRemoval(user) ? "application" : "join";
 }

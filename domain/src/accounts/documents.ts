@@ -18,7 +18,7 @@ export interface User extends UserNotificationFields {
   displayName: string;
   email: string;
   phone: string | null;
-  /** The organization of the user's pending or declined application. */
+  /** The organization of the user's application, until `closeApplication` ends the status screen. */
   applicationOrgId?: string | null;
   /** The latest removal from each organization, by `orgId`. */
   removals?: Record<string, Removal>;

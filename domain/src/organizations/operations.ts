@@ -66,6 +66,7 @@ export const organizationOperations = {
       ),
     output: z.void(),
   },
+  closeApplication: { input: z.object({ orgId: idSchema }), output: z.void() },
   updateOrganization: {
     input: z.object({
       orgId: idSchema,

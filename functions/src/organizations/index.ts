@@ -1,5 +1,6 @@
 import type { organizationOperations } from "@commonkeep/domain/organizations/operations";
 import type { AreaFunctions } from "../core/types";
+import { closeApplication } from "./closeApplication";
 import { createInviteCode } from "./createInviteCode";
 import { geocodeAddress } from "./geocodeAddress";
 import { joinOrganization } from "./joinOrganization";
@@ -14,6 +15,7 @@ import { updateOrganization } from "./updateOrganization";
 
 export const organizationFunctions = {
   operations: {
+    closeApplication,
     createInviteCode,
     geocodeAddress,
     joinOrganization,

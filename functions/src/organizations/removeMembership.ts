@@ -34,6 +34,7 @@ export async function removeMembership(
     if (user) {
       action.transaction.update(userReference, {
         removals: { ...user.removals, [orgId]: removal },
+        ...(user.applicationOrgId === orgId && { applicationOrgId: null }),
       });
     }
   });

@@ -30,7 +30,6 @@ function approveApplication(action: Action, organization: Organization, applican
       createdAt: now,
     }),
   );
-  transaction.update(getReference(firestore, "users", applicant.id), { applicationOrgId: null });
 }
 
 /** Keeps the organization as the record of the decision. A resubmission creates a new property. */

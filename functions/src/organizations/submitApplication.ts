@@ -61,7 +61,7 @@ export async function submitApplication(
       hasInvoices: false,
       officePhone: null,
       afterHoursPhone: null,
-      previousOrgId: previous?.id ?? null,
+      previousOrgId: previous?.status === "declined" ? previous.id : null,
       createdAt: now,
     });
     transaction.create(getReference(firestore, "properties", propertyId), {

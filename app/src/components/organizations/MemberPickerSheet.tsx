@@ -1,8 +1,6 @@
 import type { Membership } from "@commonkeep/domain/organizations/documents";
 import { useTranslation } from "react-i18next";
-import { selectProperty } from "../../api/session";
 import { useMemberSearch } from "../../hooks/organizations/useMemberSearch";
-import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Layout";
 import { QueryView } from "../ui/QueryView";
@@ -18,19 +16,9 @@ interface MemberPickerSheetProps {
   onClose(): void;
 }
 
-type ListProps = Omit<MemberPickerSheetProps, "onClose">;
-
-function ResidentRow({ membership, propertyId, onSelect }: ListProps & { membership: Membership }) {
-  const shownPropertyId = propertyId ? null : membership.propertyId;
-  const property = useLiveDocument(shownPropertyId ? selectProperty(shownPropertyId) : null);
-  return (
-    <MemberRow membership={membership} propertyName={property.data?.name} onPress={onSelect} />
-  );
-}
-
-function ResidentList(props: ListProps) {
+function ResidentList({ propertyId, onSelect }: Omit<MemberPickerSheetProps, "onClose">) {
   const { t } = useTranslation("organizations");
-  const { searchText, setSearchText, isSearching, members } = useMemberSearch(props.propertyId);
+  const { searchText, setSearchText, isSearching, members } = useMemberSearch(propertyId);
   const emptyKey = isSearching ? "people.noMatch" : "people.empty";
   return (
     <>
@@ -48,7 +36,7 @@ function ResidentList(props: ListProps) {
         {(residents) => (
           <Column gap="none">
             {residents.map((membership) => (
-              <ResidentRow key={membership.id} membership={membership} {...props} />
+              <MemberRow key={membership.id} membership={membership} showsProperty={!propertyId} onPress={onSelect} />
             ))}
           </Column>
         )}

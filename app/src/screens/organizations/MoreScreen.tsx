@@ -1,6 +1,145 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { selectMembers } from "../../api/organizations";
+import { selectProperties } from "../../api/session";
+import { PaymentsSummaryCard } from "../../components/invoices/PaymentsSummaryCard";
+import { NotificationBell } from "../../components/notifications/NotificationBell";
+import { AccountButton } from "../../components/ui/AccountButton";
 import { TabHeader } from "../../components/ui/Headers";
+import { Row } from "../../components/ui/Layout";
+import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
+import { Tile } from "../../components/ui/Tile";
+import { useInspectionsToReviewCount } from "../../hooks/inspections/useInspectionsToReviewCount";
+import { useCount } from "../../hooks/useCount";
+import { useCommunity } from "../../hooks/useSession";
+import { formatUnit } from "../../i18n/formatters";
+
+function InspectionsTile() {
+  const { t } = useTranslation("organizations");
+  const navigation = useNavigation();
+  const count = useInspectionsToReviewCount();
+  return (
+    <Tile
+      icon="clipboard"
+      tone="diagnosis"
+      title={t("more.inspections")}
+      subtitle={count === undefined ? undefined : t("more.inspectionCount", { count })}
+      onPress={() =>
+        navigation.navigate("Tabs", { screen: "More", params: { screen: "Inspections" } })
+      }
+    />
+  );
+}
+
+function MenuTiles() {
+  const { t } = useTranslation("organizations");
+  const navigation = useNavigation();
+  const { orgId, organization } = useCommunity();
+  const propertyCount = useCount(selectProperties(orgId));
+  const peopleCount = useCount(selectMembers(orgId));
+  return (
+    <>
+      <Row align="stretch">
+        <Tile
+          icon="business"
+          tone="primary"
+          title={t("more.properties")}
+          subtitle={propertyCount ? t("more.propertyCount", { count: propertyCount }) : undefined}
+          onPress={() => navigation.navigate("Properties")}
+        />
+        {organization.type === "landlord" ? (
+          <InspectionsTile />
+        ) : (
+          <Tile
+            icon="construct"
+            tone="diagnosis"
+            title={t("more.technicians")}
+            subtitle={t("more.techniciansHint")}
+            onPress={() => navigation.navigate("OwnTechnicians")}
+          />
+        )}
+      </Row>
+      <Row align="stretch">
+        <Tile
+          icon="card"
+          tone="warning"
+          title={t("more.payments")}
+          subtitle={t("more.paymentsHint")}
+          onPress={() => navigation.navigate("Payments")}
+        />
+        <Tile
+          icon="people"
+          tone="info"
+          title={t("more.people")}
+          subtitle={peopleCount ? t("more.peopleCount", { count: peopleCount }) : undefined}
+          onPress={() => navigation.navigate("People")}
+        />
+      </Row>
+    </>
+  );
+}
 
 export function MoreScreen() {
-  return <Screen header={<TabHeader title="More" />}>{null}</Screen>;
+  const { t } = useTranslation(["organizations", "common"]);
+  const navigation = useNavigation();
+  const { organization, membership } = useCommunity();
+  const headerActions = (
+    <>
+      <NotificationBell />
+      <AccountButton />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t("common:tabs.More")}
+          subtitle={organization.name}
+          actions={headerActions}
+        />
+      }
+    >
+      <PaymentsSummaryCard />
+      <MenuTiles />
+      <ListGroup>
+        <ListRow
+          icon="qr-code-outline"
+          title={t("more.invite")}
+          onPress={() => navigation.navigate("Invites")}
+        />
+        {organization.type === "landlord" ? (
+          <ListRow
+            icon="construct-outline"
+            title={t("more.technicians")}
+            onPress={() => navigation.navigate("OwnTechnicians")}
+          />
+        ) : null}
+        <ListRow
+          icon="home-outline"
+          title={t("more.myHome")}
+          subtitle={membership.unit ? formatUnit(membership.unit) : t("more.myHomeHint")}
+          onPress={() => navigation.navigate("MyHome")}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="options-outline"
+          title={t("more.settings")}
+          onPress={() => navigation.navigate("OrganizationSettings")}
+        />
+        <ListRow
+          icon="swap-horizontal-outline"
+          title={t("switcher.title")}
+          onPress={() => navigation.navigate("SwitchOrganization")}
+        />
+        <ListRow
+          icon="settings-outline"
+          title={t("common:account")}
+          onPress={() => navigation.navigate("Account")}
+        />
+      </ListGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,140 @@
+import type { InviteCode } from "@commonkeep/domain/organizations/documents";
+import { buildJoinLink, formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
+import { renderQrCode } from "@commonkeep/domain/organizations/renderQrCode";
+import { setStringAsync } from "expo-clipboard";
+import { memo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Share, StyleSheet, View } from "react-native";
+import { SvgXml } from "react-native-svg";
+import { useOperation } from "../../hooks/useOperation";
+import { useCommunity } from "../../hooks/useSession";
+import { formatInstant } from "../../i18n/formatters";
+import { showDialog, showToast } from "../../stores/overlayStore";
+import { radius } from "../../theme/scales";
+import { ActionSheet } from "../ui/ActionSheet";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const QR_CODE_SIZE = 184;
+
+function CodeOptionsSheet({ inviteCode, onClose }: { inviteCode: InviteCode; onClose(): void }) {
+  const { t } = useTranslation("organizations");
+  const createInviteCode = useOperation("createInviteCode");
+  const revokeInviteCode = useOperation("revokeInviteCode");
+  const { id: code, orgId, role, propertyId } = inviteCode;
+
+  async function copyText(text: string, confirmation: string) {
+    await setStringAsync(text);
+    showToast(confirmation);
+  }
+
+  async function confirmRevocation(intent: "revoke" | "replace") {
+    const isConfirmed = await showDialog({
+      title: t(`invites.${intent}Title`),
+      message: t("invites.revokeMessage"),
+      icon: "key",
+      tone: "danger",
+      confirmLabel: t(`invites.${intent}Confirm`),
+    });
+    if (!isConfirmed) return;
+    await revokeInviteCode({ code });
+    if (intent === "replace") await createInviteCode({ orgId, role, propertyId });
+    showToast(t(`invites.${intent}Done`));
+  }
+
+  return (
+    <ActionSheet
+      title={formatInviteCode(code)}
+      onClose={onClose}
+      actions={[
+        {
+          label: t("invites.copyCode"),
+          icon: "copy-outline",
+          onPress: () => copyText(formatInviteCode(code), t("invites.codeCopied")),
+        },
+        {
+          label: t("invites.copyLink"),
+          icon: "link-outline",
+          onPress: () => copyText(buildJoinLink(code), t("invites.linkCopied")),
+        },
+        {
+          label: t("invites.replace"),
+          icon: "refresh-outline",
+          requiresNetwork: true,
+          onPress: () => confirmRevocation("replace"),
+        },
+        {
+          label: t("invites.revoke"),
+          icon: "close-circle-outline",
+          isDestructive: true,
+          requiresNetwork: true,
+          onPress: () => confirmRevocation("revoke"),
+        },
+      ]}
+    />
+  );
+}
+
+export const InviteCodeCard = memo(function InviteCodeCard({
+  inviteCode,
+}: {
+  inviteCode: InviteCode;
+}) {
+  const { t } = useTranslation("organizations");
+  const { name } = useCommunity().organization;
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const { id, role, expiresAt } = inviteCode;
+  const code = formatInviteCode(id);
+  const link = buildJoinLink(id);
+
+  return (
+    <Card gap="lg">
+      <Column gap="sm" align="center">
+        <View accessible role="img" aria-label={t("invites.qrLabel")} style={styles.qrCode}>
+          <SvgXml xml={renderQrCode(link)} width={QR_CODE_SIZE} height={QR_CODE_SIZE} />
+        </View>
+        <Text
+          selectable
+          variant="title"
+          align="center"
+          aria-label={t("invites.codeLabel", { code: [...id].join(" ") })}
+          style={styles.code}
+        >
+          {code}
+        </Text>
+        <Text variant="detail" color="textSecondary" align="center">
+          {expiresAt
+            ? t("invites.managerExplanation", { date: formatInstant(expiresAt, "weekdayMonthDay") })
+            : t("invites.residentExplanation")}
+        </Text>
+      </Column>
+      <Row gap="sm">
+        <Button
+          fill
+          compact
+          icon="share-outline"
+          label={t("invites.share")}
+          onPress={() =>
+            Share.share({ message: t(`invites.${role}ShareText`, { name, code, link }) })
+          }
+        />
+        <IconButton
+          label={t("invites.options")}
+          icon="ellipsis-horizontal"
+          onPress={() => setAreOptionsOpen(true)}
+        />
+      </Row>
+      {areOptionsOpen ? (
+        <CodeOptionsSheet inviteCode={inviteCode} onClose={() => setAreOptionsOpen(false)} />
+      ) : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  qrCode: { borderRadius: radius.tile, overflow: "hidden" },
+  code: { letterSpacing: 2 },
+});
