@@ -1,4 +1,5 @@
 import type { accountOperations } from "@commonkeep/domain/accounts/operations";
+import { createUser } from "../factories/people";
 import type { ActorName, Scenarios } from "./types";
 
 /** For an operation that any signed-in user may call, because it concerns only the caller. */
@@ -19,6 +20,16 @@ export const accountScenarios: Scenarios<keyof typeof accountOperations> = {
     async prepare({ server, actors }) {
       await server.firestore.doc(`users/${actors.outsider.id}`).delete();
       return { role: "member", displayName: "Sam Okafor" };
+    },
+  },
+  deleteAccount: {
+    allowedActors: ALL_ACTORS,
+    callsService: true,
+    async prepare({ server, actors }) {
+      // The Auth emulator does not run beside the server tests.
+      server.services.auth = { ...server.services.auth, deleteUser: async () => {} };
+      await createUser(server, "member", { id: actors.outsider.id });
+      return {};
     },
   },
 };

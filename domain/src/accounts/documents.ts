@@ -1,4 +1,5 @@
 import type { UserNotificationFields } from "../notifications/documents";
+import type { MembershipRole } from "../organizations/documents";
 
 export const ROLES = ["manager", "member", "provider"] as const;
 export type Role = (typeof ROLES)[number];
@@ -6,6 +7,7 @@ export type Role = (typeof ROLES)[number];
 /** The end of a membership. Invite codes created up to `removedAt` no longer admit the user. */
 export interface Removal {
   orgName: string;
+  role: MembershipRole;
   removedAt: Date;
   /** True if the user left by choice. */
   isVoluntary: boolean;
@@ -33,7 +35,17 @@ interface OperationResult {
   expiresAt: Date;
 }
 
+/** Exists from the deletion of an account until its personal data is erased everywhere. No client can read it. */
+export interface AccountDeletion {
+  /** The uid. */
+  id: string;
+  displayName: string;
+  /** Each organization that the user manages or once managed. */
+  managedOrgIds: string[];
+}
+
 export interface AccountDocuments {
+  accountDeletions: AccountDeletion;
   users: User;
   operationResults: OperationResult;
 }

@@ -52,7 +52,7 @@ export function useJoinForm(initialCode: string) {
     const { orgId } = await joinOrganization({ code, unit });
     setPendingInviteCode(null);
     setActiveOrganization(uid, orgId);
-    showToast(t("join.joined", { name: preview?.orgName }));
+    if (preview) showToast(t("join.joined", { name: preview.orgName }));
     // A new organization or a new role replaces the navigator, and this screen with it.
     if (isAlreadyJoined && orgId === activeMembership?.orgId) navigation.goBack();
   });

@@ -77,13 +77,13 @@ export const accountStrings = {
     removedTitle: "What gets deleted",
     removed: {
       community:
-        "Your sign-in, name and contact details, messages, photos, bookings and RSVPs, and your place in each community.",
-      provider: "Your sign-in, name and contact details, business profile, messages and photos.",
+        "Your sign-in, name and contact details, messages, RSVPs, entry notes and request photos. Upcoming bookings are canceled.",
+      provider: "Your sign-in, name and contact details, business profile and messages. Open offers are declined.",
     },
     keptTitle: "What organizations keep",
     kept: {
-      community: "The record of repairs, inspections and payments, without your name.",
-      provider: "The record of your finished jobs and invoices, under your business name.",
+      community: "The record of repairs and inspections, without your name, and invoices as they were approved and paid.",
+      provider: "Your finished jobs, under your business name, and your invoices as you issued them.",
     },
     passwordHint: "Enter your password to confirm that it's you.",
     wrongPassword: "That password isn't right.",

@@ -236,7 +236,7 @@ const refusals: Record<OrganizationRefusalReason, string> = {
   address_not_found: "Address not found",
   address_ambiguous: "Address not found. Add the city or ZIP code.",
   invalid_invite_code: "This code doesn't work. Check it, or ask your manager for a new one.",
-  last_manager: "Every organization needs a manager. Invite another one first.",
+  last_manager: "Every organization needs a manager. Invite another one first, or ask support to close it.",
   currency_locked: "The currency can't change once you have invoices.",
 };
 

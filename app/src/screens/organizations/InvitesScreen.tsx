@@ -52,7 +52,7 @@ export function InvitesScreen() {
 
   const listHeader = (
     <>
-      <SegmentedControl
+      <SegmentedControl<MembershipRole>
         options={ROLE_ORDER.map((value) => ({ value, label: t(`invites.${value}.segment`) }))}
         value={role}
         onChange={setRole}

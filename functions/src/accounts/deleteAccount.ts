@@ -1,0 +1,80 @@
+import type { User } from "@commonkeep/domain/accounts/documents";
+import { JOB_STATUSES } from "@commonkeep/domain/jobs/documents";
+import type { Membership } from "@commonkeep/domain/organizations/documents";
+import type { Firestore } from "firebase-admin/firestore";
+import { getCollection, getReference, readDocuments, readQuery } from "../core/documents";
+import { createRefusal } from "../core/refusals";
+import { runAction } from "../core/runAction";
+import type { OperationContext } from "../core/types";
+import { deleteApplication } from "../organizations/closeApplication";
+import { endMembership, findContactProperties } from "../organizations/endMembership";
+
+const UNPAID_JOB_STATUSES = JOB_STATUSES.filter((status) => status !== "paid");
+
+async function requireNoOpenJobs(firestore: Firestore, providerId: string): Promise<void> {
+  const [openJob] = await readQuery(
+    getCollection(firestore, "jobs")
+      .where("providerId", "==", providerId)
+      .where("cancelledAt", "==", null)
+      .where("voidedAt", "==", null)
+      .where("status", "in", UNPAID_JOB_STATUSES)
+      .limit(1),
+  );
+  if (openJob) throw createRefusal("open_jobs", `Job ${openJob.id} has status ${openJob.status}`);
+}
+
+function listManagedOrgIds({ removals = {} }: User, memberships: Membership[]): string[] {
+  const formerRoles = Object.entries(removals).map(([orgId, { role }]) => ({ orgId, role }));
+  const managerRoles = [...memberships, ...formerRoles].filter(({ role }) => role === "manager");
+  return [...new Set(managerRoles.map(({ orgId }) => orgId))];
+}
+
+async function deleteSignIn({ services, uid }: OperationContext): Promise<void> {
+  try {
+    await services.auth.deleteUser(uid);
+  } catch (error) {
+    if ((error as { code?: string }).code !== "auth/user-not-found") throw error;
+  }
+}
+
+/** Ends all of the caller's access at once. The `erasePersonalData` trigger then works through their records. */
+export async function deleteAccount(_input: unknown, context: OperationContext): Promise<void> {
+  const { firestore, uid } = context;
+  const userReference = getReference(firestore, "users", uid);
+  const [memberships, propertyReferences] = await Promise.all([
+    readQuery(getCollection(firestore, "memberships").where("userId", "==", uid)),
+    findContactProperties(firestore, uid),
+    requireNoOpenJobs(firestore, uid),
+  ]);
+
+  await runAction(context, async (action) => {
+    const { transaction } = action;
+    const [user, ...contactProperties] = await readDocuments(
+      transaction,
+      userReference,
+      ...propertyReferences,
+    );
+    if (!user) return;
+    const orgIds = new Set(memberships.map(({ orgId }) => orgId));
+    if (user.applicationOrgId) orgIds.add(user.applicationOrgId);
+    const organizations = await readDocuments(
+      transaction,
+      ...[...orgIds].map((orgId) => getReference(firestore, "organizations", orgId)),
+    );
+
+    for (const organization of organizations) {
+      if (organization?.status === "pending") deleteApplication(action, organization);
+      if (organization?.status === "approved") {
+        endMembership(action, organization, uid, contactProperties);
+      }
+    }
+    transaction.delete(getReference(firestore, "providerProfiles", uid));
+    transaction.delete(userReference);
+    transaction.set(getReference(firestore, "accountDeletions", uid), {
+      id: uid,
+      displayName: user.displayName,
+      managedOrgIds: listManagedOrgIds(user, memberships),
+    });
+  });
+  await deleteSignIn(context);
+}

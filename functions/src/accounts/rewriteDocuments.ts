@@ -1,0 +1,51 @@
+import { FieldValue, type DocumentReference, type Query } from "firebase-admin/firestore";
+import { isDeepStrictEqual } from "node:util";
+import { runAction } from "../core/runAction";
+import type { ServerContext } from "../core/types";
+
+const PAGE_SIZE = 100;
+
+/** Yields the snapshots of `query` page by page. Unlike `readPages`, it gives each document's reference. */
+export async function* readSnapshotPages<Data>(query: Query<Data>) {
+  let page = await query.limit(PAGE_SIZE).get();
+  while (!page.empty) {
+    yield page.docs;
+    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+  }
+}
+
+export async function deleteDocuments<Data>(query: Query<Data>): Promise<void> {
+  for await (const snapshots of readSnapshotPages(query)) {
+    await Promise.all(snapshots.map(({ ref }) => ref.delete()));
+  }
+}
+
+/** Stores the fields that `rewrite` changes, in a transaction. A field that becomes undefined is deleted. */
+export function rewriteDocument<Data extends object>(
+  context: ServerContext,
+  reference: DocumentReference<Data>,
+  rewrite: (data: Data) => Data,
+): Promise<void> {
+  return runAction(context, async ({ transaction }) => {
+    const data = (await transaction.get(reference)).data();
+    if (!data) return;
+    const changes = Object.entries(rewrite(data))
+      .filter(([field, value]) => !isDeepStrictEqual(value, data[field as keyof Data]))
+      .map(([field, value]) => [field, value === undefined ? FieldValue.delete() : value]);
+    if (changes.length > 0) transaction.update(reference, Object.fromEntries(changes));
+  });
+}
+
+/** Applies `rewriteDocument` to each result of `query` that `rewrite` would change. */
+export async function rewriteDocuments<Data extends object>(
+  context: ServerContext,
+  query: Query<Data>,
+  rewrite: (data: Data) => Data,
+): Promise<void> {
+  for await (const snapshots of readSnapshotPages(query)) {
+    const affectedSnapshots = snapshots.filter(
+      (snapshot) => !isDeepStrictEqual(rewrite(snapshot.data()), snapshot.data()),
+    );
+    await Promise.all(affectedSnapshots.map(({ ref }) => rewriteDocument(context, ref, rewrite)));
+  }
+}
