@@ -1,9 +1,7 @@
 import type { MembershipRole } from "@commonkeep/domain/organizations/documents";
 import { getMemberSearchTokens } from "@commonkeep/domain/organizations/memberships";
 import { defineQuery } from "./queries";
-
-/** Two of these lists share the invites screen with the list of properties. */
-const INVITE_PAGE_SIZE = 10;
+import { selectProperties } from "./session";
 
 interface MemberFilter {
   propertyId?: string;
@@ -26,6 +24,11 @@ export function selectMembers(orgId: string, { propertyId, search = "" }: Member
   });
 }
 
+/** Enough to find the first property and to tell whether it is the only one. */
+export function selectFirstProperties(orgId: string) {
+  return { ...selectProperties(orgId), pageSize: 2 };
+}
+
 export function selectManagers(orgId: string) {
   return defineQuery("memberships", {
     where: [
@@ -45,6 +48,5 @@ export function selectActiveInviteCodes(orgId: string, role: MembershipRole, pro
       ...(propertyId ? [["propertyId", "==", propertyId] as const] : []),
     ],
     orderBy: [["createdAt", "desc"]],
-    pageSize: INVITE_PAGE_SIZE,
   });
 }

@@ -16,7 +16,7 @@ const formSchema = z.object({ displayName: displayNameSchema, phone: optionalPho
 export function ContactDetailsSheet({ user, onClose }: { user: User; onClose(): void }) {
   const { t } = useTranslation("accounts");
   const { firebase } = useServices();
-  const { control, handleSubmit, setFocus } = useSchemaForm(formSchema, {
+  const { control, handleSubmit, setFocus, formState } = useSchemaForm(formSchema, {
     displayName: user.displayName,
     phone: user.phone ?? "",
   });
@@ -29,6 +29,7 @@ export function ContactDetailsSheet({ user, onClose }: { user: User; onClose(): 
   return (
     <Sheet
       title={t("details.title")}
+      hasUnsavedEdits={formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton label={t("details.save")} onPress={saveDetails} />}
     >

@@ -25,7 +25,9 @@ export function UnitSheet({ membership, onClose }: { membership: Membership; onC
   const firstProperty = useFirstProperty();
   const [chosenPropertyId, setChosenPropertyId] = useState(membership.propertyId ?? undefined);
   const propertyId = chosenPropertyId ?? firstProperty.data?.id;
-  const { control, handleSubmit } = useSchemaForm(formSchema, { unit: membership.unit ?? "" });
+  const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
+    unit: membership.unit ?? "",
+  });
 
   async function saveUnit(home: { propertyId?: string; unit?: string | null }) {
     await updateMembershipUnit({ orgId, userId, ...home });
@@ -51,7 +53,12 @@ export function UnitSheet({ membership, onClose }: { membership: Membership; onC
   );
 
   return (
-    <Sheet title={isOwn ? t("myHome.title") : displayName} onClose={onClose} footer={footer}>
+    <Sheet
+      title={isOwn ? t("myHome.title") : displayName}
+      hasUnsavedEdits={formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       {firstProperty.hasSeveral ? (
         <PropertyField propertyId={propertyId} onChange={setChosenPropertyId} />
       ) : null}
