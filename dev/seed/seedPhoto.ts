@@ -6,15 +6,17 @@ import type { SeedContext } from "./seedContext";
 /** Renders a 400 × 300 drawing at 1000 × 750. */
 const RENDER_DENSITY_DPI = 180;
 
-/** Stores the drawing `dev/seed/art/<artName>.svg` as a photo of `ownerId` and returns its key. */
+/** Renders the drawing `dev/seed/art/<artName>.svg` as a JPEG. */
+export function renderArt(artName: string): Promise<Buffer> {
+  const artPath = resolveFromRoot("dev/seed/art", `${artName}.svg`);
+  return sharp(artPath, { density: RENDER_DENSITY_DPI }).jpeg({ quality: 95 }).toBuffer();
+}
+
+/** Stores the drawing `artName` as a photo of `ownerId` and returns its key. */
 export async function seedPhoto(
   seed: SeedContext,
   ownerId: string,
   artName: string,
 ): Promise<string> {
-  const artPath = resolveFromRoot("dev/seed/art", `${artName}.svg`);
-  const bytes = await sharp(artPath, { density: RENDER_DENSITY_DPI })
-    .jpeg({ quality: 95 })
-    .toBuffer();
-  return storePhoto(seed, ownerId, bytes);
+  return storePhoto(seed, ownerId, await renderArt(artName));
 }

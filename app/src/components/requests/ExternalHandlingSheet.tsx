@@ -29,11 +29,11 @@ export function ExternalHandlingSheet({ request, onClose }: ExternalHandlingShee
     getExternalHandlingValues(request),
   );
   const [date, time] = useWatch({ control, name: ["date", "time"] });
-  const { errors } = useFormState({ control });
+  const { errors, isDirty } = useFormState({ control });
 
   function setVisit(nextDate: string, nextTime: string) {
-    setValue("date", nextDate);
-    setValue("time", nextTime);
+    setValue("date", nextDate, { shouldDirty: true });
+    setValue("time", nextTime, { shouldDirty: true });
     clearErrors("time");
   }
 
@@ -51,6 +51,7 @@ export function ExternalHandlingSheet({ request, onClose }: ExternalHandlingShee
     <Sheet
       title={t("external.action")}
       subtitle={t("external.subtitle")}
+      hasUnsavedEdits={isDirty}
       onClose={onClose}
       footer={<SubmitButton label={t("common:save")} onPress={saveHandling} />}
     >

@@ -2,6 +2,7 @@ import { LOCATIONS, ROOMS, type RequestLocation } from "@commonkeep/domain/reque
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { RequestFormApi } from "../../hooks/requests/useRequestForm";
+import { HazardNotice } from "../diagnosis/HazardNotice";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { FormTextField } from "../ui/TextField";
 
@@ -49,6 +50,7 @@ export function ProblemFields({ form }: { form: RequestFormApi }) {
         placeholder={t("form.descriptionExample")}
         multiline
       />
+      <HazardNotice text={description} />
     </>
   );
 }

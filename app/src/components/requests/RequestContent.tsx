@@ -1,6 +1,11 @@
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
+import { DiagnosisCard } from "../diagnosis/DiagnosisCard";
+import { InterimSteps } from "../diagnosis/InterimSteps";
+import { RelatedRequests } from "../diagnosis/RelatedRequests";
+import { RequestOffersCard } from "../dispatch/RequestOffersCard";
+import { RequestJobCard } from "../jobs/RequestJobCard";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Text } from "../ui/Text";
 import { ExternalHandlingCard } from "./ExternalHandlingCard";
@@ -12,9 +17,10 @@ import { RequestTimeline } from "./RequestTimeline";
 
 /** The cards of the request detail. A manager reads the diagnosis first, a resident the progress. */
 export function RequestContent({ request }: { request: MaintenanceRequest }) {
-  const { isManager } = useCommunity();
+  const { uid, isManager } = useCommunity();
   const now = useNow();
   const view = { request, now, audience: isManager ? "manager" : "resident" } as const;
+  const isOwnHome = !isManager || request.residentId === uid;
 
   return (
     <>
@@ -23,8 +29,13 @@ export function RequestContent({ request }: { request: MaintenanceRequest }) {
       <RequestChips {...view} />
       <Text selectable>{request.description}</Text>
       <ExternalHandlingCard request={request} />
+      <RequestJobCard request={request} />
+      {isOwnHome ? <InterimSteps request={request} /> : null}
       {isManager ? (
         <>
+          <RequestOffersCard request={request} />
+          <DiagnosisCard request={request} />
+          <RelatedRequests request={request} />
           <RequestPeople request={request} />
           <RequestTimeline {...view} />
           <RequestNotes requestId={request.id} />
@@ -32,6 +43,7 @@ export function RequestContent({ request }: { request: MaintenanceRequest }) {
       ) : (
         <>
           <RequestTimeline {...view} />
+          <DiagnosisCard request={request} />
           <RequestPeople request={request} />
         </>
       )}
