@@ -29,6 +29,7 @@ const KEYWORD_RULES: KeywordRule[] = [
   [[/elevator/], "Elevator fault", "elevator", "high", "Door sensor out of alignment"],
   [[/dishwasher/], "Dishwasher not working right", "appliance", "normal", "Clogged filter or worn drain pump"],
   [[/disposal/], "Garbage disposal jammed", "plumbing", "normal", "Debris wedged against the impeller"],
+  [[/fridge|refrigerator|freezer/, LEAK], "Water under the refrigerator", "appliance", "high", "Blocked defrost drain spilling onto the floor"],
   [[/fridge|refrigerator|freezer/], "Refrigerator not cooling", "appliance", "high", "Iced-over evaporator or failed fan"],
   [[/\boven|stove|burner|cooktop/], "Stove not heating", "appliance", "normal", "Failed igniter or heating element"],
   [[/dryer/], "Dryer not drying", "appliance", "normal", "Blocked vent or blown thermal fuse"],

@@ -4,14 +4,24 @@ import { z } from "zod";
 
 const MAX_TITLE_LENGTH = 80;
 
-/** `likelyCause` comes first, so that the model states the fault before it classifies it. */
+function createAnswerTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => text.length > 0 && text.length <= maxLength);
+}
+
+/**
+ * `likelyCause` comes first, so that the model states the fault before it classifies it. The limits are
+ * refinements, which stay out of the JSON schema: some servers reject `maxLength` in strict mode.
+ */
 export const modelDiagnosisSchema = z.object({
-  likelyCause: z.string().trim().min(1).max(MAX_LIKELY_CAUSE_LENGTH),
-  title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
+  likelyCause: createAnswerTextSchema(MAX_LIKELY_CAUSE_LENGTH),
+  title: createAnswerTextSchema(MAX_TITLE_LENGTH),
   category: z.enum(CATEGORIES),
   suggestedTrade: z.enum(TRADES),
   urgency: z.enum(URGENCIES),
-  confidence: z.number().min(0).max(1),
+  confidence: z.number().refine((value) => value >= 0 && value <= 1),
 });
 
 export const DIAGNOSIS_INSTRUCTIONS = `You triage maintenance requests for residential property managers in the United States.

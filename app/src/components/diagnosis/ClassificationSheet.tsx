@@ -12,7 +12,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { showDialog, showToast } from "../../stores/overlayStore";
+import { showToast } from "../../stores/overlayStore";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { FieldFrame } from "../ui/FieldFrame";
@@ -53,20 +53,6 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
       setValue("likelyCause", nextCategory === initialValues?.category ? initialCause : "");
   }
 
-  async function closeSheet() {
-    const canClose =
-      !hasTypedCause ||
-      (await showDialog({
-        title: t("common:discard.title"),
-        message: t("common:discard.message"),
-        icon: "trash",
-        tone: "danger",
-        confirmLabel: t("common:discard.confirm"),
-        cancelLabel: t("common:discard.cancel"),
-      }));
-    if (canClose) onClose();
-  }
-
   const saveClassification = handleSubmit(async (values) => {
     await classifyRequest({ ...values, requestId: request.id });
     showToast(t("sheet.saved"));
@@ -77,7 +63,8 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
     <Sheet
       title={t(initialValues ? "sheet.editTitle" : "sheet.classifyTitle")}
       subtitle={t("sheet.subtitle")}
-      onClose={closeSheet}
+      hasUnsavedEdits={hasTypedCause}
+      onClose={onClose}
       footer={<SubmitButton label={t("common:save")} onPress={saveClassification} />}
     >
       <FieldFrame label={t("fields.urgency")} hint={t(`sheet.urgencyHints.${urgency}`)}>
