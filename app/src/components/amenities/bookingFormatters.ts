@@ -1,4 +1,9 @@
-import type { Amenity, Booking, Interval } from "@commonkeep/domain/amenities/documents";
+import type {
+  Amenity,
+  Booking,
+  Cancellation,
+  Interval,
+} from "@commonkeep/domain/amenities/documents";
 import { MIDNIGHT } from "@commonkeep/domain/amenities/slots";
 import {
   formatDay,
@@ -66,4 +71,10 @@ export function formatBookingParty({
   unit,
 }: Pick<Booking, "residentName" | "unit">): string {
   return joinDetails(residentName, formatUnit(unit));
+}
+
+/** "Cancelled by the office: The net is torn". */
+export function formatCancellation({ cause, reason }: Cancellation): string {
+  const causeText = i18n.t(`amenities:cancel.causes.${cause}`);
+  return reason ? i18n.t("amenities:cancel.reason", { cause: causeText, reason }) : causeText;
 }

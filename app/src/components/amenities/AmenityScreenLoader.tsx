@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useAmenityById, type LocatedAmenity } from "../../hooks/amenities/useLocatedAmenity";
+import { StackHeader } from "../ui/Headers";
+import { QueryFallback } from "../ui/QueryView";
+import { Screen } from "../ui/Screen";
+
+interface AmenityScreenLoaderProps {
+  amenityId: string;
+  /** The header's title until the amenity has loaded. */
+  title: string;
+  /** Renders the whole screen. */
+  children(amenity: LocatedAmenity): ReactNode;
+}
+
+/** Renders a screen that needs one amenity, and until then that amenity's loading or failure state. */
+export function AmenityScreenLoader({ amenityId, title, children }: AmenityScreenLoaderProps) {
+  const amenity = useAmenityById(amenityId);
+  if (amenity.data) return children(amenity.data);
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <QueryFallback query={amenity} skeleton="detail" />
+    </Screen>
+  );
+}
