@@ -20,6 +20,7 @@ import { formatUnit } from "../../i18n/formatters";
 import { useRouteParams } from "../../navigation/useRouteParams";
 
 const PARTY_KINDS = ["member", "unit"] as const;
+type PartyKind = (typeof PARTY_KINDS)[number];
 
 function getMemberParty(member: Membership | null) {
   if (!member?.unit || !member.unitKey) return null;
@@ -36,7 +37,7 @@ function getUnitParty(text: string) {
 function BookingForm({ amenity, date }: { amenity: LocatedAmenity; date: string | undefined }) {
   const { t } = useTranslation("amenities");
   const navigation = useNavigation();
-  const [partyKind, setPartyKind] = useState<(typeof PARTY_KINDS)[number]>("member");
+  const [partyKind, setPartyKind] = useState<PartyKind>("member");
   const [member, setMember] = useState<Membership | null>(null);
   const [unitText, setUnitText] = useState("");
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -44,7 +45,7 @@ function BookingForm({ amenity, date }: { amenity: LocatedAmenity; date: string 
 
   return (
     <Screen header={<StackHeader title={t("onBehalf.title")} subtitle={amenity.name} />}>
-      <SegmentedControl
+      <SegmentedControl<PartyKind>
         options={PARTY_KINDS.map((value) => ({ value, label: t(`onBehalf.kinds.${value}`) }))}
         value={partyKind}
         onChange={setPartyKind}

@@ -16,6 +16,7 @@ import { useCommunity } from "../../hooks/useSession";
 import { useOpenTab } from "../../navigation/useStackNavigation";
 
 const PERIODS = ["upcoming", "past"] as const;
+type Period = (typeof PERIODS)[number];
 
 export function MyBookingsScreen() {
   const { t } = useTranslation("amenities");
@@ -23,7 +24,7 @@ export function MyBookingsScreen() {
   const openTab = useOpenTab();
   const { isManager, organization } = useCommunity();
   const now = useNow();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>("upcoming");
+  const [period, setPeriod] = useState<Period>("upcoming");
   const [rulesAmenityId, setRulesAmenityId] = useState<string | null>(null);
   const bookings = useLiveQuery(selectOwnBookings(useOwnBookingsScope(), period));
 
@@ -48,7 +49,7 @@ export function MyBookingsScreen() {
         query={bookings}
         renderItem={renderBooking}
         header={
-          <SegmentedControl
+          <SegmentedControl<Period>
             options={PERIODS.map((value) => ({ value, label: t(`mine.${value}`) }))}
             value={period}
             onChange={setPeriod}
