@@ -67,6 +67,8 @@ export interface Job extends WorkLabels, WorkScope, VisitOutcome {
   /** Deleted at confirmation or cancellation. */
   entryNotes?: string;
   threadId: string;
+  /** False if nobody can be asked "Is it fixed?"; see `hasResidentAccount`. */
+  hasResidentAccount?: boolean;
   revisits?: Revisit[];
   /** True from a request for another visit until that visit is completed. `status` stays `completed`. */
   isRevisitOpen?: boolean;

@@ -61,7 +61,7 @@ export function acceptOffer({ offerId }: ParsedInput<"acceptOffer">, context: Op
     const { profile } = requireEligibleCandidate(provider, property, criteria);
     const manager = await readResponsibleManager(action, offer, organization);
 
-    const job = buildJob({ offer, request, property, profile, manager }, action.now);
+    const job = buildJob({ offer, request, organization, property, profile, manager }, action.now);
     action.transaction.create(getReference(firestore, "jobs", job.id), job);
     action.transaction.update(getReference(firestore, "offers", offer.id), {
       status: "accepted",

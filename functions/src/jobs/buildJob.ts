@@ -1,7 +1,8 @@
 import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import type { Job } from "@commonkeep/domain/jobs/documents";
+import { hasResidentAccount } from "@commonkeep/domain/jobs/residentFeedback";
 import { getJobThreadId } from "@commonkeep/domain/messages/documents";
-import type { Property } from "@commonkeep/domain/organizations/documents";
+import type { Organization, Property } from "@commonkeep/domain/organizations/documents";
 import type { ProviderProfile } from "@commonkeep/domain/providers/documents";
 import type { JobSummary, MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { randomUUID } from "node:crypto";
@@ -10,6 +11,7 @@ import { buildWorkScope } from "../dispatch/workScope";
 interface JobSources {
   offer: Offer;
   request: MaintenanceRequest;
+  organization: Organization;
   property: Property;
   profile: ProviderProfile;
   manager: { id: string; displayName: string };
@@ -17,7 +19,7 @@ interface JobSources {
 
 /** Returns the new job for an accepted `offer`. */
 export function buildJob(
-  { offer, request, property, profile, manager }: JobSources,
+  { offer, request, organization, property, profile, manager }: JobSources,
   now: Date,
 ): Job {
   const id = randomUUID();
@@ -47,6 +49,7 @@ export function buildJob(
     entryPermitted: request.entryPermitted ?? false,
     entryNotes: request.entryNotes,
     threadId: getJobThreadId(id),
+    hasResidentAccount: hasResidentAccount(request, organization.managerIds),
     visitAt: null,
     completionPhotoKeys: [],
     completionNotes: null,

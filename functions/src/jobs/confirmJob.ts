@@ -7,6 +7,7 @@ import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { appendJobEvent } from "../messages/jobThreads";
 import { notifyRequestFixed } from "../requests/notifyRequestFixed";
+import { notifyDuplicatesOfNoRepair } from "../requests/requestNotifications";
 import { notifyProvider } from "./jobNotifications";
 import { readJob, requireActiveJob } from "./readJob";
 import { updateJob } from "./updateJob";
@@ -62,6 +63,7 @@ export function confirmJob(
       title: `Work confirmed: ${job.title}`,
       body: `${job.orgName} confirmed your work. You can send the invoice now.`,
     });
-    if (!job.noAccess) notifyRequestFixed(action, request, uid);
+    if (job.noAccess) notifyDuplicatesOfNoRepair(action, request, uid);
+    else notifyRequestFixed(action, request, uid);
   });
 }

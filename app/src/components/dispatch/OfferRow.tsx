@@ -4,6 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatAge, joinDetails } from "../../i18n/formatters";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { Column, Row } from "../ui/Layout";
@@ -40,7 +41,11 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
       }
     >
       <Row>
-        <PhotoThumbnail photoKey={offer.photoKeys?.[0]} size={56} />
+        <PhotoThumbnail
+          photoKey={offer.photoKeys?.[0]}
+          size={56}
+          fallbackIcon={CATEGORY_ICONS[offer.category]}
+        />
         <Column gap="none" fill>
           <Text variant="subheading" numberOfLines={2}>
             {offer.title}

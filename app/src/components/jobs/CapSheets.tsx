@@ -51,14 +51,18 @@ function CapSheet({
     ),
     text: textSchema,
   });
-  const { control, handleSubmit } = useSchemaForm(formSchema, { amount: "", text: "" });
+  const { control, handleSubmit, formState } = useSchemaForm(formSchema, { amount: "", text: "" });
   const { field, fieldState } = useController({ control, name: "amount" });
   const submitForm = handleSubmit(async ({ amount, text }) => {
     await onSubmit(amount, text);
     sheetProps.onClose();
   });
   return (
-    <Sheet {...sheetProps} footer={<SubmitButton label={confirmLabel} onPress={submitForm} />}>
+    <Sheet
+      {...sheetProps}
+      hasUnsavedEdits={formState.isDirty}
+      footer={<SubmitButton label={confirmLabel} onPress={submitForm} />}
+    >
       <AmountField
         label={t("cap.amount")}
         currency={job.currency}

@@ -54,7 +54,8 @@ export function JobNotices({ job, side }: JobNoticesProps) {
   const { t } = useTranslation("jobs");
   const capRequest = findPendingCapRequest(job);
   const openRevisit = job.isRevisitOpen ? job.revisits?.at(-1) : undefined;
-  const isFeedbackExpected = isAwaitingConfirmation(job) && !job.noAccess;
+  const isFeedbackExpected =
+    isAwaitingConfirmation(job) && !job.noAccess && job.hasResidentAccount !== false;
   return (
     <>
       {capRequest ? <CapRequestNotice job={job} side={side} capRequest={capRequest} /> : null}

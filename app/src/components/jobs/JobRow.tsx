@@ -6,6 +6,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDay, formatInstant, formatUnit, joinDetails } from "../../i18n/formatters";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { SectionHeader } from "../ui/SectionHeader";
@@ -33,7 +34,11 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
         onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       >
         <Row>
-          <PhotoThumbnail photoKey={job.photoKeys[0]} size={64} />
+          <PhotoThumbnail
+            photoKey={job.photoKeys[0]}
+            size={64}
+            fallbackIcon={CATEGORY_ICONS[job.category]}
+          />
           <Column gap="sm" fill>
             <Column gap="none">
               {visitTime ? (

@@ -1,4 +1,5 @@
 import { hasJobReached } from "@commonkeep/domain/jobs/jobState";
+import { hasResidentAccount } from "@commonkeep/domain/jobs/residentFeedback";
 import type { JobSummary, MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { getResidentId } from "@commonkeep/domain/requests/requestFields";
 import { useNavigation } from "@react-navigation/native";
@@ -51,12 +52,16 @@ function VisitNotice({ job, timeZone }: { job: JobSummary; timeZone: string | un
 export function RequestJobCard({ request }: { request: MaintenanceRequest }) {
   const { t } = useTranslation(["jobs", "common"]);
   const navigation = useNavigation();
-  const { uid, isManager } = useCommunity();
+  const { uid, isManager, organization } = useCommunity();
   const { job } = request;
   if (!job) return null;
 
-  const isFeedbackExpected = job.status === "completed" && !job.revisitRequested && !job.noAccess;
-  const isResident = getResidentId(request) === uid && !request.contactName;
+  const isFeedbackExpected =
+    job.status === "completed" &&
+    !job.revisitRequested &&
+    !job.noAccess &&
+    hasResidentAccount(request, organization.managerIds);
+  const isResident = getResidentId(request) === uid;
   return (
     <Card>
       <Row>

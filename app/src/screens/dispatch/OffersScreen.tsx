@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { selectEarlierOffers, selectOpenOffers } from "../../api/dispatch";
 import { OfferRow } from "../../components/dispatch/OfferRow";
 import { ProviderTabHeader } from "../../components/dispatch/ProviderTabHeader";
+import { ProviderReadinessNotice } from "../../components/providers/ProviderReadinessNotice";
 import type { EmptyStateProps } from "../../components/ui/EmptyState";
 import { QueryList } from "../../components/ui/QueryList";
 import { Screen } from "../../components/ui/Screen";
@@ -52,6 +53,7 @@ export function OffersScreen() {
         empty={emptyStates[segment]}
         header={
           <>
+            <ProviderReadinessNotice />
             <SegmentedControl<Segment>
               options={SEGMENTS.map((value) => ({ value, label: t(`offers.${value}`) }))}
               value={segment}

@@ -1,0 +1,202 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { createOffers } from "../../factories/dispatch";
+import { createRequest } from "../../factories/maintenance";
+import { createCommunity, createProvider, type Community } from "../../factories/people";
+import { createPhoto } from "../../factories/photos";
+import { renderApp, server } from "../../support/renderApp";
+import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+
+const BUSINESS_NAMES = ["Alpha Pipes", "Brightwater Drains", "Cedar Plumbing", "Delta Drains"];
+
+/** Creates one plumber per business name, ranked in that order. */
+function createRankedProviders({ property }: Community) {
+  return Promise.all(
+    BUSINESS_NAMES.map((businessName, index) =>
+      createProvider(server, property, { businessName, ratingAvg: 5 - index }),
+    ),
+  );
+}
+
+async function openMatch(community: Community) {
+  const request = await createRequest(server, community, { status: "approved" });
+  await renderApp(community.manager, { path: `requests/${request.id}/match` });
+  return request;
+}
+
+function listSelectedNames() {
+  return screen
+    .queryAllByRole("checkbox", { name: /score/, checked: true })
+    .map((card) => card.props.accessibilityLabel.split(" · ")[0]);
+}
+
+async function setUpOffer(options?: Parameters<typeof createOffers>[3]) {
+  const community = await createCommunity(server);
+  const provider = await createProvider(server, community.property);
+  const { requestId, offerIds } = await createOffers(server, community, [provider], options);
+  return { ...community, provider, requestId, offerId: offerIds[0] };
+}
+
+describe("a manager", () => {
+  it("sends offers with a limit and a note to the preselected best three", async () => {
+    const community = await createCommunity(server);
+    const providers = await createRankedProviders(community);
+    const request = await openMatch(community);
+
+    await press("Add a note");
+    await enterText("Note to the technician", "Park behind the gate");
+    await enterText("Not to exceed", "$1,234.50");
+    await press("Send 3 offers");
+
+    await screen.findByRole("button", { name: "Withdraw offers" });
+    const { activeOfferIds } = await server.read("requests", request.id);
+    expect(await Promise.all(activeOfferIds.map((id) => server.read("offers", id)))).toMatchObject(
+      providers
+        .slice(0, 3)
+        .map(({ id }) => ({
+          providerId: id,
+          capAmount: "1234.50",
+          managerNote: "Park behind the gate",
+        })),
+    );
+  });
+
+  it("finds an own technician preselected ahead of better scores, and filters to them", async () => {
+    const community = await createCommunity(server);
+    const providers = await createRankedProviders(community);
+    await server.call(community.manager, "setProviderPreferred", {
+      orgId: community.organization.id,
+      providerId: providers[3].id,
+      isPreferred: true,
+    });
+    await openMatch(community);
+
+    await expectText("Our technician");
+    expect(listSelectedNames()).toEqual(["Alpha Pipes", "Brightwater Drains", "Delta Drains"]);
+
+    await press("Only our own (1)", "checkbox");
+    await screen.findByRole("button", { name: "Send 1 offer" });
+    expect(listSelectedNames()).toEqual(["Delta Drains"]);
+  });
+
+  it("reads the distance in miles and kilometers, and the credentials as self-reported", async () => {
+    const community = await createCommunity(server);
+    await createProvider(server, { ...community.property, lat: community.property.lat + 0.029 });
+    await openMatch(community);
+
+    await expectText(/^2\.0 mi \(3\.2 km\)/);
+    await expectText("Self-reported: license M-40218, insured through Dec 31, 2099");
+  });
+
+  it("is told why nobody is eligible", async () => {
+    const community = await createCommunity(server);
+    await createProvider(server, community.property, { insuranceExpiry: "2020-01-01" });
+    await openMatch(community);
+
+    await expectText("1 technician has expired insurance");
+  });
+
+  it("withdraws the offers of a request", async () => {
+    const { manager, requestId, offerId } = await setUpOffer();
+    await renderApp(manager, { path: `requests/${requestId}` });
+
+    await press("Withdraw offers");
+    await press("Withdraw");
+
+    await expectNoText("Withdraw offers");
+    expect((await server.read("offers", offerId)).status).toBe("withdrawn");
+  });
+
+  it("sees that no technician accepted, with the reason, and who declined on Match", async () => {
+    const { manager, provider, requestId, offerId } = await setUpOffer();
+    await server.call(provider, "declineOffer", { offerId, reason: "Fully booked" });
+    await renderApp(manager, { path: `requests/${requestId}` });
+
+    await expectText("No technician accepted");
+    await expectText("“Fully booked”");
+    await press(/^Match/);
+
+    await expectText("Declined earlier");
+  });
+
+  it("invites a technician by code, and then finds them listed", async () => {
+    const { manager, property } = await createCommunity(server);
+    const provider = await createProvider(server, property);
+    await renderApp(manager, { path: "technicians" });
+    const code = (await screen.findByLabelText(/^Invite code /)).props.children;
+
+    await renderApp(provider);
+    await press("Enter a client's code");
+    await enterText("Invite code", ` ${code.toLowerCase()} `);
+    await press("Join");
+    await expectText("You are one of their own technicians");
+
+    await renderApp(manager, { path: "technicians" });
+    await expectText("Ortega Plumbing");
+  });
+});
+
+describe("a technician", () => {
+  it("sees the request's photos and the manager's note on the offer and on the job", async () => {
+    const owner = { id: "reporter" };
+    const photoKeys = [await createPhoto(server, owner), await createPhoto(server, owner)];
+    const { provider, offerId } = await setUpOffer({
+      request: { photoKeys },
+      note: "Park behind the gate",
+    });
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await screen.findByRole("button", { name: "Photo 2 of 2" });
+    await expectText("Park behind the gate");
+    await press("Accept job");
+
+    await screen.findByRole("button", { name: "Schedule visit" });
+    expect(screen.getByRole("button", { name: "Photo 2 of 2" })).toBeOnTheScreen();
+    await expectText("Park behind the gate");
+  });
+
+  it("declines an offer with a reason", async () => {
+    const { provider, offerId } = await setUpOffer();
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await press("Decline");
+    await press("Too far away");
+    await press("Decline offer");
+
+    await expectText("No open offers");
+    expect(await server.read("offers", offerId)).toMatchObject({
+      status: "declined",
+      declineReason: "Too far away",
+    });
+  });
+
+  it("cannot accept an offer past its deadline", async () => {
+    const { provider, offerId } = await setUpOffer();
+    await server.firestore.doc(`offers/${offerId}`).update({ expiresAt: new Date(0) });
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await expectText("This offer expired");
+    expect(screen.queryByRole("button", { name: "Accept job" })).toBeNull();
+  });
+
+  it("cannot accept an offer while offline", async () => {
+    const { provider, offerId } = await setUpOffer();
+    const app = await renderApp(provider, { path: `offers/${offerId}` });
+    await screen.findByRole("button", { name: "Accept job" });
+
+    await app.setOffline(true);
+
+    await waitFor(() => expect(screen.getByRole("button", { name: "Accept job" })).toBeDisabled());
+  });
+
+  it("blocks an organization from its offer, and finds it blocked among the clients", async () => {
+    const { provider, offerId } = await setUpOffer();
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await press("Block Maple Court HOA");
+    await press("Block");
+    await screen.findByRole("button", { name: "Unblock Maple Court HOA" });
+
+    await renderApp(provider, { path: "clients" });
+    await expectText("Blocked. You get no offers from them.");
+  });
+});
