@@ -1,12 +1,16 @@
+import type { PayoutResult } from "@commonkeep/functions/services/paymentGateway";
 import { DateTime } from "luxon";
-import { FAKE_SERVICES_PATH, type FakeServiceModes } from "../settings";
 import { backdateSeed } from "./backdateSeed";
 import { INVOICE_SEEDS, type InvoiceSeed } from "./invoiceSeeds";
 import type { SeedContext } from "./seedContext";
 import { seedJobAtStatus } from "./seedJobAtStatus";
 
 const TAX_RATE = "0.0825";
-const GATEWAY_MODES = { paid: "ok", failed: "reject", paying: "timeout" } as const;
+
+const UNSETTLED_RESULTS: Partial<Record<InvoiceSeed["outcome"], PayoutResult>> = {
+  failed: { status: "failed", cause: "insufficient_funds" },
+  paying: { status: "pending" },
+};
 
 function getManager({ reporter }: InvoiceSeed) {
   return reporter === "tenant" ? "landlord" : "manager";
@@ -32,16 +36,13 @@ async function seedConfirmedJob(seed: SeedContext, invoiceSeed: InvoiceSeed): Pr
   });
 }
 
-async function payInGatewayMode(
-  seed: SeedContext,
-  manager: string,
-  invoiceId: string,
-  paymentGateway: FakeServiceModes["paymentGateway"],
-): Promise<void> {
-  const settings = seed.firestore.doc(FAKE_SERVICES_PATH);
-  if (paymentGateway !== "ok") await settings.set({ paymentGateway });
-  await seed.call(manager, "payInvoice", { invoiceId });
-  if (paymentGateway !== "ok") await settings.delete();
+/** Returns a copy of `seed` whose gateway answers as `outcome` requires. */
+function selectGateway(seed: SeedContext, outcome: InvoiceSeed["outcome"]): SeedContext {
+  const result = UNSETTLED_RESULTS[outcome];
+  if (!result) return seed;
+  const copy = backdateSeed(seed, 0);
+  copy.services.paymentGateway = { ...seed.services.paymentGateway, payout: async () => result };
+  return copy;
 }
 
 /** The last step happens at the seed's clock, and the earlier ones in the three hours before it. */
@@ -76,7 +77,7 @@ async function seedInvoice(seed: SeedContext, invoiceSeed: InvoiceSeed): Promise
     default:
       await seed.call(manager, "approveInvoice", submission);
       if (outcome !== "approved")
-        await payInGatewayMode(seed, manager, jobId, GATEWAY_MODES[outcome]);
+        await selectGateway(seed, outcome).call(manager, "payInvoice", { invoiceId: jobId });
   }
 }
 

@@ -7,7 +7,7 @@ import type { Invoice } from "./documents";
 import { formatInvoiceNumber } from "./invoiceFields";
 
 const STYLES = `
-  @page { margin: 40pt; }
+  @page { margin: 40pt; @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; color: #586173; } }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 10pt/1.45 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; color: #111827; }
   p, td, h2 { white-space: pre-wrap; overflow-wrap: anywhere; }

@@ -15,7 +15,7 @@ export async function executePayout(
     .payout(invoiceId, payoutAccountId, amount, { fundingAccountId, currency: attempt.currency })
     .catch((error: unknown) => {
       warn("Payout outcome is unknown", { invoiceId, attemptNumber, cause: String(error) });
-      return null;
+      return { status: "pending" } as const;
     });
   return runAction(context, (action) => recordPayoutResult(action, attempt, result, callerId));
 }

@@ -87,27 +87,27 @@ function markFailed(
 
 /**
  * Applies the gateway's `result` for `attempt` and returns the invoice's status. A success always
- * wins; a failure, or null for an unknown outcome, applies only to its own attempt. `callerId` is
+ * wins; any other result applies only to its own attempt. `callerId` is
  * the manager who receives the status as a response and so needs no notification.
  */
 export async function recordPayoutResult(
   action: Action,
   attempt: PayoutAttempt,
-  result: PayoutResult | null,
+  result: PayoutResult,
   callerId: string | null,
 ): Promise<PaymentStatus> {
   const records = await readRecords(action, attempt.id);
   const { invoice, job, latestAttempt, managerIds } = records;
   if (invoice.status === "paid") return "paid";
-  if (result?.status !== "paid") {
+  if (result.status !== "paid") {
     if (invoice.status === "failed") return "failed";
     if (latestAttempt?.attemptNumber !== attempt.attemptNumber) return "paying";
   }
 
   action.transaction.update(getReference(action.firestore, "payoutAttempts", attempt.id), {
-    leaseExpiresAt: result ? null : action.now,
+    leaseExpiresAt: result.status === "pending" ? action.now : null,
   });
-  if (!result) return "paying";
+  if (result.status === "pending") return "paying";
 
   const updatedInvoice =
     result.status === "paid"

@@ -25,6 +25,7 @@ const accountSchema = z.object({
 const payoutSchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("paid"), paymentId: identifierSchema }),
   z.object({ status: z.literal("failed"), cause: z.enum(PAYOUT_FAILURE_CAUSES).catch("declined") }),
+  z.object({ status: z.literal("pending") }),
 ]);
 
 /** The bearer secret must not cross a network in clear text. */

@@ -19,7 +19,9 @@ export interface GatewayAccount {
 }
 
 export type PayoutResult =
-  { status: "paid"; paymentId: string } | { status: "failed"; cause: PayoutFailureCause };
+  | { status: "paid"; paymentId: string }
+  | { status: "failed"; cause: PayoutFailureCause }
+  | { status: "pending" };
 
 export interface PaymentGateway {
   /** False if every call would be refused with `service_not_configured`. */
@@ -29,7 +31,8 @@ export interface PaymentGateway {
   getAccount(accountId: string): Promise<GatewayAccount>;
   /**
    * Pays an invoice at most once: after a success, a call with the same `invoiceId` returns that
-   * success again. `failed` means that no money moved. A rejection means that the outcome is unknown.
+   * success again. `failed` means that no money moved. After `pending` or a rejection the
+   * outcome is unknown, and the call must be repeated.
    */
   payout(
     invoiceId: string,

@@ -45,6 +45,21 @@ describe("the editor", () => {
     expect(screen.getByRole("button", { name: "Submit invoice" })).toBeDisabled();
   });
 
+  it("keeps what a provider typed offline when the network returns", async () => {
+    const { community, provider } = await createInvoiceParties(server);
+    await createJob(server, community, provider, { status: "confirmed" });
+    await renderApp(provider, { path: "invoices" });
+    await expectText("Ready to invoice");
+    const app = await renderApp(provider, { path: "invoices", isOffline: true });
+    await press("Create invoice for Kitchen sink leak");
+    await enterLine(1, "Labor", "2", "45.50");
+
+    await app.setOffline(false);
+
+    await screen.findByRole("button", { name: "Submit invoice", disabled: false });
+    await expectLabel("Total, $91.00");
+  });
+
   it("keeps a removed line out of the draft", async () => {
     const { provider, path } = await openEditor();
     await enterLine(1, "Labor", "2", "45.50");

@@ -47,11 +47,16 @@ it.each([
 it.each([
   ["HTTP 500", { status: "failed", cause: "declined" }, 500],
   ["a success without a paymentId", { status: "paid" }, 200],
-  ["a pending payout", { status: "pending" }, 202],
 ])("rejects on %s, since the outcome is unknown", async (_name, body, statusCode) => {
   const { pay } = await startGateway(body, statusCode);
 
   await expect(pay()).rejects.toThrow();
+});
+
+it("reports a transfer that has not settled as pending", async () => {
+  const { pay } = await startGateway({ status: "pending" }, 202);
+
+  expect(await pay()).toEqual({ status: "pending" });
 });
 
 it("rejects when the gateway does not answer within the timeout", async () => {

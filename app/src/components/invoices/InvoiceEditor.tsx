@@ -3,7 +3,8 @@ import { formatInvoiceNumber } from "@commonkeep/domain/invoices/invoiceFields";
 import type { Job } from "@commonkeep/domain/jobs/documents";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useInvoiceForm, type InvoiceDraft } from "../../hooks/invoices/useInvoiceForm";
+import type { InvoiceDraft } from "../../hooks/invoices/useInvoiceDraft";
+import { useInvoiceForm } from "../../hooks/invoices/useInvoiceForm";
 import { joinDetails } from "../../i18n/formatters";
 import { JobChatButton } from "../messages/JobChatButton";
 import { PhotoAttachments } from "../photos/PhotoAttachments";
@@ -14,7 +15,7 @@ import { Text } from "../ui/Text";
 import { FormTextField } from "../ui/TextField";
 import { AddLineChips } from "./AddLineChips";
 import { CloseWithoutPaymentButton } from "./CloseWithoutPaymentButton";
-import { EditorCapNotice, EditorFooter } from "./EditorFooter";
+import { EditorCapNotice, EditorFooter, EditorTotalsCard } from "./EditorTotals";
 import { InvoiceStatusNotice } from "./InvoiceStatusNotice";
 import { LineEditor } from "./LineEditor";
 import { NUMBER_INPUT_PROPS } from "./numberInput";
@@ -91,6 +92,7 @@ export function InvoiceEditor({
           trailing={<Text color="textSecondary">%</Text>}
         />
       </View>
+      <EditorTotalsCard form={form} job={job} disputedInvoice={disputedInvoice} />
       <FormTextField
         multiline
         control={control}

@@ -12,6 +12,7 @@ import { Card } from "../ui/Card";
 import { StackHeader } from "../ui/Headers";
 import { IconButton } from "../ui/IconButton";
 import { Column } from "../ui/Layout";
+import { useMirrorAge } from "../ui/QueryView";
 import { Screen } from "../ui/Screen";
 import { SectionHeader } from "../ui/SectionHeader";
 import { Text } from "../ui/Text";
@@ -30,9 +31,11 @@ import { PayoutAccountCard } from "./PayoutAccountCard";
 interface InvoiceViewProps {
   invoice: Invoice;
   side: JobSide;
+  /** When `invoice` was saved, while it comes from the offline mirror. */
+  mirroredAt: Date | null;
 }
 
-function InvoiceHeader({ invoice, side }: InvoiceViewProps) {
+function InvoiceHeader({ invoice, side }: Omit<InvoiceViewProps, "mirroredAt">) {
   const { t } = useTranslation("invoices");
   const { documentSharing } = useServices();
   const { businessName, orgName, requestNumber } = invoice;
@@ -57,7 +60,8 @@ function InvoiceHeader({ invoice, side }: InvoiceViewProps) {
   );
 }
 
-function InvoiceAmount({ invoice, side }: InvoiceViewProps) {
+function InvoiceAmount({ invoice, side, mirroredAt }: InvoiceViewProps) {
+  useMirrorAge({ mirroredAt });
   const { t } = useTranslation("invoices");
   const { total, previousTotal, currency } = invoice;
   return (
@@ -76,7 +80,7 @@ function InvoiceAmount({ invoice, side }: InvoiceViewProps) {
 }
 
 /** One revision of an invoice. Give it a new `key` for each revision, so that no approval carries over. */
-export function InvoiceView({ invoice, side }: InvoiceViewProps) {
+export function InvoiceView({ invoice, side, mirroredAt }: InvoiceViewProps) {
   const { t } = useTranslation("invoices");
   const [openSheet, setOpenSheet] = useState<"payment" | "dispute" | null>(null);
   const [isOverrunApproved, setIsOverrunApproved] = useState(false);
@@ -100,7 +104,7 @@ export function InvoiceView({ invoice, side }: InvoiceViewProps) {
         ) : null
       }
     >
-      <InvoiceAmount invoice={invoice} side={side} />
+      <InvoiceAmount invoice={invoice} side={side} mirroredAt={mirroredAt} />
       <InvoiceStatusNotice invoice={invoice} side={side} />
       {needsPayoutAccount ? <PayoutAccountCard /> : null}
       <InvoiceLinesCard invoice={invoice} />

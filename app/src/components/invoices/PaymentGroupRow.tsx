@@ -1,11 +1,13 @@
 import type { PaymentGroup } from "@commonkeep/domain/invoices/summarizePayments";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/scales";
+import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { formatCents } from "./invoiceFormatters";
 
 interface PaymentGroupRowProps {
@@ -13,20 +15,24 @@ interface PaymentGroupRowProps {
   /** The total of all groups. */
   periodCents: number;
   currency: string;
+  /** Given if `group` is a month. */
+  onOpenMonth?(month: string): void;
 }
 
 /** What was paid in one month, for one property or to one provider, and its share of the period. */
 export const PaymentGroupRow = memo(function PaymentGroupRow({
-  group: { name, totalCents, invoiceCount },
+  group: { id, name, totalCents, invoiceCount },
   periodCents,
   currency,
+  onOpenMonth,
 }: PaymentGroupRowProps) {
   const { t } = useTranslation("invoices");
   const amount = formatCents(totalCents, currency);
   const countText = t("totals.invoiceCount", { count: invoiceCount });
-  return (
-    <Column accessible aria-label={`${name}, ${amount}, ${countText}`} gap="sm" style={styles.row}>
-      <Row align="flex-start">
+  const label = `${name}, ${amount}, ${countText}`;
+  const content = (
+    <>
+      <Row>
         <Column gap="none" fill>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="detail" color="textSecondary">
@@ -34,10 +40,27 @@ export const PaymentGroupRow = memo(function PaymentGroupRow({
           </Text>
         </Column>
         <Text variant="bodyStrong">{amount}</Text>
+        {onOpenMonth ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
       </Row>
       <ProgressBar fraction={totalCents / periodCents} />
-    </Column>
+    </>
+  );
+  return onOpenMonth ? (
+    <Touchable
+      label={label}
+      accessibilityHint={t("totals.monthHint")}
+      onPress={() => onOpenMonth(id)}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {content}
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ row: { paddingTop: spacing.md, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },
+});

@@ -1,7 +1,6 @@
 import {
   createInvoiceFormSchema,
   createNumberSchemas,
-  invoiceFormValuesSchema,
   isBlankLine,
   type InvoiceFormOutput,
   type InvoiceFormValues,
@@ -11,22 +10,15 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useFieldArray, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { AppError } from "../../api/errors";
 import { showToast } from "../../stores/overlayStore";
+import { usePushPrompt } from "../notifications/usePushPrompt";
 import { usePhotoAttachments } from "../photos/usePhotoAttachments";
 import { useOperation } from "../useOperation";
 import { useSchemaForm } from "../useSchemaForm";
 import { useNumberSeparators } from "./useAmountParser";
+import type { InvoiceDraft } from "./useInvoiceDraft";
 
-export const invoiceDraftSchema = z.object({
-  /** The revision that the draft will become. */
-  revision: z.number(),
-  values: invoiceFormValuesSchema,
-  receiptPhotoKeys: z.array(z.string()),
-});
-
-export type InvoiceDraft = z.infer<typeof invoiceDraftSchema>;
 export type InvoiceFormControl = Control<InvoiceFormValues, unknown, InvoiceFormOutput>;
 
 /** The editor's state. Every change is passed to `saveDraft`. */
@@ -45,6 +37,7 @@ export function useInvoiceForm(
   );
   const lines = useFieldArray({ control, name: "lines" });
   const submitInvoice = useOperation("submitInvoice");
+  const promptForPush = usePushPrompt();
   const [operationId] = useState(randomUUID);
   const [isEdited, setIsEdited] = useState(false);
 
@@ -74,6 +67,7 @@ export function useInvoiceForm(
     const receiptPhotoKeys = await receipts.waitForUploads();
     await submitInvoice({ jobId, ...content, receiptPhotoKeys, operationId });
     showToast(t("editor.sent"));
+    promptForPush();
   }
 
   /** A line that was added and never filled in is dropped, unless it is the only one. */
@@ -84,7 +78,7 @@ export function useInvoiceForm(
     return handleSubmit(sendInvoice, () => showToast(t("editor.checkFields"), "danger"))();
   }
 
-  return { control, getValues, lines, numberSchemas, receipts, isEdited, submitForm };
+  return { control, lines, numberSchemas, receipts, isEdited, submitForm };
 }
 
 export type InvoiceFormState = ReturnType<typeof useInvoiceForm>;

@@ -59,6 +59,7 @@ export const invoiceStrings = {
     lineLimit: "An invoice holds up to {{count}} lines.",
     taxRate: "Tax rate",
     submit: "Submit invoice",
+    submitShort: "Submit",
     resubmit: "Submit revised invoice",
     sent: "Invoice sent",
     checkFields: "Check the fields marked in red.",
@@ -94,7 +95,7 @@ export const invoiceStrings = {
     revise: "Revise invoice",
   },
   notices: {
-    revised: "Revised after {{name}} wrote",
+    revised: "Revised after a dispute by {{name}}",
     approved: {
       title: "Approved by {{name}}",
       manager: "No money has been sent yet.",

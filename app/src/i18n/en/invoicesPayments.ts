@@ -38,6 +38,7 @@ export const paymentStrings = {
   totals: {
     title: "Spending",
     openHint: "Opens totals by month, property and technician",
+    monthHint: "Shows this month by property",
     period: "Period",
     paid: "Total paid",
     groupings: { months: "Month", properties: "Property", providers: "Technician" },
@@ -55,7 +56,7 @@ export const paymentStrings = {
   },
   export: {
     title: "Export payments",
-    subtitle: "A spreadsheet file with one row for each paid invoice.",
+    subtitle: "One spreadsheet row for each paid invoice.",
     startDate: "From",
     endDate: "Through",
     confirm: "Share CSV",

@@ -26,6 +26,7 @@ export function InvoiceDetailScreen() {
     <InvoiceView
       key={`${invoice.id}/${invoice.revision}`}
       invoice={invoice}
+      mirroredAt={result.mirroredAt}
       side={invoice.providerId === uid ? "provider" : "manager"}
     />
   );

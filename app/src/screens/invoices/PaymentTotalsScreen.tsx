@@ -1,4 +1,3 @@
-import { getCalendarRange, getPeriodRange } from "@commonkeep/domain/invoices/paymentPeriods";
 import type { PaymentSummary } from "@commonkeep/domain/invoices/summarizePayments";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,36 +13,11 @@ import { Screen } from "../../components/ui/Screen";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { SelectField } from "../../components/ui/SelectField";
 import { usePaymentSummary } from "../../hooks/invoices/usePaymentSummary";
-import { useToday } from "../../hooks/invoices/useToday";
+import { usePeriodSelection } from "../../hooks/invoices/usePeriodSelection";
 import { useCommunity } from "../../hooks/useSession";
 
 const GROUPINGS = ["months", "properties", "providers"] as const;
 type Grouping = (typeof GROUPINGS)[number];
-
-const RELATIVE_PERIODS = ["last12Months", "thisMonth", "lastMonth"] as const;
-
-/** Returns the relative periods, then each calendar year back to `firstYear`, and at least two. */
-function usePeriodOptions(firstYear: number) {
-  const { t } = useTranslation("invoices");
-  const today = useToday();
-  const currentYear = Number(today.slice(0, "yyyy".length));
-  const years = Array.from({ length: Math.max(2, currentYear - firstYear + 1) }, (_, index) =>
-    String(currentYear - index),
-  );
-  const periods = [
-    ...RELATIVE_PERIODS.map((name) => ({
-      value: name,
-      label: t(`periods.${name}`),
-      range: getPeriodRange(name, today),
-    })),
-    ...years.map((year) => ({
-      value: year,
-      label: year,
-      range: getCalendarRange(`${year}-01-01`, "year"),
-    })),
-  ];
-  return { periods, defaultRange: getPeriodRange("last12Months", today) };
-}
 
 function listGroups(summary: PaymentSummary, grouping: Grouping) {
   if (grouping !== "months") return summary[grouping];
@@ -56,13 +30,18 @@ function listGroups(summary: PaymentSummary, grouping: Grouping) {
 export function PaymentTotalsScreen() {
   const { t } = useTranslation("invoices");
   const { name, currency, createdAt } = useCommunity().organization;
-  const { periods, defaultRange } = usePeriodOptions(createdAt.getFullYear());
-  const [period, setPeriod] = useState("last12Months");
+  const { periods, period, selectPeriod, selectMonth } = usePeriodSelection(
+    createdAt.getFullYear(),
+  );
   const [grouping, setGrouping] = useState<Grouping>("months");
-  const range = periods.find(({ value }) => value === period)?.range ?? defaultRange;
-  const result = usePaymentSummary(range);
+  const result = usePaymentSummary(period.range);
   const summary = result.data;
   const isReady = result.status === "ready";
+
+  function openMonth(month: string) {
+    selectMonth(month);
+    setGrouping("properties");
+  }
 
   return (
     <Screen
@@ -71,7 +50,7 @@ export function PaymentTotalsScreen() {
         <StackHeader
           title={t("totals.title")}
           subtitle={name}
-          actions={<ExportButton initialRange={range} />}
+          actions={<ExportButton initialRange={period.range} />}
         />
       }
     >
@@ -79,16 +58,21 @@ export function PaymentTotalsScreen() {
         grouped
         query={{ ...result, data: listGroups(summary, grouping), hasMore: false, loadMore() {} }}
         renderItem={(group) => (
-          <PaymentGroupRow group={group} periodCents={summary.totalCents} currency={currency} />
+          <PaymentGroupRow
+            group={group}
+            periodCents={summary.totalCents}
+            currency={currency}
+            onOpenMonth={grouping === "months" ? openMonth : undefined}
+          />
         )}
         header={
           <>
             <SelectField
               label={t("totals.period")}
               placeholder={t("totals.period")}
-              options={periods}
-              value={period}
-              onChange={setPeriod}
+              options={periods.map(({ label }) => ({ value: label, label }))}
+              value={period.label}
+              onChange={selectPeriod}
             />
             <Card variant="brand">
               <HeroAmount
