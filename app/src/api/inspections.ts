@@ -1,6 +1,6 @@
 import { defineDocument, defineQuery } from "./queries";
 
-/** A property's card reads up to four more documents, so its pages are short. */
+/** Each property's card also reads its schedule and three units. */
 const PROPERTY_PAGE_SIZE = 10;
 
 export type InspectionFilter = "current" | "toReview" | "history";

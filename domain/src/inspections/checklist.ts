@@ -41,7 +41,7 @@ export const itemAnswerSchema = z
 /** One answer for every checklist item, by item id: `{ stove: { result: "issue", note, photoKeys } }`. */
 export const answersSchema = z.record(z.enum(CHECKLIST_ITEM_IDS), itemAnswerSchema);
 
-export type ItemAnswer = z.output<typeof itemAnswerSchema>;
+type ItemAnswer = z.output<typeof itemAnswerSchema>;
 export type InspectionAnswers = Partial<Record<ChecklistItemId, ItemAnswer>>;
 
 /** Returns the answered items of `answers` in checklist order. */

@@ -4,7 +4,17 @@ import { answersSchema } from "./checklist";
 
 const MAX_INTERVAL_DAYS = 730;
 
-export const intervalDaysSchema = z.number().int().min(1).max(MAX_INTERVAL_DAYS);
+const intervalDaysSchema = z.number().int().min(1).max(MAX_INTERVAL_DAYS);
+
+/** The interval as a manager types it. */
+export const intervalFormSchema = z.object({
+  intervalDays: z
+    .string()
+    .trim()
+    .regex(/^\d+$/, "inspection_interval_invalid")
+    .transform(Number)
+    .pipe(intervalDaysSchema),
+});
 
 const inspectionIdSchema = z.object({ inspectionId: idSchema });
 

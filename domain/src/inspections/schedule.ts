@@ -21,13 +21,9 @@ function getNotificationTime(date: string, timeZone: string, dayOffset = 0): Dat
     .toJSDate();
 }
 
-/** Returns the number of days that a tenant has to submit: two weeks, or a shorter `intervalDays`. */
-export function getResponseDays(intervalDays: number): number {
-  return Math.min(intervalDays, MAX_RESPONSE_DAYS);
-}
-
+/** A tenant has two weeks to submit, or `intervalDays` if that is shorter. */
 export function calculateDueDate(issuedAt: Date, intervalDays: number, timeZone: string): string {
-  return getLocalDate(issuedAt, timeZone, getResponseDays(intervalDays));
+  return getLocalDate(issuedAt, timeZone, Math.min(intervalDays, MAX_RESPONSE_DAYS));
 }
 
 export function calculateNextRoundAt(

@@ -1,0 +1,103 @@
+import {
+  CHECKLIST_ROOMS,
+  listAnsweredItems,
+  type AnsweredItem,
+} from "@commonkeep/domain/inspections/checklist";
+import type { Inspection } from "@commonkeep/domain/inspections/documents";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useRequestTarget } from "../../hooks/inspections/useRequestTarget";
+import { formatDayAndTime } from "../../i18n/formatters";
+import { spacing } from "../../theme/scales";
+import { PhotoStrip } from "../photos/PhotoStrip";
+import { Chip } from "../ui/Chip";
+import { ListGroup, ListRow } from "../ui/ListRow";
+import { SectionHeader } from "../ui/SectionHeader";
+import { IssueCard } from "./IssueCard";
+
+function ReportSummary({ inspection }: { inspection: Inspection }) {
+  const { t } = useTranslation("inspections");
+  const { issueCount, submitterName, submittedAt, reviewerName, reviewedAt, timeZone } = inspection;
+  const formatByline = (name: string | null, instant: Date | null) =>
+    instant ? t("report.byline", { name, date: formatDayAndTime(instant, timeZone) }) : undefined;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={issueCount > 0 ? "alert-circle" : "checkmark-circle"}
+        tone={issueCount > 0 ? "warning" : "primary"}
+        title={
+          issueCount > 0 ? t("report.issuesFound", { count: issueCount }) : t("report.noIssues")
+        }
+        subtitle={formatByline(submitterName, submittedAt)}
+      />
+      <ListRow
+        icon={reviewedAt ? "checkmark-done" : "time"}
+        tone={reviewedAt ? "primary" : "info"}
+        title={t(reviewedAt ? "status.reviewed" : "report.awaitingReview")}
+        subtitle={formatByline(reviewerName, reviewedAt)}
+      />
+    </ListGroup>
+  );
+}
+
+function AnswerRow({ item: { itemId, result, note, photoKeys } }: { item: AnsweredItem }) {
+  const { t } = useTranslation("inspections");
+  const isFine = result === "fine";
+  return (
+    <View style={photoKeys.length > 0 && styles.withPhotos}>
+      <ListRow
+        title={t(`items.${itemId}.title`)}
+        subtitle={note ?? undefined}
+        trailing={
+          <Chip
+            label={t(`results.${result}`)}
+            tone={isFine ? "primary" : "neutral"}
+            icon={isFine ? "checkmark" : undefined}
+          />
+        }
+      />
+      <PhotoStrip photoKeys={photoKeys} />
+    </View>
+  );
+}
+
+/** The answers and photos of a submitted inspection: its issues first, then the rest room by room. */
+export function InspectionReport({ inspection }: { inspection: Inspection }) {
+  const { t } = useTranslation("inspections");
+  const requestTarget = useRequestTarget(inspection);
+  const items = listAnsweredItems(inspection.answers);
+  const issues = items.filter(({ result }) => result === "issue");
+  const itemPhotoKeys = new Set(items.flatMap(({ photoKeys }) => photoKeys));
+  const otherPhotoKeys = inspection.photoKeys.filter((key) => !itemPhotoKeys.has(key));
+
+  return (
+    <>
+      <ReportSummary inspection={inspection} />
+      {issues.length > 0 ? <SectionHeader title={t("report.issues")} /> : null}
+      {issues.map((issue) => (
+        <IssueCard key={issue.itemId} issue={issue} requestTarget={requestTarget} />
+      ))}
+      {CHECKLIST_ROOMS.map((room) => {
+        const roomItems = items.filter(
+          (item) => item.roomId === room.id && item.result !== "issue",
+        );
+        if (roomItems.length === 0) return null;
+        return (
+          <Fragment key={room.id}>
+            <SectionHeader title={t(`rooms.${room.id}`)} />
+            <ListGroup>
+              {roomItems.map((item) => (
+                <AnswerRow key={item.itemId} item={item} />
+              ))}
+            </ListGroup>
+          </Fragment>
+        );
+      })}
+      {otherPhotoKeys.length > 0 ? <SectionHeader title={t("report.otherPhotos")} /> : null}
+      <PhotoStrip photoKeys={otherPhotoKeys} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ withPhotos: { paddingBottom: spacing.md } });

@@ -1,0 +1,27 @@
+import { expect, it } from "vitest";
+import { renderQrCode } from "../organizations/renderQrCode";
+import { renderAnnouncementHtml } from "./renderAnnouncementHtml";
+
+const notice = {
+  organizationName: "Maple Court HOA",
+  title: "Water off",
+  body: "From 9 to 11 AM.",
+  byline: "Dana Whitfield",
+  joinHeading: "Join us",
+  joinInstructions: "Scan the code.",
+  inviteCode: "7KQ4MXW92D",
+};
+
+it("shows the join link as a QR code and the code as text", () => {
+  const html = renderAnnouncementHtml(notice);
+
+  expect(html).toContain(renderQrCode("commonkeep://join?code=7KQ4MXW92D"));
+  expect(html).toContain("7KQ4M-XW92D");
+});
+
+it("keeps markup in a manager's text inert", () => {
+  const html = renderAnnouncementHtml({ ...notice, title: "<b>Café</b>", body: "<script>" });
+
+  expect(html).toContain("&lt;b&gt;Café&lt;/b&gt;");
+  expect(html).not.toContain("<script>");
+});
