@@ -74,13 +74,13 @@ export function CommunityFeed({ initialFilter }: { initialFilter?: FeedFilter })
       empty={empty}
       header={
         <>
-          <SegmentedControl
+          <SegmentedControl<FeedFilter>
             options={FILTERS.map((value) => ({ value, label: t(`feed.filters.${value}`) }))}
             value={filter}
             onChange={setFilter}
           />
           {filter === "events" ? (
-            <ChoiceChips
+            <ChoiceChips<EventPeriod>
               options={PERIODS.map((value) => ({ value, label: t(`feed.periods.${value}`) }))}
               selection={period}
               onSelect={setPeriod}

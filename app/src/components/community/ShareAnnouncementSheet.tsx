@@ -34,7 +34,7 @@ export function ShareAnnouncementSheet({ announcement, onClose }: ShareAnnouncem
 
   async function renderNotice(joinPropertyId: string): Promise<string> {
     const { title, body, authorName, createdAt } = announcement;
-    const propertyName = announcement.propertyName ?? property?.name;
+    const propertyName = announcement.propertyName ?? property?.name ?? organization.name;
     return renderAnnouncementHtml({
       organizationName: organization.name,
       title,

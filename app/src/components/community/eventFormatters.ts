@@ -31,7 +31,8 @@ export function formatDateAndHours(range: TimeRange, timeZone: string): string {
 
 /** "Time changed from 6:00 – 8:00 PM"; the former date is named only if it differs. */
 export function formatPlanChange(change: EventChange, timeZone: string): string {
-  if (change.field !== "time") return i18n.t("community:event.placeChanged", { from: change.from });
+  if (change.field !== "time")
+    return i18n.t("community:event.placeChanged", { from: change.from ?? "" });
   const formatRange = isSameDay(change.from.startsAt, change.to.startsAt, timeZone)
     ? formatEventHours
     : formatDateAndHours;

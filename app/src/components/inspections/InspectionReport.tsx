@@ -8,7 +8,7 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useRequestTarget } from "../../hooks/inspections/useRequestTarget";
-import { formatDayAndTime } from "../../i18n/formatters";
+import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Chip } from "../ui/Chip";
@@ -20,7 +20,7 @@ function ReportSummary({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation("inspections");
   const { issueCount, submitterName, submittedAt, reviewerName, reviewedAt, timeZone } = inspection;
   const formatByline = (name: string | null, instant: Date | null) =>
-    instant ? t("report.byline", { name, date: formatDayAndTime(instant, timeZone) }) : undefined;
+    joinDetails(name, instant && formatDayAndTime(instant, timeZone));
   return (
     <ListGroup>
       <ListRow

@@ -170,7 +170,6 @@ export const inspectionStrings = {
     issuesFound_one: "{{count}} issue found",
     issuesFound_other: "{{count}} issues found",
     noIssues: "No issues found",
-    byline: "{{name}} · {{date}}",
     awaitingReview: "Waiting for review",
     issues: "Issues",
     otherPhotos: "Other photos",

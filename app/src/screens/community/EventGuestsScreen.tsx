@@ -26,7 +26,10 @@ export function EventGuestsScreen() {
   const options = ANSWERS.map((value) => {
     const label = t(`rsvp.answers.${value}`);
     const total = event?.[`${value}Count`];
-    return { value, label: event ? t("rsvp.filter", { answer: label, total }) : label };
+    return {
+      value,
+      label: total === undefined ? label : t("rsvp.filter", { answer: label, total }),
+    };
   });
 
   return (
@@ -38,7 +41,9 @@ export function EventGuestsScreen() {
         grouped
         query={rsvps}
         renderItem={renderGuest}
-        header={<SegmentedControl options={options} value={answer} onChange={setAnswer} />}
+        header={
+          <SegmentedControl<RsvpAnswer> options={options} value={answer} onChange={setAnswer} />
+        }
         empty={{
           icon: "people-outline",
           title: t(`rsvp.empty.${answer}`),

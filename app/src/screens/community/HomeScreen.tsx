@@ -38,7 +38,7 @@ export function HomeScreen() {
 
   const header = (
     <TabHeader
-      title={t("home.greeting", { name: displayName.split(" ")[0] })}
+      title={t("home.greeting", { name: displayName.split(" ")[0] ?? displayName })}
       subtitle={joinDetails(communityName, unit && formatUnit(unit))}
       actions={
         <>

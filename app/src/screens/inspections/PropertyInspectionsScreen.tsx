@@ -27,7 +27,7 @@ export function PropertyInspectionsScreen() {
         query={inspections}
         renderItem={renderInspectionRow}
         header={
-          <SegmentedControl
+          <SegmentedControl<InspectionFilter>
             options={FILTERS.map((value) => ({ value, label: t(`list.filters.${value}`) }))}
             value={filter}
             onChange={setFilter}

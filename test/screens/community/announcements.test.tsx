@@ -1,0 +1,138 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { postAnnouncement } from "../../factories/community";
+import { addMember, createCommunity, createProperty } from "../../factories/people";
+import { renderApp, server } from "../../support/renderApp";
+import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+
+async function countBroadcasts(orgId: string) {
+  return (await server.firestore.collection("broadcasts").where("orgId", "==", orgId).get()).size;
+}
+
+describe("a manager", () => {
+  it("previews the number of recipients, then posts", async () => {
+    const { property, manager, member } = await createCommunity(server);
+    await addMember(server, property, { unit: "1C" });
+    await renderApp(manager);
+    await openTab("Community");
+    await press("Post to the community");
+    await press("New announcement");
+    await enterText("Title", "Pool closed Monday");
+    await enterText("Message", "We are retiling the steps.");
+    await press("Pin to the top", "switch");
+
+    await press("Preview");
+    await expectText("Goes to 2 people");
+    await press("Post announcement");
+
+    await expectText("Sent to 2 people");
+    await screen.findByRole("button", { name: /^Pool closed Monday · Pinned/ });
+    expect(await server.listNotifications(member)).toMatchObject([
+      { title: "Pool closed Monday", shouldPush: true },
+    ]);
+  });
+
+  it("sees only one property's residents counted when addressing that property", async () => {
+    const { organization, manager } = await createCommunity(server);
+    await addMember(server, await createProperty(server, organization.id, { name: "Annex" }));
+    await renderApp(manager, { path: "announcement-editor" });
+    await enterText("Title", "Elevator service");
+    await enterText("Message", "Out until noon.");
+
+    await press("Annex", "radio");
+    await press("Preview");
+
+    await expectText("Goes to 1 person");
+  });
+
+  it("edits an announcement without notifying again", async () => {
+    const community = await createCommunity(server);
+    const { announcementId, orgId } = await postAnnouncement(server, community, { pushed: true });
+    await renderApp(community.manager, { path: `announcements/${announcementId}` });
+    await press("More actions");
+    await press("Edit");
+
+    await enterText("Title", "Water off Friday");
+    await press("Save changes");
+
+    await screen.findByRole("heading", { name: "Water off Friday" });
+    expect(await countBroadcasts(orgId)).toBe(1);
+  });
+
+  it("unpins an announcement", async () => {
+    const community = await createCommunity(server);
+    const { announcementId } = await postAnnouncement(server, community, { pinned: true });
+    await renderApp(community.manager, { path: `announcements/${announcementId}` });
+
+    await press("More actions");
+    await press("Unpin");
+
+    await expectNoText("Pinned");
+    expect((await server.read("announcements", announcementId)).pinned).toBe(false);
+  });
+
+  it("deletes an announcement and returns to the feed", async () => {
+    const community = await createCommunity(server);
+    await postAnnouncement(server, community);
+    await renderApp(community.manager, { path: "community" });
+    await press(/^Water off Thursday/);
+
+    await press("More actions");
+    await press("Delete");
+    await expectText("Delete this announcement?");
+    await press("Delete");
+
+    await expectText("Nothing posted yet");
+  });
+
+  it("prints an announcement with the join QR code", async () => {
+    const community = await createCommunity(server);
+    const { announcementId } = await postAnnouncement(server, community);
+    const { services } = await renderApp(community.manager, {
+      path: `announcements/${announcementId}`,
+    });
+
+    await press("Share or print");
+    await press("Print");
+
+    await waitFor(() =>
+      expect(services.documentSharing.printHtml).toHaveBeenCalledWith(
+        expect.stringMatching(/<h1>Water off Thursday<\/h1>.*<svg.*\w{5}-\w{5}/s),
+      ),
+    );
+  });
+});
+
+describe("a member's Home", () => {
+  it("shows announcements to their property and none to another", async () => {
+    const community = await createCommunity(server);
+    const annex = await createProperty(server, community.organization.id, { name: "Annex" });
+    await postAnnouncement(server, community, { title: "Annex only", propertyId: annex.id });
+    await postAnnouncement(server, community, { propertyId: community.property.id });
+    await renderApp(community.member);
+
+    await press("See all announcements");
+
+    await expectText("Water off Thursday");
+    await expectNoText("Annex only");
+  });
+
+  it("welcomes a new member and opens the request form", async () => {
+    await renderApp((await createCommunity(server)).member);
+    await expectText("Welcome to Maple Court");
+
+    await press("Report an issue");
+
+    expect(await screen.findByRole("button", { name: "Send request" })).toBeOnTheScreen();
+  });
+
+  it("calls the office", async () => {
+    const { member } = await createCommunity(server, { officePhone: "(512) 555-0100" });
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await renderApp(member);
+
+    await press(/^Call the office/);
+
+    expect(openUrl).toHaveBeenCalledWith("tel:5125550100");
+  });
+});

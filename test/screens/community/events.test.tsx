@@ -1,0 +1,121 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { createEvent, createRsvp } from "../../factories/community";
+import { createCommunity } from "../../factories/people";
+import { renderApp, server } from "../../support/renderApp";
+import { enterText, expectText, pickDateTime, press } from "../../support/userActions";
+
+async function setUpEvent() {
+  const community = await createCommunity(server);
+  const { eventId } = await createEvent(server, community);
+  return { ...community, eventId, path: `events/${eventId}` };
+}
+
+async function fillNewEvent() {
+  await enterText("Title", "Garden clean-up");
+  await enterText("Place", "Courtyard");
+  await pickDateTime("Date", "2099-07-10");
+  await pickDateTime("Starts", "09:00");
+}
+
+describe("a manager", () => {
+  it("creates an event at the property's local time", async () => {
+    const { organization, manager } = await createCommunity(server);
+    await renderApp(manager, { path: "event-editor" });
+    await fillNewEvent();
+
+    await press("Create event");
+
+    await expectText("Dana Whitfield created the event");
+    const events = server.firestore.collection("events").where("orgId", "==", organization.id);
+    const [event] = (await events.get()).docs;
+    expect(event.get("startsAt").toDate()).toEqual(new Date("2099-07-10T09:00:00-05:00"));
+  });
+
+  it("is told when the end is before the start", async () => {
+    await renderApp((await createCommunity(server)).manager, { path: "event-editor" });
+    await fillNewEvent();
+    await pickDateTime("Ends", "08:00");
+
+    await press("Create event");
+
+    await expectText("The end must be after the start.");
+  });
+
+  it("changes the time, and a member reads the change in the edit history", async () => {
+    const { manager, member, path } = await setUpEvent();
+    await renderApp(manager, { path });
+    await press("More actions");
+    await press("Edit event");
+    await pickDateTime("Starts", "18:30");
+    await press("Save changes");
+    await expectText("Changes saved");
+
+    await renderApp(member, { path });
+
+    await expectText("Dana Whitfield made changes");
+    await expectText("From: Wed, Jan 21 · 6:00 – 8:00 PM");
+    await expectText("To: Wed, Jan 21 · 6:30 – 8:00 PM");
+  });
+
+  it("sees the names of those going", async () => {
+    const { manager, member, eventId, path } = await setUpEvent();
+    await createRsvp(server, eventId, member, "yes");
+    await renderApp(manager, { path });
+
+    await press(/^Who's coming/);
+
+    await expectText("Maya Chen");
+  });
+
+  it("cancels an event, which ends its RSVPs", async () => {
+    const { manager, path } = await setUpEvent();
+    await renderApp(manager, { path });
+    await press("More actions");
+    await press("Cancel event");
+    await press("Bad weather");
+
+    await press("Cancel event");
+
+    await expectText("This event was canceled");
+    expect(screen.queryByRole("radio", { name: "Going" })).toBeNull();
+  });
+});
+
+describe("a member", () => {
+  it("answers yes from Home, then changes the answer", async () => {
+    await renderApp((await setUpEvent()).member);
+    await press(/^Board meeting.*RSVP$/);
+
+    await press("Going", "radio");
+    await expectText("1 going · 0 not going");
+    await press("Not going", "radio");
+
+    await expectText("0 going · 1 not going");
+    expect(screen.getByRole("radio", { name: "Not going" })).toBeChecked();
+  });
+
+  it("cannot answer while offline", async () => {
+    const { member, path } = await setUpEvent();
+    const app = await renderApp(member, { path });
+    await expectText("Will you be there?");
+
+    await app.setOffline(true);
+
+    await waitFor(() => expect(screen.getByRole("radio", { name: "Going" })).toBeDisabled());
+  });
+
+  it("adds an event to the phone's calendar", async () => {
+    const { member, path } = await setUpEvent();
+    const { services } = await renderApp(member, { path });
+
+    await press("Add to calendar");
+
+    expect(services.calendar.openEventEditor).toHaveBeenCalledWith(
+      expect.objectContaining({
+        title: "Board meeting",
+        location: "Clubhouse",
+        startsAt: new Date("2099-01-21T18:00:00-06:00"),
+      }),
+    );
+  });
+});
