@@ -71,6 +71,11 @@ export function AnnouncementForm({ existing }: { existing?: Announcement }) {
     if (!existing) promptForPush();
   }
 
+  const submitForm = handleSubmit(async (fields) => {
+    if (needsPreview) setPreviewedFields(fields);
+    else await saveFields(fields);
+  });
+
   return (
     <Screen
       header={
@@ -82,7 +87,7 @@ export function AnnouncementForm({ existing }: { existing?: Announcement }) {
       footer={
         <SubmitButton
           label={t(needsPreview ? "announcementEditor.preview" : "announcementEditor.saveChanges")}
-          onPress={handleSubmit(needsPreview ? (fields) => setPreviewedFields(fields) : saveFields)}
+          onPress={submitForm}
         />
       }
     >
