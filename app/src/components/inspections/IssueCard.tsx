@@ -1,7 +1,7 @@
 import type { AnsweredItem } from "@commonkeep/domain/inspections/checklist";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import type { RequestPrefill } from "../../screens/requests/routes";
+import type { RequestPrefill } from "../../hooks/requests/requestDraft";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Card } from "../ui/Card";
 import { IconBox } from "../ui/IconBox";

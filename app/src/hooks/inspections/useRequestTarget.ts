@@ -1,6 +1,6 @@
 import type { Inspection } from "@commonkeep/domain/inspections/documents";
 import { selectMembership } from "../../api/community";
-import type { RequestPrefill } from "../../screens/requests/routes";
+import type { RequestPrefill } from "../requests/requestDraft";
 import { useLiveDocument } from "../useLiveQuery";
 import { useCommunity } from "../useSession";
 
