@@ -18,9 +18,9 @@ async function seedOwnTechnicians(seed: SeedContext): Promise<void> {
 
 async function seedOpenOffers(seed: SeedContext): Promise<void> {
   const requestId = await seedApprovedRequest(seed, {
-    reporter: "neighbor",
+    reporter: "boardMember",
     manager: "manager",
-    title: "Bathroom sink leak",
+    title: "Vanity drain drips",
     locationInUnit: "Bathroom",
     description:
       "Water drips under the sink whenever it drains. The cabinet floor is starting to swell.",

@@ -63,7 +63,7 @@ export const dispatchScreenshots: Screenshot[] = [
   {
     name: "request-offers",
     login: "manager",
-    path: (seed) => findRequestPath(seed, "Bathroom sink leak"),
+    path: (seed) => findRequestPath(seed, "Vanity drain drips"),
   },
   {
     name: "request-none-accepted",
@@ -78,11 +78,11 @@ export const dispatchScreenshots: Screenshot[] = [
     interact: (page) => page.getByRole("radio", { name: "Earlier" }).click(),
   },
   { name: "offers-empty", login: "newProvider", path: "offers" },
-  { name: "offer", login: "provider", path: findOfferPath("Bathroom sink leak") },
+  { name: "offer", login: "provider", path: findOfferPath("Vanity drain drips") },
   {
     name: "offer-decline",
     login: "provider",
-    path: findOfferPath("Bathroom sink leak"),
+    path: findOfferPath("Vanity drain drips"),
     interact: (page) => page.getByRole("button", { name: "Decline" }).click(),
   },
   {

@@ -50,13 +50,11 @@ describe("a manager", () => {
     await screen.findByRole("button", { name: "Withdraw offers" });
     const { activeOfferIds } = await server.read("requests", request.id);
     expect(await Promise.all(activeOfferIds.map((id) => server.read("offers", id)))).toMatchObject(
-      providers
-        .slice(0, 3)
-        .map(({ id }) => ({
-          providerId: id,
-          capAmount: "1234.50",
-          managerNote: "Park behind the gate",
-        })),
+      providers.slice(0, 3).map(({ id }) => ({
+        providerId: id,
+        capAmount: "1234.50",
+        managerNote: "Park behind the gate",
+      })),
     );
   });
 
@@ -176,6 +174,18 @@ describe("a technician", () => {
 
     await expectText("This offer expired");
     expect(screen.queryByRole("button", { name: "Accept job" })).toBeNull();
+  });
+
+  it("is sent to the profile when lapsed insurance prevents accepting", async () => {
+    const { provider, offerId } = await setUpOffer();
+    await server.firestore
+      .doc(`providerProfiles/${provider.id}`)
+      .update({ insuranceExpiry: "2020-01-01" });
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await press("Accept job");
+
+    expect(await screen.findByRole("button", { name: "Open my profile" })).toBeOnTheScreen();
   });
 
   it("cannot accept an offer while offline", async () => {

@@ -94,6 +94,16 @@ describe("a technician", () => {
     });
   });
 
+  it("is asked before completing a job without photos or notes", async () => {
+    const { provider, jobLink, readJob } = await setUpJob({ status: "in_progress" });
+    await renderApp(provider, jobLink);
+
+    await press("Mark complete");
+
+    await expectText("Complete without photos or notes?");
+    expect((await readJob()).status).toBe("in_progress");
+  });
+
   it("finds the completion notes again after a restart", async () => {
     const { provider, jobLink } = await setUpJob({ status: "in_progress" });
     await renderApp(provider, jobLink);

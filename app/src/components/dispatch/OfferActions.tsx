@@ -1,10 +1,11 @@
 import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { getErrorReason } from "../../api/errors";
 import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
 import { useOperation } from "../../hooks/useOperation";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
-import { showToast } from "../../stores/overlayStore";
+import { showDialog, showToast } from "../../stores/overlayStore";
 import { Row } from "../ui/Layout";
 import { ReasonSheet } from "../ui/ReasonSheet";
 import { SubmitButton } from "../ui/SubmitButton";
@@ -21,11 +22,27 @@ export function OfferActions({ offer }: { offer: Offer }) {
   const [isDeclining, setIsDeclining] = useState(false);
   const suggestions = DECLINE_REASONS.filter((key) => key !== "cap" || offer.capAmount !== null);
 
+  async function explainIneligibility() {
+    const shouldOpenProfile = await showDialog({
+      title: t("offer.ineligibleTitle"),
+      message: t("offer.ineligibleMessage"),
+      icon: "shield",
+      tone: "warning",
+      confirmLabel: t("offer.openProfile"),
+    });
+    if (shouldOpenProfile) navigation.navigate("ProviderProfile");
+  }
+
   async function submitAcceptance() {
-    const { jobId } = await acceptOffer({ offerId: offer.id });
-    showToast(t("offer.accepted"));
-    if (navigation.isFocused()) navigation.replace("JobDetail", { jobId });
-    promptForPush();
+    try {
+      const { jobId } = await acceptOffer({ offerId: offer.id });
+      showToast(t("offer.accepted"));
+      if (navigation.isFocused()) navigation.replace("JobDetail", { jobId });
+      promptForPush();
+    } catch (error) {
+      if (getErrorReason(error) !== "provider_ineligible") throw error;
+      await explainIneligibility();
+    }
   }
 
   async function submitDecline(reason: string) {

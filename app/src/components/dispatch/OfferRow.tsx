@@ -2,7 +2,9 @@ import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { formatAge, joinDetails } from "../../i18n/formatters";
+import { spacing } from "../../theme/scales";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
@@ -53,15 +55,22 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
           <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
+          {isOpen ? null : (
+            <Row style={styles.outcome}>
+              <OfferStatusChip offer={offer} />
+            </Row>
+          )}
         </Column>
       </Row>
-      <Row gap="sm" wrap>
-        <OfferStatusChip offer={offer} />
-        {isOpen && urgency ? <UrgencyChip urgency={urgency} /> : null}
-        {isOpen && capAmount ? (
-          <Chip label={formatCap(capAmount, offer.currency)} tone="primary" />
-        ) : null}
-      </Row>
+      {isOpen ? (
+        <Row gap="sm" wrap>
+          <OfferStatusChip offer={offer} />
+          {urgency ? <UrgencyChip urgency={urgency} /> : null}
+          {capAmount ? <Chip label={formatCap(capAmount, offer.currency)} tone="primary" /> : null}
+        </Row>
+      ) : null}
     </PressableCard>
   );
 });
+
+const styles = StyleSheet.create({ outcome: { marginTop: spacing.sm } });

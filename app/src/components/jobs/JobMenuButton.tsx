@@ -7,6 +7,7 @@ import { useBlockAction } from "../../hooks/dispatch/useBlockAction";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useOperation } from "../../hooks/useOperation";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
+import { CloseWithoutPaymentSheet } from "../invoices/CloseWithoutPaymentSheet";
 import { ActionSheet } from "../ui/ActionSheet";
 import { IconButton } from "../ui/IconButton";
 import { ReasonSheet } from "../ui/ReasonSheet";
@@ -21,7 +22,6 @@ export function JobMenuButton({ job, side }: { job: Job; side: JobSide }) {
   const { t } = useTranslation(["jobs", "common"]);
   const navigation = useStackNavigation();
   const cancelJob = useOperation("cancelJob");
-  const closeJobWithoutPayment = useOperation("closeJobWithoutPayment");
   const [relation] = useLiveQuery(selectProviderRelation(job.orgId, job.providerId)).data;
   const blockAction = useBlockAction(job, relation);
   const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | "void" | null>(null);
@@ -73,14 +73,7 @@ export function JobMenuButton({ job, side }: { job: Job; side: JobSide }) {
         />
       ) : null}
       {openSheet === "void" ? (
-        <ReasonSheet
-          title={t("void.title")}
-          subtitle={t("void.subtitle")}
-          confirmLabel={t("void.confirm")}
-          suggestions={[t("void.warranty"), t("void.noCharge")]}
-          onSubmit={(reason) => closeJobWithoutPayment({ jobId: job.id, reason })}
-          onClose={closeSheet}
-        />
+        <CloseWithoutPaymentSheet jobId={job.id} side={side} onClose={closeSheet} />
       ) : null}
     </>
   );

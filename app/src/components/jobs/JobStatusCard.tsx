@@ -1,13 +1,18 @@
 import { JOB_STATUSES, type Job, type JobSide } from "@commonkeep/domain/jobs/documents";
 import { getJobPhase } from "@commonkeep/domain/jobs/jobPhase";
-import { findPendingCapRequest, isJobTerminated } from "@commonkeep/domain/jobs/jobState";
+import {
+  findPendingCapRequest,
+  isJobOpen,
+  isJobTerminated,
+} from "@commonkeep/domain/jobs/jobState";
 import { useTranslation } from "react-i18next";
 import { formatDayAndTime } from "../../i18n/formatters";
 import { Card } from "../ui/Card";
-import { Column } from "../ui/Layout";
+import { Column, Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
 import { StepProgress } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
+import { UrgencyChip } from "../ui/UrgencyChip";
 
 /** Where a job stands, and what `side` can expect next. */
 export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
@@ -38,6 +43,11 @@ export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
   }
   return (
     <Card variant="brand">
+      {job.urgency === "emergency" && isJobOpen(job) ? (
+        <Row>
+          <UrgencyChip urgency={job.urgency} />
+        </Row>
+      ) : null}
       <Column gap="none">
         <Text variant="caption" color="onBrandSurfaceSecondary">
           {job.visitAt

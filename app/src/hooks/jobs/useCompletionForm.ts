@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { showToast } from "../../stores/overlayStore";
+import { showDialog, showToast } from "../../stores/overlayStore";
 import { usePhotoAttachments } from "../photos/usePhotoAttachments";
 import { useDraft } from "../useDraft";
 import { useOperation } from "../useOperation";
@@ -40,7 +40,19 @@ export function useCompletionForm(jobId: string, draft: CompletionDraft) {
     await draft.clearDraft();
   }
 
+  function confirmEmptyReport(): Promise<boolean> {
+    return showDialog({
+      title: t("completion.emptyTitle"),
+      message: t("completion.emptyMessage"),
+      icon: "camera",
+      confirmLabel: t("completion.emptyConfirm"),
+      cancelLabel: t("completion.emptyCancel"),
+    });
+  }
+
   async function submitCompletion(): Promise<void> {
+    const isReportEmpty = notes.trim() === "" && attachments.items.length === 0;
+    if (isReportEmpty && !(await confirmEmptyReport())) return;
     await submitVisit({ notes, noAccess: false });
     showToast(t("completion.saved"));
   }

@@ -3,7 +3,7 @@ import type { DispatchRefusalReason } from "@commonkeep/domain/dispatch/operatio
 export const dispatchStrings = {
   distance: "{{miles}} mi ({{kilometers}} km)",
   upTo: "Up to {{amount}}",
-  rating: "★ {{rating}}",
+  rating: "★\u00A0{{rating}}",
   match: {
     title: "Match technicians",
     summary_one: "{{count}} insured technician covers this property.",
@@ -27,7 +27,7 @@ export const dispatchStrings = {
     relatedTrade: "Related trade",
     jobCount_one: "{{count}} job",
     jobCount_other: "{{count}} jobs",
-    credentials: "Self-reported: license {{licenceNo}}, insured through {{date}}",
+    credentials: "Self-reported: license {{licenceNo}},\ninsured through {{date}}",
     scoreName: "score {{score}} out of 100",
     terms: { trade: "Trade", distance: "Distance", rating: "Rating", jobs: "Jobs" },
     earlier: {
@@ -90,6 +90,10 @@ export const dispatchStrings = {
     deadlineDetail: "The first to accept gets the job, with the unit and entry details.",
     accept: "Accept job",
     accepted: "The job is yours",
+    ineligibleTitle: "You can't accept this job right now",
+    ineligibleMessage:
+      "Check that your insurance date, payout account, trades and service area are up to date, and that you haven't blocked this client.",
+    openProfile: "Open my profile",
     decline: "Decline",
     declineTitle: "Decline this offer?",
     declineSubtitle: "A reason is optional. The manager will see it.",
@@ -104,11 +108,18 @@ export const dispatchStrings = {
     openJob: "Open the job",
     seeOffers: "See open offers",
     ended: {
-      declined: { title: "You declined this offer", message: "There is nothing more to do." },
-      expired: { title: "This offer expired", message: "The time to answer has passed." },
+      declined: {
+        title: "You declined this offer",
+        message: "You won't hear more about “{{title}}”.",
+      },
+      expired: {
+        title: "This offer expired",
+        message: "The time to answer “{{title}}” has passed.",
+      },
       withdrawn: {
         title: "This offer was withdrawn",
-        message: "Another technician accepted first, or the manager no longer needs it.",
+        message:
+          "Another technician accepted “{{title}}” first, or the manager no longer needs it.",
       },
     },
   },
@@ -175,7 +186,7 @@ export const dispatchStrings = {
 
 export const dispatchErrors = {
   provider_ineligible:
-    "The technician's trade, service area, insurance or payout account no longer qualifies for this job.",
+    "One of these technicians is no longer available. Check the updated list and send again.",
   offers_pending: "Offers for this request are already out. Withdraw them to send new ones.",
   offer_unavailable: "This offer is no longer available.",
   invalid_technician_code: "That code isn't valid. Check it, or ask the manager for a new one.",

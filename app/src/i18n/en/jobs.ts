@@ -112,7 +112,7 @@ export const jobStrings = {
     entryPermitted: "OK to enter",
     entryNotPermitted: "Enter only with someone home",
     noCap: "No spending limit set",
-    capDetail: "More needs the manager's approval",
+    capDetail: "More needs approval",
     openRequest: "Open the request",
     history: "History",
     rated: "Rated {{rating}} of 5",
@@ -155,6 +155,10 @@ export const jobStrings = {
     notes: "What did you do?",
     notesHint: "The resident sees this too, so leave out prices.",
     saved: "Marked complete",
+    emptyTitle: "Complete without photos or notes?",
+    emptyMessage: "They help the manager confirm your work sooner, and can't be added afterward.",
+    emptyConfirm: "Complete anyway",
+    emptyCancel: "Add them first",
     reportTitle: "Technician's report",
   },
   noAccess: {
@@ -238,13 +242,6 @@ export const jobStrings = {
     unavailable: "I can't make it in time",
     wrongTrade: "This needs a different trade",
     confirm: "Cancel this job",
-  },
-  void: {
-    title: "Close without payment?",
-    subtitle: "Nothing is paid and the request is closed. The other side sees your reason.",
-    warranty: "Covered by warranty",
-    noCharge: "No charge for this visit",
-    confirm: "Close the job",
   },
   summary: {
     unscheduled: "Choosing a visit time",

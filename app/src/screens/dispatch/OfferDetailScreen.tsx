@@ -32,7 +32,7 @@ function OfferContent({ offer, now }: { offer: Offer; now: Date }) {
       tone="neutral"
       icon={ENDED_ICONS[status]}
       title={t(`offer.ended.${status}.title`)}
-      message={`${offer.title}\n${t(`offer.ended.${status}.message`)}`}
+      message={t(`offer.ended.${status}.message`, { title: offer.title })}
       action={{ label: t("offer.seeOffers"), onPress: () => openTab("Offers") }}
     />
   );
