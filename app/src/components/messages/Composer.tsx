@@ -7,6 +7,7 @@ import type { MessageContent } from "../../hooks/messages/useOutbox";
 import { usePhotoAttachments } from "../../hooks/photos/usePhotoAttachments";
 import { useDraft } from "../../hooks/useDraft";
 import { useIsOffline } from "../../stores/sessionStore";
+import { HazardNotice } from "../diagnosis/HazardNotice";
 import { AttachmentTiles } from "../photos/AttachmentTiles";
 import { ActionSheet } from "../ui/ActionSheet";
 import { FieldFrame } from "../ui/FieldFrame";
@@ -34,6 +35,7 @@ function ComposerForm({ initialDraft, onDraftChange, onSend, ...options }: Compo
   const { t } = useTranslation("messages");
   const isOffline = useIsOffline();
   const [text, setText] = useState(initialDraft.text);
+  const [lastSentText, setLastSentText] = useState("");
   const [isPhotoSheetOpen, setIsPhotoSheetOpen] = useState(false);
   // A send reads the draft after the uploads, and a repeated tap must find it empty before the next render.
   const draftRef = useRef(initialDraft);
@@ -54,6 +56,7 @@ function ComposerForm({ initialDraft, onDraftChange, onSend, ...options }: Compo
     const content = { text: draftRef.current.text.trim(), photoKeys };
     if (!content.text && photoKeys.length === 0) return;
     onSend(content);
+    setLastSentText(content.text);
     attachments.reset();
     updateDraft(EMPTY_DRAFT);
   }
@@ -64,6 +67,8 @@ function ComposerForm({ initialDraft, onDraftChange, onSend, ...options }: Compo
     <>
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.extras}>
         <Column gap="sm">
+          {/* The safety steps outlast the send, until the resident types something else. */}
+          {options.detectsHazards ? <HazardNotice text={text || lastSentText} /> : null}
           <AttachmentTiles attachments={attachments} />
         </Column>
       </ScrollView>

@@ -2,10 +2,10 @@ import type { ChatRow } from "@commonkeep/domain/messages/chatRows";
 import type { Thread } from "@commonkeep/domain/messages/documents";
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { useCreateRequestFromChat } from "../../hooks/messages/useCreateRequestFromChat";
 import { showToast } from "../../stores/overlayStore";
 import { ActionSheet, type SheetAction } from "../ui/ActionSheet";
+import { openLink } from "./openLink";
 import { splitLinks } from "./splitLinks";
 
 const MAX_LINK_ACTION_COUNT = 3;
@@ -34,7 +34,7 @@ export function MessageActionsSheet({ row, thread, ...handlers }: MessageActions
     const isPhoneNumber = url.startsWith("tel:");
     const label = t(isPhoneNumber ? "actions.call" : "actions.openLink", { text });
     const icon = isPhoneNumber ? "call-outline" : "open-outline";
-    return [{ label, icon, onPress: () => Linking.openURL(url) }];
+    return [{ label, icon, onPress: () => openLink(url) }];
   });
 
   return (

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Linking, Text as NativeText } from "react-native";
-import { showErrorToast } from "../../stores/overlayStore";
+import { Text as NativeText } from "react-native";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { openLink } from "./openLink";
 import { splitLinks } from "./splitLinks";
 
 interface MessageBubbleProps {
@@ -37,7 +37,7 @@ export function MessageBubble({ text, isOwn, hasTail, ...touchableProps }: Messa
             <NativeText
               key={index}
               role="link"
-              onPress={() => void Linking.openURL(url).catch(showErrorToast)}
+              onPress={() => void openLink(url)}
               style={[styles.link, !isOwn && styles.otherLink]}
             >
               {segmentText}

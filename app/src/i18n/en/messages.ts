@@ -56,8 +56,9 @@ export const messageStrings = {
   you: "You",
   removed: "This message was removed",
   messageActions: "Message options",
-  photoLabel: "Photo {{number}} of {{count}} from {{name}}",
+  photoLabel: "Photo {{number}} of {{count}}, sent by {{name}}",
   delivery: { sending: "Sending…", sent: "Sent", read: "Read", failed: "Not sent, tap to retry" },
+  cannotOpenLink: "This phone has no app that opens this link.",
   loadEarlier: "Load earlier messages",
   jumpToLatest: "Jump to latest",
   actions: {

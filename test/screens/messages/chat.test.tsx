@@ -1,0 +1,308 @@
+import { runAction } from "@commonkeep/functions/core/runAction";
+import { appendJobEvent } from "@commonkeep/functions/messages/jobThreads";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as Clipboard from "expo-clipboard";
+import { disableNetwork } from "firebase/firestore";
+import { Linking } from "react-native";
+import { createMessage } from "../../factories/messages";
+import { createCommunity } from "../../factories/people";
+import { renderApp, server } from "../../support/renderApp";
+import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import {
+  createJobChat,
+  createMemberChat,
+  expectMessagesBadge,
+  listMessages,
+  sendText,
+} from "./support";
+
+const NOT_SENT = "Not sent, tap to retry";
+
+async function listTexts(threadId: string) {
+  return (await listMessages(threadId)).map(({ text }) => text);
+}
+
+/** Waits until AsyncStorage has an entry whose key contains `name`, and returns that key and its value. */
+function findStoredEntry(name: string) {
+  return waitFor(async () => {
+    const key = (await AsyncStorage.getAllKeys()).find((candidate) => candidate.includes(name));
+    expect(key).toBeDefined();
+    return [key, await AsyncStorage.getItem(key)] as const;
+  });
+}
+
+/** Sends "Is the floor dry?" as the connection drops, and returns the outbox's storage entry. */
+async function sendWithoutConnection({ manager, path }: Awaited<ReturnType<typeof createJobChat>>) {
+  const { services } = await renderApp(manager, { path });
+  await enterText("Message", "Is the floor dry?");
+  const sendButton = await screen.findByRole("button", { name: "Send", disabled: false });
+  void disableNetwork(services.firebase.firestore);
+  fireEvent.press(sendButton);
+  await expectText(/Sending…$/);
+  return findStoredEntry("/outbox/");
+}
+
+describe("sending", () => {
+  it("a message shows as sent, and as read once the other side has read it", async () => {
+    const { manager, provider, threadId, path } = await createJobChat();
+    await renderApp(manager, { path });
+
+    await sendText("Go ahead");
+    await expectText(/· Sent$/);
+    const marker = server.firestore.doc(`threads/${threadId}/readMarkers/${provider.id}`);
+    await marker.set({ readAt: new Date(Date.now() + 1000) });
+
+    await expectText(/· Read$/);
+  });
+
+  it("three quick taps on Send store one message", async () => {
+    const { manager, threadId, path } = await createJobChat();
+    await renderApp(manager, { path });
+    await enterText("Message", "Go ahead");
+    const sendButton = await screen.findByRole("button", { name: "Send", disabled: false });
+
+    for (let tapCount = 0; tapCount < 3; tapCount++) fireEvent.press(sendButton);
+
+    await expectText(/· Sent$/);
+    expect(await listTexts(threadId)).toEqual(["Go ahead"]);
+  });
+
+  it("a technician's quick reply, tapped twice, is sent once", async () => {
+    const { provider, threadId, path } = await createJobChat({ status: "scheduled" });
+    await renderApp(provider, { path });
+    const replyButton = await screen.findByRole("button", { name: "On my way" });
+
+    fireEvent.press(replyButton);
+    fireEvent.press(replyButton);
+
+    await expectText(/· Sent$/);
+    expect(await listTexts(threadId)).toEqual(["On my way"]);
+  });
+
+  it("a technician sends a photo, which opens in the viewer", async () => {
+    const { provider, threadId, path } = await createJobChat();
+    await renderApp(provider, { path });
+
+    await press("Add a photo");
+    await press("Take photo");
+    await press("Send");
+    await expectText(/· Sent$/);
+    await press("Photo 1 of 1, sent by You");
+
+    expect(await screen.findByRole("button", { name: /^Close/ })).toBeOnTheScreen();
+    expect(await listMessages(threadId)).toMatchObject([
+      { text: "", photoKeys: [expect.any(String)] },
+    ]);
+  });
+
+  it("an unsent message survives a restart, and a retry stores it once", async () => {
+    const chat = await createJobChat();
+    await sendWithoutConnection(chat);
+
+    await renderApp(chat.manager, { path: chat.path });
+    await press(NOT_SENT);
+
+    await expectText(/· Sent$/);
+    expect(await listTexts(chat.threadId)).toEqual(["Is the floor dry?"]);
+  });
+
+  it("a message that arrived just before the app closed shows as sent", async () => {
+    const chat = await createJobChat();
+    const [, storedOutbox] = await sendWithoutConnection(chat);
+    const [{ id, text }] = JSON.parse(storedOutbox).json;
+    await createMessage(server, chat.threadId, chat.manager, { id, text });
+
+    await renderApp(chat.manager, { path: chat.path });
+
+    await waitFor(async () =>
+      expect(`${await AsyncStorage.getAllKeys()}`).not.toContain("/outbox/"),
+    );
+    await expectText(/· Sent$/);
+    expect(screen.getAllByText(text)).toHaveLength(1);
+  });
+
+  it("a draft is still there after a restart", async () => {
+    const { manager, path } = await createJobChat();
+    await renderApp(manager, { path });
+    await enterText("Message", "The gate code is");
+    await findStoredEntry("/draft/message/");
+
+    await renderApp(manager, { path });
+
+    expect(await screen.findByDisplayValue("The gate code is")).toBeOnTheScreen();
+  });
+
+  it("offline, the history is readable and Send is disabled", async () => {
+    const { manager, provider, threadId, path } = await createJobChat();
+    await createMessage(server, threadId, provider, { text: "The washer has split" });
+    await renderApp(manager, { path });
+    await findStoredEntry("/messages?");
+
+    await renderApp(manager, { path, isOffline: true });
+    await enterText("Message", "Replace it");
+
+    await expectText("The washer has split");
+    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+  });
+
+  it("a resident who types about a gas smell sees safety steps", async () => {
+    await renderApp((await createCommunity(server)).member, { path: "messages" });
+
+    await enterText("Message", "I smell gas in the kitchen");
+
+    expect(await screen.findByRole("button", { name: /911/ })).toBeOnTheScreen();
+  });
+});
+
+describe("reading", () => {
+  it("the badge is 0 after reading a thread, replying and leaving", async () => {
+    const { member, manager, threadId } = await createMemberChat();
+    await createMessage(server, threadId, member);
+    await renderApp(manager, { path: "messages" });
+    await expectMessagesBadge(1);
+
+    await press(/^Maya Chen, /);
+    await expectText("Is anyone coming today?");
+    await sendText("Yes, at two");
+    await expectText(/· Sent$/);
+    await press("Back");
+
+    await expectText("You: Yes, at two");
+    await expectMessagesBadge(0);
+  });
+
+  it("a job's thread shows the job and its events", async () => {
+    const { provider, job, path } = await createJobChat({ status: "invoiced" });
+    await runAction(server, async (action) =>
+      appendJobEvent(action, job, provider.id, { type: "invoiced", amountText: "$111.10" }),
+    );
+
+    await renderApp(provider, { path });
+
+    await expectText("Invoice submitted · $111.10");
+    expect(
+      await screen.findByRole("button", { name: "View job: Kitchen sink leak" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("earlier messages load on request", async () => {
+    const { provider, threadId, path } = await createJobChat();
+    // One at a time, since each concurrent trigger starts a process on the emulator.
+    for (let index = 0; index < 21; index++) {
+      const id = await createMessage(server, threadId, provider, { text: `Message ${index}` });
+      await waitFor(async () =>
+        expect((await server.read("threads", threadId)).lastMessage?.id).toBe(id),
+      );
+    }
+    await renderApp(provider, { path });
+    await expectText("Message 20");
+    expect(screen.queryByText("Message 0")).toBeNull();
+
+    await press("Load earlier messages");
+
+    await expectNoText("Load earlier messages");
+    expect(screen.UNSAFE_getByProps({ inverted: true }).props.data.at(-1).message.text).toBe(
+      "Message 0",
+    );
+  });
+
+  it("links and phone numbers open, and markup stays text", async () => {
+    const { manager, provider, threadId, path } = await createJobChat();
+    const text = "<b>Part</b> at example.com/trap & call (512) 555-0142 🙂";
+    await createMessage(server, threadId, provider, { text });
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await renderApp(manager, { path });
+
+    await expectText(text);
+    fireEvent.press(screen.getByText("example.com/trap"));
+    fireEvent.press(screen.getByText("(512) 555-0142"));
+
+    expect(openUrl.mock.calls).toEqual([["http://example.com/trap"], ["tel:5125550142"]]);
+  });
+
+  it("a manager copies a message", async () => {
+    const { manager, provider, threadId, path } = await createJobChat();
+    await createMessage(server, threadId, provider, { text: "Model 4471-B" });
+    const setClipboard = jest.spyOn(Clipboard, "setStringAsync").mockResolvedValue(true);
+    await renderApp(manager, { path });
+
+    await press(/: Model 4471-B$/);
+    await press("Copy text");
+
+    await expectText("Copied");
+    expect(setClipboard).toHaveBeenCalledWith("Model 4471-B");
+  });
+});
+
+describe("a manager", () => {
+  it("writes to a resident first", async () => {
+    const { organization, manager, member } = await createCommunity(server);
+    await renderApp(manager, { path: "messages" });
+
+    await press("New message");
+    await press(/^Maya Chen/);
+    await sendText("Your package is here");
+
+    await expectText(/· Sent$/);
+    expect(await listTexts(`member_${organization.id}_${member.id}`)).toEqual([
+      "Your package is here",
+    ]);
+  });
+
+  it("filters and searches the threads", async () => {
+    const { organization, manager, member } = await createJobChat();
+    await server.call(member, "getOrCreateThread", { orgId: organization.id });
+    await renderApp(manager, { path: "messages" });
+    await expectText("Luis Ortega");
+
+    await press("Residents", "radio");
+    await expectText("Maya Chen");
+    await expectNoText("Luis Ortega");
+
+    await press("All", "radio");
+    await enterText("Search name, unit or job", "sink 104");
+    await expectNoText("Maya Chen");
+    await expectText("Luis Ortega");
+  });
+
+  it("turns a resident's message into a prefilled request", async () => {
+    const { member, manager, threadId, path } = await createMemberChat();
+    await createMessage(server, threadId, member, { text: "The dishwasher won't drain" });
+    await renderApp(manager, { path });
+
+    await press(/: The dishwasher won't drain$/);
+    await press("Create a request from this");
+
+    expect(await screen.findByDisplayValue("The dishwasher won't drain")).toBeOnTheScreen();
+  });
+
+  it("reports a message", async () => {
+    const { manager, provider, threadId, path } = await createJobChat();
+    await createMessage(server, threadId, provider, { text: "Pay me in cash" });
+    await renderApp(manager, { path });
+
+    await press(/: Pay me in cash$/);
+    await press("Report message");
+    await press("Spam or scam");
+    await press("Send report");
+
+    await expectText("Report sent. Thank you.");
+    const reports = server.firestore.collection("messageReports").where("threadId", "==", threadId);
+    expect((await reports.get()).docs.map((report) => report.get("text"))).toEqual([
+      "Pay me in cash",
+    ]);
+  });
+
+  it("blocks a technician, which ends the chat of a paid job", async () => {
+    const { manager, path } = await createJobChat({ status: "paid" });
+    await renderApp(manager, { path });
+
+    await press("More actions");
+    await press("Block Ortega Plumbing");
+    await press("Block");
+
+    await expectText(/^This chat has ended/);
+    expect(screen.queryByLabelText("Message")).toBeNull();
+  });
+});

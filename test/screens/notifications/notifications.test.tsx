@@ -1,0 +1,208 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { createRequest } from "../../factories/maintenance";
+import { createMessage } from "../../factories/messages";
+import { createNotification } from "../../factories/notifications";
+import { createCommunity } from "../../factories/people";
+import { createFakePushRegistrar } from "../../fakes/fakePushRegistrar";
+import { listPushes } from "../../fakes/fakePushSender";
+import { renderApp, server } from "../../support/renderApp";
+import type { Caller } from "../../support/testServer";
+import { expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  createJobChat,
+  createMemberChat,
+  expectMessagesBadge,
+  sendText,
+} from "../messages/support";
+
+const DAY_MS = 86_400_000;
+
+function createDevice(user: Caller) {
+  return { token: `token-of-${user.id}`, platform: "ios" } as const;
+}
+
+function expectUserFields(user: Caller, fields: object) {
+  return waitFor(async () => expect(await server.read("users", user.id)).toMatchObject(fields));
+}
+
+function buildThreadTap(user: Caller, orgId: string, threadId: string) {
+  const ids = { notificationId: "pushed", userId: user.id, orgId, targetId: threadId };
+  return { ...ids, targetType: "thread" } as const;
+}
+
+describe("the notification center", () => {
+  it("lists by day, and a tap opens the request and marks the notification read", async () => {
+    const community = await createCommunity(server);
+    const request = await createRequest(server, community);
+    await createNotification(server, community.member, {
+      target: { type: "request", id: request.id },
+      createdAt: new Date(Date.now() - DAY_MS),
+    });
+    await renderApp(community.member, { path: "messages" });
+
+    await press("Notifications, 1 new");
+    await expectText("Yesterday");
+    await press(/^Unread, Request approved/);
+
+    await expectText(request.description);
+    await press("Back");
+    await expectText("You're all caught up");
+  });
+
+  it("counts past the bell's page, and marks all as read", async () => {
+    const { manager } = await createCommunity(server);
+    for (let index = 0; index < 6; index++)
+      await createNotification(server, manager, { shouldPush: false });
+    await renderApp(manager, { path: "messages" });
+
+    await press("Notifications, 6 new");
+    await press("Mark all as read");
+
+    await expectText("You're all caught up");
+    await waitFor(async () => {
+      const notifications = await server.listNotifications(manager);
+      expect(notifications.filter(({ readAt }) => readAt === null)).toEqual([]);
+    });
+  });
+
+  it("a user mutes a kind, and has no switch for emergencies", async () => {
+    const { manager } = await createCommunity(server);
+    await renderApp(manager, { path: "notifications" });
+
+    await press("Notification settings");
+    await press("Messages", "switch");
+
+    await expectUserFields(manager, { notificationSettings: { messages: false } });
+    await expectText("Emergencies");
+    expect(screen.queryByRole("switch", { name: "Emergencies" })).toBeNull();
+  });
+});
+
+describe("an arriving notification", () => {
+  it("shows a banner that opens its screen", async () => {
+    const { organization, manager, member, threadId } = await createMemberChat();
+    await createNotification(server, manager, { shouldPush: false });
+    await renderApp(manager, { path: "messages" });
+    await screen.findByRole("button", { name: "Notifications, 1 new" });
+
+    await createMessage(server, threadId, member, { text: "I smell gas in the kitchen" });
+    await press("New notification: Possible emergency · Maya Chen");
+
+    await screen.findByRole("button", { name: /^Maya Chen, .*: I smell gas in the kitchen$/ });
+    expect(await server.listNotifications(manager)).toContainEqual(
+      expect.objectContaining({ orgId: organization.id, kind: "emergency" }),
+    );
+  });
+
+  it("is pushed to the other side of a chat", async () => {
+    const { manager, provider, threadId } = await createJobChat();
+
+    await createMessage(server, threadId, provider, { text: "On my way" });
+
+    await waitFor(async () =>
+      expect(await listPushes(server.firestore, manager.id)).toMatchObject([{ body: "On my way" }]),
+    );
+  });
+});
+
+describe("a tapped push", () => {
+  it("opens its screen from a cold start", async () => {
+    const { organization, provider, threadId } = await createJobChat();
+    const launchTap = buildThreadTap(provider, organization.id, threadId);
+
+    await renderApp(provider, {
+      services: { pushRegistrar: createFakePushRegistrar({ launchTap }) },
+    });
+
+    await expectText("Say hello to Dana Whitfield.");
+  });
+
+  it("switches to its organization first", async () => {
+    const { manager } = await createCommunity(server, { id: `0-${Date.now()}${process.pid}` });
+    const other = await createCommunity(server, { id: `z-${manager.id}`, name: "Oakline Rentals" });
+    const orgId = other.organization.id;
+    const { code } = await server.call(other.manager, "createInviteCode", {
+      orgId,
+      role: "manager",
+    });
+    await server.call(manager, "joinOrganization", { code });
+    const address = { orgId, memberId: other.member.id };
+    const { threadId } = await server.call(manager, "getOrCreateThread", address);
+    const { services } = await renderApp(manager, { path: "messages" });
+    await expectText("Maple Court HOA");
+
+    services.pushRegistrar.tapPush(buildThreadTap(manager, orgId, threadId));
+
+    await expectText("Dana Whitfield joined");
+    await press("Back");
+    await openTab("Messages");
+    await expectText("Oakline Rentals");
+  });
+});
+
+describe("push permission", () => {
+  it("is asked for with a reason after the first message, and then saves the token", async () => {
+    const { member } = await createCommunity(server);
+    const device = createDevice(member);
+    const pushRegistrar = createFakePushRegistrar({ promptAnswer: "allow", device });
+    await renderApp(member, { path: "messages", services: { pushRegistrar } });
+
+    await sendText("Hello");
+    await expectText(/^We'll tell you when a technician is coming/);
+    expect(pushRegistrar.permission.request).not.toHaveBeenCalled();
+    await press("Continue");
+
+    await expectUserFields(member, { pushDevices: [device] });
+  });
+
+  it("when refused, offers the settings, saves no token, and leaves the badges working", async () => {
+    const { member, manager, threadId } = await createMemberChat();
+    const device = createDevice(member);
+    const pushRegistrar = createFakePushRegistrar({ promptAnswer: "deny", device });
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    await renderApp(member, { path: "messages", services: { pushRegistrar } });
+
+    await sendText("Hello");
+    await press("Continue");
+    await expectText("Notifications are off");
+    await press("Open Settings");
+    await openTab("Home");
+    await createMessage(server, threadId, manager);
+
+    await expectMessagesBadge(1);
+    await screen.findByRole("button", { name: "Notifications, 1 new" });
+    expect(openSettings).toHaveBeenCalled();
+    expect((await server.read("users", member.id)).pushDevices).toBeUndefined();
+  });
+
+  it("is not asked for again after “Not now”, and the center offers it", async () => {
+    const { member } = await createCommunity(server);
+    const pushRegistrar = createFakePushRegistrar({ promptAnswer: "allow" });
+    await renderApp(member, { path: "messages", services: { pushRegistrar } });
+    await sendText("Hello");
+    await press("Not now");
+
+    await sendText("Hello again");
+    await expectText(/· Sent$/);
+    await press("Notifications");
+    await press("Turn on notifications");
+
+    await expectNoText("Notifications are off");
+    expect(pushRegistrar.permission.request).toHaveBeenCalledTimes(1);
+  });
+
+  it("signing out detaches the device's token", async () => {
+    const { member } = await createCommunity(server);
+    const device = createDevice(member);
+    const pushRegistrar = createFakePushRegistrar({ device });
+    await renderApp(member, { path: "account", services: { pushRegistrar } });
+    await expectUserFields(member, { pushDevices: [device] });
+
+    await press("Sign out");
+    await screen.findByText(/^Sign out/, { exact: false });
+    await press("Sign out");
+
+    await expectUserFields(member, { pushDevices: [] });
+  });
+});
