@@ -146,6 +146,7 @@ export async function seedMessages(seed: SeedContext): Promise<void> {
       ["member", 2 * DAY_MINUTES, "Hi Dana, do I need to be home when the plumber comes?"],
       ["manager", 2 * DAY_MINUTES - 12, "No need. With your OK, we let them in and lock up after."],
       ["member", 2 * DAY_MINUTES - 14, "Perfect, thank you!"],
+      ["manager", 2 * DAY_MINUTES - 15, "Any time."],
       [
         "member",
         95,

@@ -60,7 +60,7 @@ it("11. Chat routing: a new contact gets the thread with its history", async () 
   await setContact(property.id, contact);
 
   await press(/^Maya Chen, /);
-  await expectText("Sam Rivera took over this chat");
+  await expectText(/^Sam Rivera took over this chat/);
   await expectText(TEXT);
 });
 

@@ -63,12 +63,13 @@ export interface Thread {
   /** See `buildSearchPrefixes`. */
   searchPrefixes: Record<string, true>;
   lastMessage: MessagePreview | null;
+  lastJobEvent: { type: JobEventType; createdAt: Date } | null;
   unreadCounts: Record<string, number>;
   /** The participants whose unread count is positive, in a form that an equality filter can match. */
   unreadBy: Record<string, true>;
   /** The number of recounts so far. */
   recountVersion: number;
-  /** The time of the last message, or of creation. */
+  /** The time of the last message or job event, else of creation. */
   updatedAt: Date;
 }
 

@@ -21,6 +21,7 @@ export function buildThread(fields: Pick<Thread, RequiredField> & Partial<Thread
     participantNames: {},
     isClosed: false,
     lastMessage: null,
+    lastJobEvent: null,
     unreadCounts: {},
     unreadBy: {},
     recountVersion: 0,

@@ -39,4 +39,8 @@ export function appendJobEvent(
   event: JobEvent,
 ): void {
   appendEvent(action, job.threadId, actorId, event);
+  action.transaction.update(getReference(action.firestore, "threads", job.threadId), {
+    lastJobEvent: { type: event.type, createdAt: action.now },
+    updatedAt: action.now,
+  });
 }

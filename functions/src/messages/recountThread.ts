@@ -33,6 +33,13 @@ async function readLastMessage(firestore: Firestore, threadId: string) {
   return message ? buildMessagePreview(message) : null;
 }
 
+function getLastActivityTime({ lastMessage, lastJobEvent, updatedAt }: Thread): Date {
+  if (!lastMessage) return updatedAt;
+  return lastJobEvent && lastJobEvent.createdAt > lastMessage.createdAt
+    ? lastJobEvent.createdAt
+    : lastMessage.createdAt;
+}
+
 /** Counts, and writes the result unless the thread has changed since `lastUpdateTime`. */
 async function writeCounts(firestore: Firestore, thread: Thread, lastUpdateTime: Timestamp) {
   const [lastMessage, countEntries] = await Promise.all([
@@ -52,7 +59,7 @@ async function writeCounts(firestore: Firestore, thread: Thread, lastUpdateTime:
     getReference(firestore, "threads", thread.id),
     {
       lastMessage,
-      updatedAt: lastMessage?.createdAt ?? thread.updatedAt,
+      updatedAt: getLastActivityTime({ ...thread, lastMessage }),
       unreadCounts,
       unreadBy: Object.fromEntries(unreadEntries.map(([userId]) => [userId, true as const])),
       recountVersion: thread.recountVersion + 1,

@@ -47,7 +47,7 @@ describe("unread counts", () => {
     expect((await server.read("threads", threadId)).unreadCounts[manager.id]).toBe(1);
   });
 
-  it("leave out job events, as does the preview", async () => {
+  it("leave out job events, which the thread lists apart from its last message", async () => {
     const { server, job, manager, provider, threadId } = await createJobChat();
     await createMessage(server, threadId, provider, {
       text: "On my way",
@@ -62,6 +62,7 @@ describe("unread counts", () => {
     expect(await server.read("threads", threadId)).toMatchObject({
       unreadCounts: { [manager.id]: 1 },
       lastMessage: { text: "On my way" },
+      lastJobEvent: { type: "started" },
     });
   });
 

@@ -46,7 +46,10 @@ export function ChatFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { isInsideTabs, inset } = useFooterInset();
   return (
-    <Column gap="sm" style={[styles.footer, !isInsideTabs && styles.bar, { paddingBottom: inset }]}>
+    <Column
+      gap="none"
+      style={[styles.footer, !isInsideTabs && styles.bar, { paddingBottom: inset }]}
+    >
       {children}
     </Column>
   );

@@ -1,9 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from "@commonkeep/domain/messages/documents";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { z } from "zod";
 import type { MessageContent } from "../../hooks/messages/useOutbox";
+import { getDraftName } from "../../hooks/messages/useUnsentState";
 import { usePhotoAttachments } from "../../hooks/photos/usePhotoAttachments";
 import { useDraft } from "../../hooks/useDraft";
 import { useIsOffline } from "../../stores/sessionStore";
@@ -70,6 +71,8 @@ function ComposerForm({ initialDraft, onDraftChange, onSend, ...options }: Compo
           {/* The safety steps outlast the send, until the resident types something else. */}
           {options.detectsHazards ? <HazardNotice text={text || lastSentText} /> : null}
           <AttachmentTiles attachments={attachments} />
+          {/* This yields a gap above the input only while something is shown. */}
+          <View />
         </Column>
       </ScrollView>
       {options.showsQuickReplies && isEmpty && !isOffline ? (
@@ -117,7 +120,7 @@ function ComposerForm({ initialDraft, onDraftChange, onSend, ...options }: Compo
 
 /** Writes one message, and keeps a draft per thread. */
 export function Composer({ threadId, ...props }: ComposerProps & { threadId: string }) {
-  const draft = useDraft(`message/${threadId}`, draftSchema);
+  const draft = useDraft(getDraftName(threadId), draftSchema);
 
   function storeDraft(content: MessageContent) {
     if (content.text || content.photoKeys.length > 0) draft.saveDraft(content);

@@ -1,7 +1,7 @@
 import type { Message } from "@commonkeep/domain/messages/documents";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
+import { formatDayAndTime, formatInstant, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { Icon, type IconName } from "../ui/Icon";
 import { Row } from "../ui/Layout";
@@ -36,20 +36,23 @@ const ATTRIBUTED_TYPES: ThreadEvent["type"][] = ["cancelled", "voided"];
 
 interface EventLineProps {
   event: ThreadEvent;
+  createdAt: Date;
   actorName: string | undefined;
   /** The property's zone, for a visit time. */
   timeZone: string | undefined;
 }
 
-export function EventLine({ event, actorName, timeZone }: EventLineProps) {
+export function EventLine({ event, createdAt, actorName, timeZone }: EventLineProps) {
   const { t } = useTranslation("messages");
   const eventText = t(`events.${event.type}`, { name: actorName ?? "" });
   const text = joinDetails(
     actorName && ATTRIBUTED_TYPES.includes(event.type)
       ? t("eventByActor", { event: eventText, name: actorName })
       : eventText,
-    "visitAt" in event && event.visitAt && formatDayAndTime(event.visitAt, timeZone),
     "amountText" in event && event.amountText,
+    "visitAt" in event && event.visitAt
+      ? formatDayAndTime(event.visitAt, timeZone)
+      : formatInstant(createdAt, "time"),
   );
   return (
     <Row justify="center" style={styles.line}>

@@ -79,7 +79,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         </View>
       ) : null}
       {message.event ? (
-        <EventLine event={message.event} actorName={authorName} timeZone={timeZone} />
+        <EventLine
+          event={message.event}
+          createdAt={message.createdAt}
+          actorName={authorName}
+          timeZone={timeZone}
+        />
       ) : (
         <MessageContent {...props} />
       )}

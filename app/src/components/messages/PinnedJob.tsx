@@ -1,7 +1,7 @@
 import type { Job } from "@commonkeep/domain/jobs/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatUnit, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { JobStatusChip } from "../jobs/JobStatusChip";
@@ -10,17 +10,21 @@ import { PressableCard } from "../ui/Card";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
+/** On a narrower screen the title needs the thumbnail's space. */
+const MIN_WIDTH_FOR_THUMBNAIL = 360;
+
 /** The job that a thread is about. It opens the job. */
 export function PinnedJob({ job }: { job: Job }) {
   const { t } = useTranslation("messages");
   const navigation = useNavigation();
+  const hasThumbnail = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAIL;
   return (
     <PressableCard
       label={t("pinnedJob", { title: job.title })}
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
-      style={styles.card}
+      style={[styles.card, !hasThumbnail && styles.withoutThumbnail]}
     >
-      <PhotoThumbnail photoKey={job.photoKeys[0]} size={44} />
+      {hasThumbnail ? <PhotoThumbnail photoKey={job.photoKeys[0]} size={44} /> : null}
       <Column gap="none" fill>
         <Text variant="bodyStrong" numberOfLines={1}>
           {job.title}
@@ -43,5 +47,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
+  withoutThumbnail: { paddingLeft: spacing.md },
   status: { maxWidth: "40%" },
 });

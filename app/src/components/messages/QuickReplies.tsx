@@ -37,6 +37,6 @@ export function QuickReplies({ onSend }: { onSend(text: string): void }) {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { DateTime } from "luxon";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useUnsentState } from "../../hooks/messages/useUnsentState";
 import { useSession } from "../../hooks/useSession";
 import { formatInstant } from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
@@ -23,7 +24,11 @@ function formatActivityTime(instant: Date): string {
   return formatInstant(instant, instant.getFullYear() === today.year ? "monthDay" : "full");
 }
 
-function formatPreview({ lastMessage }: Thread, uid: string): string {
+/** The latest activity, except that an unread message stays in view. */
+function formatPreview({ lastMessage, lastJobEvent, unreadBy }: Thread, uid: string): string {
+  const isEventNewer =
+    lastJobEvent && (!lastMessage || lastJobEvent.createdAt > lastMessage.createdAt);
+  if (isEventNewer && !unreadBy[uid]) return i18n.t(`messages:events.${lastJobEvent.type}`);
   if (!lastMessage) return i18n.t("messages:preview.none");
   const { senderId, photoCount } = lastMessage;
   if (!lastMessage.text && photoCount === 0) return i18n.t("messages:removed");
@@ -38,13 +43,15 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const { name, topic } = describeThread(thread, uid);
   const unreadCount = thread.unreadCounts[uid] ?? 0;
   const isUnread = unreadCount > 0;
+  const unsentState = useUnsentState(thread);
   const preview = formatPreview(thread, uid);
+  const unsentText = unsentState && t(`preview.${unsentState}`);
   const time = formatActivityTime(thread.updatedAt);
   const unreadText = isUnread && t("unreadCount", { count: unreadCount });
 
   return (
     <Touchable
-      label={[name, topic, unreadText, preview, time].filter(Boolean).join(", ")}
+      label={[name, topic, unreadText, unsentText, preview, time].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Chat", { threadId: thread.id })}
       style={styles.row}
     >
@@ -62,6 +69,11 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
           {topic}
         </Text>
         <Row gap="sm">
+          {unsentText ? (
+            <Text variant="label" color={unsentState === "failed" ? "danger" : "warning"}>
+              {unsentText}
+            </Text>
+          ) : null}
           <Text
             variant={isUnread ? "label" : "detail"}
             color={isUnread ? "text" : "textSecondary"}

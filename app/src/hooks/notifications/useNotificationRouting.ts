@@ -1,6 +1,7 @@
 import type { NotificationTarget } from "@commonkeep/domain/notifications/documents";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
+import isEqual from "react-fast-compare";
 import { markNotificationsRead } from "../../api/notifications";
 import { getAccountRoute } from "../../navigation/getAccountRoute";
 import { ROUTES } from "../../navigation/routes";
@@ -62,6 +63,8 @@ export function useNotificationRouting(): void {
       return;
     }
     const params = destination.idParam ? { [destination.idParam]: id } : undefined;
+    const currentRoute = navigation.getState()?.routes.at(-1);
+    if (currentRoute?.name === destination.name && isEqual(currentRoute.params, params)) return;
     // `navigate` would reuse an open screen of the same name, along with its unsaved state.
     navigation.dispatch(StackActions.push(destination.name, params));
   }

@@ -10,6 +10,8 @@ export const messageStrings = {
   unreadCount: "{{count}} unread",
   preview: {
     none: "No messages yet",
+    draft: "Draft",
+    failed: "Not sent",
     photo_one: "Photo",
     photo_other: "{{count}} photos",
   },
