@@ -1,5 +1,5 @@
 import type { NewRequest } from "@commonkeep/domain/requests/requestForm";
-import { doc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore";
+import { doc, serverTimestamp, setDoc } from "firebase/firestore";
 import type { FirebaseClient } from "./client";
 import { applyTimeout, getErrorReason } from "./errors";
 import { fetchDocuments } from "./firestoreReads";
@@ -30,8 +30,4 @@ export async function createRequest(
     const isSame = stored.description === request.description && stored.unit === request.unit;
     return isSame ? "stored" : "id_in_use";
   }
-}
-
-export function savePhoneNumber({ firestore }: FirebaseClient, uid: string, phone: string) {
-  return applyTimeout(updateDoc(doc(firestore, "users", uid), { phone }), WRITE_TIMEOUT_MS);
 }

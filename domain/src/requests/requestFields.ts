@@ -1,4 +1,4 @@
-import { JOB_STATUSES } from "../jobs/documents";
+import { hasJobReached } from "../jobs/jobState";
 import type { MaintenanceRequest } from "./documents";
 
 const MAX_FALLBACK_TITLE_LENGTH = 60;
@@ -32,6 +32,5 @@ export function isHandledExternally(request: MaintenanceRequest): boolean {
 /** True once a manager has confirmed the work or closed the request as fixed. A visit without access fixes nothing. */
 export function isRequestFixed({ closedAsFixed, job }: MaintenanceRequest): boolean {
   if (closedAsFixed) return true;
-  if (!job || job.noAccess) return false;
-  return JOB_STATUSES.indexOf(job.status) >= JOB_STATUSES.indexOf("confirmed");
+  return job ? hasJobReached(job, "confirmed") && !job.noAccess : false;
 }

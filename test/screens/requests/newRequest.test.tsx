@@ -131,6 +131,20 @@ describe("a member", () => {
   });
 });
 
+it("a member discards a restored draft and starts over", async () => {
+  const { member } = await createCommunity(server);
+  await renderApp(member, FORM);
+  await enterText("What is wrong?", DESCRIPTION);
+  await waitForDraft(DESCRIPTION);
+  await renderApp(member, FORM);
+
+  await press("Start over");
+  await press("Discard");
+
+  await expectNoText("We kept your draft");
+  expect(screen.getByLabelText("What is wrong?")).toHaveDisplayValue("");
+});
+
 describe("photos", () => {
   it("a failed upload stays in the draft and goes through after a restart", async () => {
     const community = await createCommunity(server);

@@ -72,7 +72,7 @@ describe("a manager", () => {
 
     await renderApp(member, detail);
 
-    await expectText("Handled by Joe, our super");
+    await expectText("To be fixed by Joe, our super");
     await expectText("Jul 10, 2031 at 2:00 PM");
   });
 

@@ -28,7 +28,11 @@ export function PhotoStrip({ photoKeys }: { photoKeys: readonly string[] }) {
       onPress={() => setOpenIndex(index)}
       style={getTileStyle(index, photoKeys.length)}
     >
-      <Photo photoKey={photoKey} size={index === 0 ? "full" : "thumbnail"} style={styles.photo} />
+      <Photo
+        photoKey={photoKey}
+        size={index === 0 ? "full" : "thumbnail"}
+        style={[styles.photo, photoKeys.length === 1 && styles.onlyPhoto]}
+      />
     </Touchable>
   ));
 
@@ -59,6 +63,7 @@ export function PhotoStrip({ photoKeys }: { photoKeys: readonly string[] }) {
 
 const styles = StyleSheet.create({
   photo: { height: 140, borderRadius: radius.control },
+  onlyPhoto: { height: 190 },
   scroll: { flexGrow: 0, borderRadius: radius.control },
   scrollContent: { gap: spacing.sm },
 });

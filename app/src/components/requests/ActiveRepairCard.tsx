@@ -15,6 +15,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
 import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
+import { formatRating } from "../dispatch/formatters";
 import { PressableCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
@@ -57,7 +58,7 @@ export function ActiveRepairCard() {
     joinDetails(
       job?.providerName,
       job?.businessName,
-      job?.ratingAvg ? t("activeRepair.rating", { rating: job.ratingAvg.toFixed(1) }) : null,
+      job?.ratingAvg ? formatRating(job.ratingAvg) : null,
       externalVisitAt && formatDayAndTime(externalVisitAt, timeZone, now),
     ) || t("activeRepair.willNotify");
 

@@ -27,7 +27,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
   const requestId = request.id;
   const isClassified = request.status === "diagnosed";
 
-  async function approve() {
+  async function handleApproval() {
     await approveRequest({ requestId });
     showToast(t("detail.approved"));
   }
@@ -45,7 +45,12 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
           label={t("detail.reject")}
           onPress={() => onOpenSheet("reject")}
         />
-        <SubmitButton fill label={t("detail.approve")} disabled={!isClassified} onPress={approve} />
+        <SubmitButton
+          fill
+          label={t("detail.approve")}
+          disabled={!isClassified}
+          onPress={handleApproval}
+        />
         <Button
           disabled
           label={t("detail.match")}

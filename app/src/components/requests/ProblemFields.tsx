@@ -43,6 +43,8 @@ export function ProblemFields({ form }: { form: RequestFormApi }) {
           onSubmitEditing={() => setFocus("description")}
         />
       ) : null}
+      {/* Below the field, the keyboard would cover it. */}
+      <HazardNotice text={description} />
       <FormTextField
         control={control}
         name="description"
@@ -50,7 +52,6 @@ export function ProblemFields({ form }: { form: RequestFormApi }) {
         placeholder={t("form.descriptionExample")}
         multiline
       />
-      <HazardNotice text={description} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
+import { isRequestOpen } from "@commonkeep/domain/requests/requestState";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
 import { DiagnosisCard } from "../diagnosis/DiagnosisCard";
@@ -12,7 +13,7 @@ import { ExternalHandlingCard } from "./ExternalHandlingCard";
 import { RequestChips } from "./RequestChips";
 import { RequestNotes } from "./RequestNotes";
 import { RequestOutcome } from "./RequestOutcome";
-import { RequestPeople } from "./RequestPeople";
+import { RequestFacts } from "./RequestFacts";
 import { RequestTimeline } from "./RequestTimeline";
 
 /** The cards of the request detail. A manager reads the diagnosis first, a resident the progress. */
@@ -21,22 +22,26 @@ export function RequestContent({ request }: { request: MaintenanceRequest }) {
   const now = useNow();
   const view = { request, now, audience: isManager ? "manager" : "resident" } as const;
   const isOwnHome = !isManager || request.residentId === uid;
+  const interimSteps = isOwnHome ? <InterimSteps request={request} /> : null;
+  const isEmergency = request.urgency === "emergency";
+  const hasOutcomeNotice = !isRequestOpen(request.status) && !request.job;
 
   return (
     <>
+      {isEmergency ? interimSteps : null}
       <RequestOutcome {...view} />
       <PhotoStrip photoKeys={request.photoKeys} />
-      <RequestChips {...view} />
+      {hasOutcomeNotice ? null : <RequestChips {...view} />}
       <Text selectable>{request.description}</Text>
       <ExternalHandlingCard request={request} />
       <RequestJobCard request={request} />
-      {isOwnHome ? <InterimSteps request={request} /> : null}
+      {isEmergency ? null : interimSteps}
       {isManager ? (
         <>
           <RequestOffersCard request={request} />
           <DiagnosisCard request={request} />
           <RelatedRequests request={request} />
-          <RequestPeople request={request} />
+          <RequestFacts request={request} />
           <RequestTimeline {...view} />
           <RequestNotes requestId={request.id} />
         </>
@@ -44,7 +49,7 @@ export function RequestContent({ request }: { request: MaintenanceRequest }) {
         <>
           <RequestTimeline {...view} />
           <DiagnosisCard request={request} />
-          <RequestPeople request={request} />
+          <RequestFacts request={request} />
         </>
       )}
     </>

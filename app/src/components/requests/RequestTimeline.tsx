@@ -9,13 +9,13 @@ import { getRequestState } from "@commonkeep/domain/requests/requestState";
 import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatAge, formatDayAndTime, joinDetails } from "../../i18n/formatters";
+import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import type { RequestViewProps } from "./RequestChips";
-import { describeNextStep } from "./requestLabels";
+import { describeNextStep, formatTimeInSentence } from "./requestLabels";
 import { TimelineRow, type TimelineStep } from "./TimelineRow";
 
 const COLLAPSED_STEP_COUNT = 6;
@@ -49,7 +49,8 @@ function listPastSteps({ request, audience, now }: RequestViewProps, t: Translat
       state: SETBACK_EVENTS.includes(event) ? "setback" : "done",
       title: t(`timeline.events.${event}`),
       detail: joinDetails(actorName, formatDayAndTime(at, request.timeZone, now)),
-      note,
+      // `RequestOutcome` shows the reason why a request ended.
+      note: event === "rejected" || event === "closed" ? null : note,
     }));
 }
 
@@ -64,9 +65,9 @@ function listCurrentSteps(props: RequestViewProps, t: Translate): TimelineStep[]
   const title = describeCurrentStep(props, t);
   if (!title) return [];
   const { waitingSince, pendingAction } = getRequestState(props.request);
-  const showsAge = props.audience === "manager" && pendingAction && waitingSince;
-  const detail = showsAge
-    ? t("timeline.since", { age: formatAge(waitingSince, props.now, true) })
+  const showsStart = props.audience === "manager" && pendingAction && waitingSince;
+  const detail = showsStart
+    ? t("timeline.since", { time: formatTimeInSentence(waitingSince, props.request.timeZone) })
     : null;
   return [{ state: "current", title, detail }];
 }

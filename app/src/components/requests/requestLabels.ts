@@ -52,8 +52,8 @@ export function getManagerStatus(request: MaintenanceRequest): ChipProps {
 }
 
 /** "today at 2:00 PM": a relative day loses its capital inside a sentence, a weekday keeps it. */
-function formatVisitInSentence(visitAt: Date, timeZone: string | undefined): string {
-  const text = formatDayAndTime(visitAt, timeZone);
+export function formatTimeInSentence(instant: Date, timeZone: string | undefined): string {
+  const text = formatDayAndTime(instant, timeZone);
   const relativeDays = [i18n.t("time.today"), i18n.t("time.tomorrow"), i18n.t("time.yesterday")];
   const relativeDay = relativeDays.find((day) => text.startsWith(day));
   return relativeDay ? text.replace(relativeDay, relativeDay.toLowerCase()) : text;
@@ -64,7 +64,7 @@ export function describeNextStep(request: MaintenanceRequest, stage: ActiveStage
   const visitAt = request.job?.visitAt;
   return t(`nextSteps.${stage}`, {
     name: request.externalHandling?.handlerName ?? "",
-    time: visitAt ? formatVisitInSentence(visitAt, request.timeZone) : "",
+    time: visitAt ? formatTimeInSentence(visitAt, request.timeZone) : "",
   });
 }
 

@@ -56,7 +56,7 @@ export function createAttachmentStore(
     lastUpload = lastUpload.then(() => uploadItem(id));
   }
 
-  function add(localUris: readonly string[]): void {
+  function addItems(localUris: readonly string[]): void {
     const newItems = localUris.map((localUri): PhotoAttachment => ({
       id: randomUUID(),
       status: "uploading",
@@ -68,7 +68,7 @@ export function createAttachmentStore(
     newItems.forEach(({ id }) => enqueueUpload(id));
   }
 
-  function retry(id: string): void {
+  function retryItem(id: string): void {
     if (findItem(id)?.status !== "failed") return;
     updateItem(id, { status: "uploading" });
     enqueueUpload(id);
@@ -76,20 +76,27 @@ export function createAttachmentStore(
 
   /** Retries failed uploads and resolves to every key. Rejects with reason `photo_upload_failed` if one still fails. */
   async function waitForUploads(): Promise<string[]> {
-    getItems().forEach(({ id }) => retry(id));
+    getItems().forEach(({ id }) => retryItem(id));
     while (getItems().some(({ status }) => status === "uploading")) await lastUpload;
     const failedCount = getItems().filter(({ status }) => status === "failed").length;
     if (failedCount > 0) throw new AppError("photo_upload_failed", `${failedCount} uploads failed`);
     return listPhotoKeys(getItems());
   }
 
-  function remove(id: string): void {
+  function removeItem(id: string): void {
     store.setState({ items: getItems().filter((item) => item.id !== id) });
   }
 
-  function reset(): void {
+  function removeAllItems(): void {
     store.setState({ items: [] });
   }
 
-  return { store, add, retry, remove, reset, waitForUploads };
+  return {
+    store,
+    addItems,
+    retry: retryItem,
+    remove: removeItem,
+    reset: removeAllItems,
+    waitForUploads,
+  };
 }

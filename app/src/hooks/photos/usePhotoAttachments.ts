@@ -24,7 +24,9 @@ export function usePhotoAttachments({
   const { t } = useTranslation("photos");
   const services = useServices();
   const { photoPicker } = services;
-  const [{ store, add, ...actions }] = useState(() => createAttachmentStore(services, initialKeys));
+  const [{ store, addItems, ...actions }] = useState(() =>
+    createAttachmentStore(services, initialKeys),
+  );
   const items = useStore(store, (state) => state.items);
   const photoKeys = useMemo(() => listPhotoKeys(items), [items]);
 
@@ -49,7 +51,7 @@ export function usePhotoAttachments({
   /** Some Android pickers ignore the selection limit, so it is applied here too. */
   function addLocalUris(localUris: readonly string[]): void {
     if (localUris.length > getFreeCount()) showLimit();
-    add(localUris.slice(0, Math.max(0, getFreeCount())));
+    addItems(localUris.slice(0, Math.max(0, getFreeCount())));
   }
 
   async function addFromCamera(): Promise<void> {

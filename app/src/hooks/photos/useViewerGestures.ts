@@ -75,8 +75,12 @@ export function useViewerGestures({
         clamp(draggedPosition, -MAX_OVERSCROLL_PAGES, pageCount - 1 + MAX_OVERSCROLL_PAGES),
       );
     })
-    .onEnd(({ translationX, translationY, velocityX }) => {
-      if (scale.get() > 1) return;
+    .onEnd(({ translationX, translationY, velocityX }, isCompleted) => {
+      // A second finger cancels the swipe and starts a pinch.
+      if (!isCompleted || scale.get() > 1) {
+        position.set(withTiming(targetIndex.get(), ANIMATION));
+        return;
+      }
       if (translationY > Math.max(CLOSE_DISTANCE, 2 * Math.abs(translationX))) {
         scheduleOnRN(onClose);
         return;

@@ -5,6 +5,7 @@ import {
 } from "@commonkeep/domain/requests/documents";
 import { FINAL_STATUSES, OPEN_STATUSES } from "@commonkeep/domain/requests/requestState";
 import { matchesSearchTerms, parseSearchTerms } from "@commonkeep/domain/requests/searchTokens";
+import { useMemo } from "react";
 import {
   selectRequestsByAction,
   selectRequestsByStatus,
@@ -34,7 +35,7 @@ export interface RequestListOptions {
   /** Narrows the `needsYou` segment. */
   group: ActionGroup | null;
   filters: RequestFilters;
-  /** If it has any terms, they are searched in every segment. */
+  /** Its terms are searched in every segment. */
   searchText: string;
 }
 
@@ -76,7 +77,7 @@ function insertUnprocessed(listed: MaintenanceRequest[], unprocessed: Maintenanc
 export function useManagerRequests(options: RequestListOptions): LiveQuery<MaintenanceRequest> {
   const { orgId } = useCommunity();
   const { segment, group, filters, searchText } = options;
-  const terms = parseSearchTerms(searchText);
+  const terms = useMemo(() => parseSearchTerms(searchText), [searchText]);
   const token = chooseSearchToken(terms);
   const listed = useLiveQuery(
     token ? selectRequestsByToken(orgId, filters, token) : selectSegment(orgId, options),
@@ -86,9 +87,12 @@ export function useManagerRequests(options: RequestListOptions): LiveQuery<Maint
     token || includesReviews ? selectSubmittedRequests(orgId, filters) : null,
   );
 
-  const data = insertUnprocessed(listed.data, submitted.data.filter(isUnprocessed)).filter(
-    (request) => matchesSearchTerms(request, terms),
-  );
+  // The list reports its end again whenever `data` changes identity.
+  const data = useMemo(() => {
+    if (listed.status !== "ready") return [];
+    const requests = insertUnprocessed(listed.data, submitted.data.filter(isUnprocessed));
+    return requests.filter((request) => matchesSearchTerms(request, terms));
+  }, [listed.status, listed.data, submitted.data, terms]);
   useAutoLoadMore(listed, data.length < MIN_MATCH_COUNT);
   useAutoLoadMore(submitted, isUnprocessed(submitted.data.at(-1)));
 
@@ -96,7 +100,7 @@ export function useManagerRequests(options: RequestListOptions): LiveQuery<Maint
   const isLoading = listed.status === "ready" && data.length === 0 && isStillLooking;
   return {
     ...listed,
-    data: listed.status === "ready" ? data : [],
+    data,
     status: isLoading ? "loading" : listed.status,
     retry: () => [listed, submitted].forEach((query) => query.retry()),
   };

@@ -8,8 +8,9 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { updateContactDetails } from "../../api/accounts";
 import { selectResident } from "../../api/requests";
-import { createRequest, savePhoneNumber } from "../../api/requestWrites";
+import { createRequest } from "../../api/requestWrites";
 import { useServices } from "../../services/useServices";
 import { showToast } from "../../stores/overlayStore";
 import { usePhotoAttachments } from "../photos/usePhotoAttachments";
@@ -86,8 +87,9 @@ export function useRequestForm({ initialDraft, onDraftChange, onSent }: RequestF
     async (values) => {
       if (isSentRef.current) return;
       const photoKeys = await attachments.waitForUploads();
-      if (values.phone && values.phone !== user?.phone)
-        await savePhoneNumber(firebase, uid, values.phone);
+      const { phone } = values;
+      if (user && phone && phone !== user.phone)
+        await updateContactDetails(firebase, uid, { displayName: user.displayName, phone });
       await storeRequest(buildNewRequest(applyHomeAddress(values), community, photoKeys));
       isSentRef.current = true;
       await onSent(requestIdRef.current);

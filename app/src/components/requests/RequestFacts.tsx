@@ -1,5 +1,6 @@
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { getResidentId } from "@commonkeep/domain/requests/requestFields";
+import { getRequestStage, isActiveStage } from "@commonkeep/domain/requests/requestStage";
 import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/messages/useOpenChat";
 import { useCommunity } from "../../hooks/useSession";
@@ -9,6 +10,7 @@ import { useIsOffline } from "../../stores/sessionStore";
 import { Avatar } from "../ui/Avatar";
 import { IconButton } from "../ui/IconButton";
 import { ListGroup, ListRow } from "../ui/ListRow";
+import { formatRequestLocation } from "./requestLabels";
 
 function ContactRow({ name, phone }: { name: string; phone: string | undefined }) {
   const { t } = useTranslation("requests");
@@ -36,13 +38,14 @@ function ResidentRow({ request, name }: { request: MaintenanceRequest; name: str
   const openChat = useOpenChat();
   const isOffline = useIsOffline();
   const memberId = getResidentId(request);
+  const isManagerToo = organization.managerIds.includes(memberId);
   return (
     <ListRow
       leading={<Avatar name={name} size={40} />}
       title={name}
-      subtitle={request.propertyName}
+      subtitle={t(isManagerToo ? "detail.manager" : "detail.resident")}
       trailing={
-        organization.managerIds.includes(memberId) ? null : (
+        isManagerToo ? null : (
           <IconButton
             label={t("detail.messageResident", { name })}
             icon="chatbubble-outline"
@@ -55,13 +58,14 @@ function ResidentRow({ request, name }: { request: MaintenanceRequest; name: str
   );
 }
 
-/** Whose request it is, who filed it, and how a technician gets in. */
-export function RequestPeople({ request }: { request: MaintenanceRequest }) {
+/** Whose request it is, who filed it, where the problem is, and how a technician gets in. */
+export function RequestFacts({ request }: { request: MaintenanceRequest }) {
   const { t } = useTranslation("requests");
   const { isManager } = useCommunity();
   const { contactName, reporterName, entryPermitted, entryNotes, phoneSharingPermitted } = request;
   const residentName = request.residentName ?? reporterName;
   const isFiledForOther = Boolean(contactName) || getResidentId(request) !== request.reporterId;
+  const isActive = isActiveStage(getRequestStage(request));
   const entryTitle = t(entryPermitted ? "detail.entryPermitted" : "detail.entryNotPermitted");
 
   const rows = [
@@ -78,7 +82,13 @@ export function RequestPeople({ request }: { request: MaintenanceRequest }) {
         title={t("detail.filedBy", { name: reporterName })}
       />
     ),
-    (request.unit || entryNotes) && (
+    <ListRow
+      key="location"
+      icon="location-outline"
+      title={formatRequestLocation(request)}
+      subtitle={request.propertyName}
+    />,
+    isActive && (request.unit || entryNotes) && (
       <ListRow
         key="entry"
         icon="key-outline"
@@ -86,7 +96,7 @@ export function RequestPeople({ request }: { request: MaintenanceRequest }) {
         subtitle={entryNotes}
       />
     ),
-    phoneSharingPermitted && (
+    isActive && phoneSharingPermitted && (
       <ListRow
         key="phone"
         icon="call-outline"
@@ -96,5 +106,5 @@ export function RequestPeople({ request }: { request: MaintenanceRequest }) {
     ),
   ].filter(Boolean);
 
-  return rows.length > 0 ? <ListGroup>{rows}</ListGroup> : null;
+  return <ListGroup>{rows}</ListGroup>;
 }
