@@ -110,6 +110,7 @@ export const erasePersonalData: Trigger = {
         .where("applicantId", "==", uid)
         .where("status", "==", "declined"),
     );
+    await getReference(firestore, "invoiceCounters", uid).delete();
     await firestore.recursiveDelete(getReference(firestore, "providerProfiles", uid));
     await firestore.recursiveDelete(getReference(firestore, "users", uid));
     await deletionReference.delete();

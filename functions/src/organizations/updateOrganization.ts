@@ -1,16 +1,29 @@
 import type { ParsedInput } from "@commonkeep/domain/operations";
+import type { Firestore } from "firebase-admin/firestore";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getCollection, getReference, readDocuments, readQuery } from "../core/documents";
 import { createRefusal, requireDocument } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 
-export function updateOrganization(
+/** An open or accepted offer has a copy of the currency, and its invoice will use that copy. */
+async function hasOpenOrAcceptedOffer(firestore: Firestore, orgId: string): Promise<boolean> {
+  const [offer] = await readQuery(
+    getCollection(firestore, "offers")
+      .where("orgId", "==", orgId)
+      .where("status", "in", ["sent", "accepted"])
+      .limit(1),
+  );
+  return offer !== undefined;
+}
+
+export async function updateOrganization(
   { orgId, ...settings }: ParsedInput<"updateOrganization">,
   context: OperationContext,
 ): Promise<void> {
   const { firestore, uid } = context;
-  return runAction(context, async ({ transaction }) => {
+  const hasOffers = await hasOpenOrAcceptedOffer(firestore, orgId);
+  await runAction(context, async ({ transaction }) => {
     const reference = getReference(firestore, "organizations", orgId);
     const [membership, organization] = await readDocuments(
       transaction,
@@ -19,8 +32,8 @@ export function updateOrganization(
     );
     requireManager(membership);
     const { hasInvoices, currency } = requireDocument(organization, `organization ${orgId}`);
-    if (hasInvoices && settings.currency !== currency) {
-      throw createRefusal("currency_locked", `Organization ${orgId} has invoices in ${currency}`);
+    if ((hasInvoices || hasOffers) && settings.currency !== currency) {
+      throw createRefusal("currency_locked", `Organization ${orgId} has offers or invoices in ${currency}`);
     }
     transaction.update(reference, settings);
   });

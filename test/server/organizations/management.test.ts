@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { addManager, createCommunity, createProperty } from "../../factories/people";
+import { createOffers } from "../../factories/dispatch";
+import { addManager, createCommunity, createProperty, createProvider } from "../../factories/people";
 import type { Caller } from "../../support/testServer";
 import { createTestServer, expectRefusal } from "../support";
 
@@ -11,6 +12,7 @@ async function createFixture(organizationFields = {}) {
   const propertyInput = { orgId, propertyId: property.id, name: property.name, address: property.address };
   return {
     ...community,
+    community,
     server,
     orgId,
     saveProperty: (fields: object) => server.call(manager, "saveProperty", { ...propertyInput, ...fields }),
@@ -65,6 +67,13 @@ describe("updateOrganization", () => {
     await server.call(manager, "updateOrganization", { orgId, ...settings });
 
     expect(await server.read("organizations", orgId)).toMatchObject(settings);
+  });
+
+  it("refuses another currency while an offer is out in the current one", async () => {
+    const { server, community, orgId, property, manager } = await createFixture();
+    await createOffers(server, community, [await createProvider(server, property)]);
+
+    await expectRefusal(server.call(manager, "updateOrganization", { orgId, ...settings }), "currency_locked");
   });
 
   it("refuses another currency after the first invoice", async () => {

@@ -33,13 +33,19 @@ interface ApplicationStatusProps {
 
 function StatusActions({ application, onEdit }: ApplicationStatusProps) {
   const { t } = useTranslation("organizations");
-  const { uid } = useSession();
+  const navigation = useNavigation();
+  const { uid, membership } = useSession();
   const closeApplication = useOperation("closeApplication");
   const { id: orgId, status } = application;
 
   async function openOrganization() {
     await closeApplication({ orgId });
     setActiveOrganization(uid, orgId);
+  }
+
+  async function dismissApplication() {
+    await closeApplication({ orgId });
+    if (membership) navigation.goBack();
   }
 
   async function confirmWithdrawal() {
@@ -50,10 +56,19 @@ function StatusActions({ application, onEdit }: ApplicationStatusProps) {
       tone: "danger",
       confirmLabel: t("application.withdrawConfirm"),
     });
-    if (isConfirmed) await closeApplication({ orgId });
+    if (isConfirmed) await dismissApplication();
   }
 
-  if (status === "declined") return <Button label={t("application.edit")} onPress={onEdit} />;
+  if (status === "declined") {
+    return (
+      <>
+        <Button label={t("application.edit")} onPress={onEdit} />
+        {membership ? (
+          <SubmitButton variant="link" label={t("application.dismiss")} onPress={dismissApplication} />
+        ) : null}
+      </>
+    );
+  }
   if (status === "approved") {
     return <SubmitButton label={t("application.open")} onPress={openOrganization} />;
   }

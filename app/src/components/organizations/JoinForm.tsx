@@ -63,12 +63,13 @@ export function JoinForm({ initialCode }: { initialCode: string }) {
       }
     >
       {isSigningUp ? <StepProgress completedCount={3} stepCount={3} /> : null}
-      <InviteIntroduction />
+      {preview ? null : <InviteIntroduction />}
       <TextField
         label={t("join.code")}
         placeholder={t("join.codePlaceholder")}
         value={form.codeText}
         onChangeText={form.setCodeText}
+        hint={preview ? undefined : t("join.codeHint")}
         error={form.codeError}
         autoCapitalize="characters"
         autoComplete="off"

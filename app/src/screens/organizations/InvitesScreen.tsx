@@ -42,9 +42,12 @@ export function InvitesScreen() {
   const activeCodes = useLiveQuery(
     isAwaitingProperty ? null : selectActiveInviteCodes(orgId, role, propertyId),
   );
+  const isUsable = (code: InviteCode) => isInviteCodeUsable(code, organization, now);
   const usableCodes = {
     ...(isAwaitingProperty ? firstProperty : activeCodes),
-    data: activeCodes.data.filter((code) => isInviteCodeUsable(code, organization, now)),
+    data: activeCodes.data.filter(isUsable),
+    // The list is newest first, so everything after an expired code has expired too.
+    hasMore: activeCodes.hasMore && activeCodes.data.every(isUsable),
   };
   // A property's residents share one code; each manager needs their own.
   const canCreate =

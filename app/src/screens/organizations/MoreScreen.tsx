@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { selectOrganizationInvoices } from "../../api/invoices";
 import { selectMembers } from "../../api/organizations";
 import { selectProperties } from "../../api/session";
 import { PaymentsSummaryCard } from "../../components/invoices/PaymentsSummaryCard";
@@ -37,6 +38,7 @@ function MenuTiles() {
   const navigation = useNavigation();
   const { orgId, organization } = useCommunity();
   const propertyCount = useCount(selectProperties(orgId));
+  const invoiceCount = useCount(selectOrganizationInvoices(orgId, "waiting"));
   const peopleCount = useCount(selectMembers(orgId));
   return (
     <>
@@ -53,7 +55,7 @@ function MenuTiles() {
         ) : (
           <Tile
             icon="construct"
-            tone="diagnosis"
+            tone="neutral"
             title={t("more.technicians")}
             subtitle={t("more.techniciansHint")}
             onPress={() => navigation.navigate("OwnTechnicians")}
@@ -65,7 +67,7 @@ function MenuTiles() {
           icon="card"
           tone="warning"
           title={t("more.payments")}
-          subtitle={t("more.paymentsHint")}
+          subtitle={invoiceCount === undefined ? undefined : t("more.invoiceCount", { count: invoiceCount })}
           onPress={() => navigation.navigate("Payments")}
         />
         <Tile

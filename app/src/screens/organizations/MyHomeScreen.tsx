@@ -24,6 +24,7 @@ interface HomeMenuProps {
 function HomeMenu({ propertyId, unit, onEditUnit }: HomeMenuProps) {
   const { t } = useTranslation("organizations");
   const navigation = useNavigation();
+  const { uid } = useCommunity();
   const property = useLiveDocument(selectProperty(propertyId)).data;
   return (
     <>
@@ -44,7 +45,7 @@ function HomeMenu({ propertyId, unit, onEditUnit }: HomeMenuProps) {
           tone="primary"
           title={t("myHome.report")}
           subtitle={t("myHome.reportHint")}
-          onPress={() => navigation.navigate("NewRequest", { prefill: { propertyId, unit } })}
+          onPress={() => navigation.navigate("NewRequest", { prefill: { residentId: uid } })}
         />
         <Tile
           icon="calendar"

@@ -1,0 +1,189 @@
+import { formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
+import { screen } from "@testing-library/react-native";
+import { Share } from "react-native";
+import { createRequest } from "../../factories/maintenance";
+import { createInviteCode } from "../../factories/organizations";
+import { addManager, addMember, createCommunity } from "../../factories/people";
+import { renderApp, server } from "../../support/renderApp";
+import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+
+async function renderAsManager(path: string, organizationFields = {}) {
+  const community = await createCommunity(server, organizationFields);
+  await renderApp(community.manager, { path });
+  return community;
+}
+
+describe("More", () => {
+  it("offers Inspections to a landlord", async () => {
+    await renderAsManager("more", { type: "landlord" });
+
+    expect(await screen.findByRole("button", { name: "Inspections" })).toBeOnTheScreen();
+  });
+
+  it("does not offer Inspections to an association", async () => {
+    await renderAsManager("more");
+
+    await expectText("2 people");
+    expect(screen.queryByRole("button", { name: "Inspections" })).toBeNull();
+  });
+});
+
+describe("properties", () => {
+  it("a manager adds one", async () => {
+    await renderAsManager("properties");
+
+    await press("Add property");
+    await enterText("Property name", "Cedar Row");
+    await enterText("Address", "75 Cedar Row, Austin");
+    await press("Save property");
+
+    await expectText("No residents yet");
+    await press("Back");
+    expect(await screen.findByRole("button", { name: /^Cedar Row/ })).toBeOnTheScreen();
+  });
+
+  it("a manager chooses the maintenance contact", async () => {
+    const { organization, property, manager } = await createCommunity(server);
+    const colleague = await addManager(server, organization.id);
+    await renderApp(manager, { path: `properties/${property.id}` });
+
+    await press("Edit property");
+    await press("Maintenance contact");
+    await press("Sam Rivera", "radio");
+    await press("Save property");
+
+    await expectText("Property saved");
+    expect((await server.read("properties", property.id)).maintenanceContactId).toBe(colleague.id);
+  });
+});
+
+describe("people", () => {
+  it("a search finds someone beyond the first page", async () => {
+    const { property, manager } = await createCommunity(server);
+    await Promise.all(
+      Array.from({ length: 21 }, (_, index) => addMember(server, property, { unit: `${index + 1}` })),
+    );
+    await addMember(server, property, { unit: "99", displayName: "Zoë Quinn" });
+    await renderApp(manager, { path: "people" });
+
+    await enterText("Search by name or unit", "zoe");
+
+    await expectText("Zoë Quinn");
+    await expectNoText("Maya Chen");
+  });
+
+  it("a manager corrects a unit", async () => {
+    await renderAsManager("people");
+
+    await press(/^Maya Chen/);
+    await press("Change unit");
+    await enterText("Unit", "4D");
+    await press("Save unit");
+
+    await expectText("Unit 4D");
+  });
+
+  it("a manager removes someone who moved out", async () => {
+    await renderAsManager("people");
+
+    await press(/^Maya Chen/);
+    await press("Remove from Maple Court HOA");
+    await press("Remove");
+
+    await expectText("Maya Chen was removed");
+    await expectNoText("Maya Chen");
+  });
+
+  it("a manager opens a chat with a resident", async () => {
+    const { organization, member } = await renderAsManager("people");
+
+    await press(/^Maya Chen/);
+    await press("Send a message");
+
+    await expectNoText("People");
+    const thread = await server.read("threads", `member_${organization.id}_${member.id}`);
+    expect(thread.memberId).toBe(member.id);
+  });
+});
+
+describe("invites", () => {
+  it("a manager shares the code with its link", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    const community = await createCommunity(server);
+    const code = await createInviteCode(server, community);
+    await renderApp(community.manager, { path: "invites" });
+
+    await press("Share invite");
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining(`${formatInviteCode(code)}.\ncommonkeep://join?code=${code}`),
+    });
+  });
+
+  it("a manager replaces a code", async () => {
+    const community = await createCommunity(server);
+    const code = await createInviteCode(server, community);
+    await renderApp(community.manager, { path: "invites" });
+
+    await press("Code options");
+    await press("Replace with a new code");
+    await press("Replace code");
+
+    await expectText("Code replaced");
+    await expectText(/^\w{5}-\w{5}$/);
+    await expectNoText(formatInviteCode(code));
+  });
+
+  it("a manager creates a single-use code for another manager", async () => {
+    await renderAsManager("invites");
+
+    await press("Managers", "radio");
+    await press("Create manager code");
+
+    await expectText(/^Works once, until/);
+  });
+});
+
+describe("settings", () => {
+  it("a manager renames the organization", async () => {
+    await renderAsManager("more");
+
+    await press("Organization settings");
+    await enterText("Organization name", "Maple Court Owners");
+    await press("Save settings");
+
+    await expectText("Maple Court Owners");
+  });
+
+  it("the currency is locked after the first invoice", async () => {
+    await renderAsManager("organization-settings", { hasInvoices: true });
+
+    expect(await screen.findByRole("button", { name: "Currency" })).toBeDisabled();
+  });
+});
+
+describe("a board member who lives in the community", () => {
+  it("is promoted by a manager's code, and finds their unit and requests in My home", async () => {
+    const community = await createCommunity(server);
+    await createRequest(server, community, { title: "Bedroom window is stuck" });
+    const code = await createInviteCode(server, community, "manager");
+    await renderApp(community.member, { path: `join?code=${code}` });
+
+    await press("Join community");
+    await openTab("More");
+    await press("My home, Unit 4B");
+    await press("My requests");
+
+    await expectText("Bedroom window is stuck");
+  });
+
+  it("adds their own unit", async () => {
+    await renderAsManager("my-home");
+
+    await press("Add my unit");
+    await enterText("Unit", "9C");
+    await press("Save unit");
+
+    await expectText("Maple Court · Unit 9C");
+  });
+});
