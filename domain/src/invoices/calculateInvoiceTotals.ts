@@ -2,7 +2,7 @@ import Big from "big.js";
 import type { Money } from "../common/money";
 import type { InvoiceLine } from "./documents";
 
-export interface InvoiceTotals {
+interface InvoiceTotals {
   /** In the order of the lines. */
   lineTotals: Money[];
   subtotal: Money;

@@ -26,7 +26,7 @@ export const invoiceFormValuesSchema = z.object({
 });
 
 export type InvoiceFormValues = z.infer<typeof invoiceFormValuesSchema>;
-export type LineValues = InvoiceFormValues["lines"][number];
+type LineValues = InvoiceFormValues["lines"][number];
 
 export const BLANK_LINE: LineValues = { desc: "", qty: "1", unitPrice: "" };
 

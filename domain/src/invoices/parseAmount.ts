@@ -3,7 +3,7 @@ import Big from "big.js";
 export type AmountError =
   "required" | "invalid_amount" | "amount_negative" | "amount_ambiguous" | "amount_too_precise";
 
-export type ParsedAmount =
+type ParsedAmount =
   { value: string; error?: undefined } | { value?: undefined; error: AmountError };
 
 /** The separators of the phone's locale; null where it reports none. */

@@ -6,7 +6,7 @@ export interface DateRange {
   endDate: string;
 }
 
-export type PeriodName =
+type PeriodName =
   "thisMonth" | "lastMonth" | "last6Months" | "last12Months" | "thisYear" | "lastYear";
 
 function parseDate(date: string): DateTime {

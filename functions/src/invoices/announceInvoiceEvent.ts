@@ -18,33 +18,52 @@ function composeNotifications(invoice: Invoice, { type, managerIds = [] }: Invoi
   const { businessName, orgName, title, providerId } = invoice;
   const amount = formatMoney(invoice.total, invoice.currency);
   const name = `Invoice ${formatInvoiceNumber(invoice.invoiceNumber)}`;
-  const toManagers = (title: string, body: string) => ({ recipientIds: managerIds, title, body });
-  const toProvider = (title: string, body: string) => ({ recipientIds: [providerId], title, body });
 
   switch (type) {
     case "invoiced":
       return [
-        toManagers(
-          invoice.revision > 1 ? "Revised invoice to review" : "New invoice to review",
-          `${businessName} billed ${amount} for “${title}”.`,
-        ),
+        {
+          recipientIds: managerIds,
+          title: invoice.revision > 1 ? "Revised invoice to review" : "New invoice to review",
+          body: `${businessName} billed ${amount} for “${title}”.`,
+        },
       ];
     case "disputed":
-      return [toProvider(`${name} was disputed`, `${orgName}: ${invoice.disputeReason}`)];
+      return [
+        {
+          recipientIds: [providerId],
+          title: `${name} was disputed`,
+          body: `${orgName}: ${invoice.disputeReason}`,
+        },
+      ];
     case "paid":
       return [
-        toProvider(`You were paid ${amount}`, `${orgName} paid for “${title}”.`),
-        toManagers(`${name} is paid`, `${amount} went to ${businessName} for “${title}”.`),
+        {
+          recipientIds: [providerId],
+          title: `You were paid ${amount}`,
+          body: `${orgName} paid for “${title}”.`,
+        },
+        {
+          recipientIds: managerIds,
+          title: `${name} is paid`,
+          body: `${amount} went to ${businessName} for “${title}”.`,
+        },
       ];
     case "payment_failed":
       return [
-        toManagers("Payment failed", `${amount} to ${businessName} didn't go through. Try again.`),
-        toProvider(
-          "Your payment didn't go through",
-          invoice.failureCause === "payout_account_unavailable"
-            ? `Check your payout account so that ${orgName} can pay you ${amount}.`
-            : `${orgName} has been asked to send ${amount} again.`,
-        ),
+        {
+          recipientIds: managerIds,
+          title: "Payment failed",
+          body: `${amount} to ${businessName} didn't go through. Try again.`,
+        },
+        {
+          recipientIds: [providerId],
+          title: "Your payment didn't go through",
+          body:
+            invoice.failureCause === "payout_account_unavailable"
+              ? `Check your payout account so that ${orgName} can pay you ${amount}.`
+              : `${orgName} has been asked to send ${amount} again.`,
+        },
       ];
   }
 }

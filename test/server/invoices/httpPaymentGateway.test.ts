@@ -16,13 +16,17 @@ async function startGateway(responseBody: object, statusCode = 200) {
     response.end(JSON.stringify(responseBody));
   });
   const gateway = createGateway(`${url}/v1/`);
-  return { gateway, requests, pay: () => gateway.payout("inv_1", "acct_1", "111.10", SOURCE) };
+  return {
+    gateway,
+    requests,
+    sendPayout: () => gateway.payout("inv_1", "acct_1", "111.10", SOURCE),
+  };
 }
 
 it("posts a payout with the bearer secret and the amount as a string", async () => {
-  const { pay, requests } = await startGateway({ status: "paid", paymentId: "pay_1" });
+  const { sendPayout, requests } = await startGateway({ status: "paid", paymentId: "pay_1" });
 
-  expect(await pay()).toEqual({ status: "paid", paymentId: "pay_1" });
+  expect(await sendPayout()).toEqual({ status: "paid", paymentId: "pay_1" });
 
   expect(requests).toMatchObject([
     { method: "POST", url: "/v1/payouts", headers: { authorization: "Bearer test-secret" } },
@@ -39,24 +43,24 @@ it.each([
   ["insufficient_funds", "insufficient_funds"],
   ["a_cause_of_its_own", "declined"],
 ])("reports a failure with cause %s as %s", async (cause, expectedCause) => {
-  const { pay } = await startGateway({ status: "failed", cause });
+  const { sendPayout } = await startGateway({ status: "failed", cause });
 
-  expect(await pay()).toEqual({ status: "failed", cause: expectedCause });
+  expect(await sendPayout()).toEqual({ status: "failed", cause: expectedCause });
 });
 
 it.each([
   ["HTTP 500", { status: "failed", cause: "declined" }, 500],
   ["a success without a paymentId", { status: "paid" }, 200],
 ])("rejects on %s, since the outcome is unknown", async (_name, body, statusCode) => {
-  const { pay } = await startGateway(body, statusCode);
+  const { sendPayout } = await startGateway(body, statusCode);
 
-  await expect(pay()).rejects.toThrow();
+  await expect(sendPayout()).rejects.toThrow();
 });
 
 it("reports a transfer that has not settled as pending", async () => {
-  const { pay } = await startGateway({ status: "pending" }, 202);
+  const { sendPayout } = await startGateway({ status: "pending" }, 202);
 
-  expect(await pay()).toEqual({ status: "pending" });
+  expect(await sendPayout()).toEqual({ status: "pending" });
 });
 
 it("rejects when the gateway does not answer within the timeout", async () => {

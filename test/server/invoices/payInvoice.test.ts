@@ -17,7 +17,7 @@ async function setUpPayment(status: "approved" | "failed" | "paying" = "approved
   return {
     ...fixture,
     invoice,
-    pay: (caller = manager) => server.call(caller, "payInvoice", { invoiceId: invoice.id }),
+    payInvoice: (caller = manager) => server.call(caller, "payInvoice", { invoiceId: invoice.id }),
     readInvoice: () => server.read("invoices", invoice.id),
     readPayouts: () => listPayouts(server.firestore, invoice.id),
   };
@@ -25,9 +25,9 @@ async function setUpPayment(status: "approved" | "failed" | "paying" = "approved
 
 describe("a successful payment", () => {
   it("moves the total from the funding account to the payout account", async () => {
-    const { pay, readPayouts, readInvoice, provider, orgId } = await setUpPayment();
+    const { payInvoice, readPayouts, readInvoice, provider, orgId } = await setUpPayment();
 
-    expect(await pay()).toEqual({ status: "paid" });
+    expect(await payInvoice()).toEqual({ status: "paid" });
 
     expect(await readPayouts()).toEqual([
       {
@@ -41,9 +41,9 @@ describe("a successful payment", () => {
   });
 
   it("makes the job paid and the request closed", async () => {
-    const { server, pay, invoice } = await setUpPayment();
+    const { server, payInvoice, invoice } = await setUpPayment();
 
-    await pay();
+    await payInvoice();
 
     expect(await server.read("jobs", invoice.jobId)).toMatchObject({ status: "paid" });
     expect(await server.read("requests", invoice.requestId)).toMatchObject({
@@ -53,19 +53,19 @@ describe("a successful payment", () => {
   });
 
   it("pays the total of the lines, not the stored total", async () => {
-    const { server, pay, readPayouts, invoice } = await setUpPayment();
+    const { server, payInvoice, readPayouts, invoice } = await setUpPayment();
     await server.firestore.doc(`invoices/${invoice.id}`).update({ total: "9999.00" });
 
-    await pay();
+    await payInvoice();
 
     expect(await readPayouts()).toMatchObject([{ amount: "111.10" }]);
   });
 
   it("moves the amount from the unpaid totals to the month at the property", async () => {
-    const { server, pay, readTotals, community, provider } = await setUpPayment();
+    const { server, payInvoice, readTotals, community, provider } = await setUpPayment();
     server.setTime("2027-02-01T03:00:00Z");
 
-    await pay();
+    await payInvoice();
 
     const sum = { totalCents: 11_110, invoiceCount: 1 };
     expect(await readTotals("unpaid")).toMatchObject(Array(2).fill({ totalCents: 0 }));
@@ -76,10 +76,10 @@ describe("a successful payment", () => {
   });
 
   it("notifies the provider once, also when the call is repeated", async () => {
-    const { server, pay, provider } = await setUpPayment();
+    const { server, payInvoice, provider } = await setUpPayment();
 
-    await pay();
-    expect(await pay()).toEqual({ status: "paid" });
+    await payInvoice();
+    expect(await payInvoice()).toEqual({ status: "paid" });
 
     expect(await server.listNotifications(provider)).toMatchObject([
       { title: "You were paid $111.10" },
@@ -87,9 +87,9 @@ describe("a successful payment", () => {
   });
 
   it("never tells the resident an amount", async () => {
-    const { server, pay, invoice, community } = await setUpPayment();
+    const { server, payInvoice, invoice, community } = await setUpPayment();
 
-    await pay();
+    await payInvoice();
 
     const request = await server.read("requests", invoice.requestId);
     const notifications = await server.listNotifications(community.member);
@@ -97,11 +97,11 @@ describe("a successful payment", () => {
   });
 
   it("happens once for ten concurrent calls by two managers", async () => {
-    const { server, pay, readInvoice, readPayouts, readTotals, manager, orgId } =
+    const { server, payInvoice, readInvoice, readPayouts, readTotals, manager, orgId } =
       await setUpPayment();
     const managers = [manager, await addManager(server, orgId)];
 
-    await Promise.all(Array.from({ length: 10 }, (_, index) => pay(managers[index % 2])));
+    await Promise.all(Array.from({ length: 10 }, (_, index) => payInvoice(managers[index % 2])));
 
     const { status, paidDate } = await readInvoice();
     expect(status).toBe("paid");
@@ -121,25 +121,25 @@ describe("payInvoice is refused", () => {
   });
 
   it("while the funding account is not ready", async () => {
-    const { server, pay, manager, orgId } = await setUpPayment();
+    const { server, payInvoice, manager, orgId } = await setUpPayment();
     await setGatewayMode(server.firestore, orgId, "onboarding");
     await server.call(manager, "createFundingAccount", { orgId });
 
-    await expectRefusal(pay(), "funding_not_ready");
+    await expectRefusal(payInvoice(), "funding_not_ready");
   });
 
   it("while the provider has no payout account", async () => {
-    const { server, pay, provider } = await setUpPayment();
+    const { server, payInvoice, provider } = await setUpPayment();
     await server.firestore.doc(`providerProfiles/${provider.id}`).update({ payoutAccountId: null });
 
-    await expectRefusal(pay(), "payout_not_ready");
+    await expectRefusal(payInvoice(), "payout_not_ready");
   });
 
   it("without a gateway URL, and the invoice stays approved", async () => {
-    const { server, pay, readInvoice } = await setUpPayment();
+    const { server, payInvoice, readInvoice } = await setUpPayment();
     server.services.paymentGateway = createHttpPaymentGateway({});
 
-    await expectRefusal(pay(), "service_not_configured");
+    await expectRefusal(payInvoice(), "service_not_configured");
 
     expect(await readInvoice()).toMatchObject({ status: "approved" });
   });
@@ -167,9 +167,9 @@ describe("a refused payout", () => {
   });
 
   it("can be retried", async () => {
-    const { pay, readInvoice } = await setUpPayment("failed");
+    const { payInvoice, readInvoice } = await setUpPayment("failed");
 
-    await pay();
+    await payInvoice();
 
     expect(await readInvoice()).toMatchObject({ status: "paid", failureCause: null });
   });
@@ -184,10 +184,10 @@ describe("a refused payout", () => {
   });
 
   it("does not fail a later attempt when its result arrives late", async () => {
-    const { server, pay, readInvoice, invoice, orgId } = await setUpPayment("failed");
+    const { server, payInvoice, readInvoice, invoice, orgId } = await setUpPayment("failed");
     const firstAttempt = await server.read("payoutAttempts", invoice.id);
     await setGatewayMode(server.firestore, orgId, "timeout");
-    await pay();
+    await payInvoice();
 
     await runAction(server, (action) =>
       recordPayoutResult(action, firstAttempt, { status: "failed", cause: "declined" }, null),
@@ -210,9 +210,9 @@ describe("a refused payout", () => {
 
 describe("an unknown outcome", () => {
   it("ends in paid with one payout when the gateway paid and then timed out", async () => {
-    const { server, pay, readInvoice, readPayouts, orgId } = await setUpPayment();
+    const { server, payInvoice, readInvoice, readPayouts, orgId } = await setUpPayment();
     await setGatewayMode(server.firestore, orgId, "pay_then_timeout");
-    expect(await pay()).toEqual({ status: "paying" });
+    expect(await payInvoice()).toEqual({ status: "paying" });
 
     await resolvePayouts.run(server);
 
@@ -221,13 +221,13 @@ describe("an unknown outcome", () => {
   });
 
   it("ends in paid with one payout after a crash between the payout and the final write", async () => {
-    const { server, pay, readInvoice, readPayouts } = await setUpPayment();
+    const { server, payInvoice, readInvoice, readPayouts } = await setUpPayment();
     const { firestore } = server;
     const runTransaction = firestore.runTransaction.bind(firestore);
     vi.spyOn(firestore, "runTransaction")
       .mockImplementationOnce(runTransaction)
       .mockRejectedValueOnce(new Error("The instance crashed"));
-    await expect(pay()).rejects.toThrow("The instance crashed");
+    await expect(payInvoice()).rejects.toThrow("The instance crashed");
     expect(await readPayouts()).toHaveLength(1);
 
     server.setTime(Date.now() + TWO_MINUTES_MS);
@@ -259,9 +259,9 @@ describe("an unknown outcome", () => {
   });
 
   it("is resolved when a manager calls payInvoice again", async () => {
-    const { pay } = await setUpPayment("paying");
+    const { payInvoice } = await setUpPayment("paying");
 
-    expect(await pay()).toEqual({ status: "paid" });
+    expect(await payInvoice()).toEqual({ status: "paid" });
   });
 
   it("is repeated with the payout account that the attempt began with", async () => {
