@@ -1,8 +1,11 @@
 import { HAZARDS, type Hazard } from "./documents";
 import { extractAssertions } from "./hazards/extractAssertions";
-import { HAZARD_RULES } from "./hazards/hazardRules";
+import { HAZARD_RULES, HAZARD_THRESHOLD, type HazardRule } from "./hazards/hazardRules";
 import { normalizeWords } from "./hazards/normalizeWords";
-import { compilePattern, type HazardRule } from "./hazards/patterns";
+import { compilePattern } from "./hazards/patterns";
+
+/** Signs that lie further apart than this are not added up, so a long list of small faults raises no alarm. */
+const PASSAGE_SENTENCE_COUNT = 3;
 
 /** Patterns are compiled on first use, which keeps them out of the app's start-up. */
 const compiledPatterns = new Map<string, RegExp>();
@@ -13,15 +16,28 @@ function matchesPattern(text: string, pattern: string): boolean {
   return expression.test(text);
 }
 
-function matchesRule(text: string, { when, unless }: HazardRule): boolean {
-  const isMatch = [when].flat().every((pattern) => matchesPattern(text, pattern));
-  return isMatch && !(unless && matchesPattern(text, unless));
+/**
+ * Returns each sentence, and each run of up to `PASSAGE_SENTENCE_COUNT`. A sentence stands alone too, so
+ * that a harmless word in its neighbor cannot hide a plain report.
+ */
+function listPassages(assertions: string): string[] {
+  const sentences = assertions.split(/ ?\. ?/).filter(Boolean);
+  const passageCount = Math.max(1, sentences.length - PASSAGE_SENTENCE_COUNT + 1);
+  const runs = Array.from({ length: passageCount }, (_, index) =>
+    sentences.slice(index, index + PASSAGE_SENTENCE_COUNT).join(" . "),
+  );
+  return [...new Set([...runs, ...sentences])];
+}
+
+function scorePassage(passage: string, { topic, signs }: HazardRule): number {
+  if (!matchesPattern(passage, topic)) return 0;
+  return signs.reduce((score, [points, pattern]) => score + (matchesPattern(passage, pattern) ? points : 0), 0);
 }
 
 /** Returns the hazards in progress that `text` describes, in the order of `HAZARDS`. */
 export function detectHazards(text: string): Hazard[] {
-  const assertions = extractAssertions(normalizeWords(text));
+  const passages = listPassages(extractAssertions(normalizeWords(text)));
   return HAZARDS.filter((hazard) =>
-    HAZARD_RULES[hazard].some((rule) => matchesRule(assertions, rule)),
+    passages.some((passage) => scorePassage(passage, HAZARD_RULES[hazard]) >= HAZARD_THRESHOLD),
   );
 }

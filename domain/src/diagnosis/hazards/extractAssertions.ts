@@ -2,26 +2,26 @@ import { compilePattern, matchAny } from "./patterns";
 
 /** Phrases in which a hazard's word names something else. Each becomes one word, such as `fire_door`. */
 const HARMLESS_PHRASES = [
-  "fire (?:alarm|door|escape|exit|extinguisher|pit|place|lane|hydrant|sprinkler|hazard|drill|code|ant|risk|panel|pump|hose|wall|stair|box|stick|truck|table|key|plan|rating|blanket|cracker)s?",
-  "fire (?:inspect*|marshal*|safety|department|dept|rated|suppression|system|insurance|damage*|wood|works|up|proof*|retardant|tv|station|prevention|protection|season|watch|evacuation|route|bowl|feature|starter|stop*|damper|riser|egress)",
-  "(?:to|wont|doesnt|didnt|not|cant|will|please|should) fire",
-  "smoke (?:and |or )?(?:carbon monoxide |co )?(?:alarm|detect|sensor)*",
-  "smoke (?:stain*|damage*|free|shop|test*|break*|policy|residue|marks?|machine|gr[ae]y|colored)",
-  "(?:no|non) smoking|smoking (?:area|policy|rules?|section|signs?|ban)",
-  "flood (?:light*|lamps?|bulbs?|insurance|zone|plain|damage*|risk|sensors?|map|barriers?|policy|coverage|claim|history|cleanup|repairs?)|flooded with (?!water|sew)*|flood of (?!water|sew)*",
-  "spark (?:plugs?|igniter|ignitor|arrestor|module|electrode)",
-  "sewer gas|gas (?:bill|company|station|cap|can|grill cover|mileage|pedal|spring|strut|usage|account|charge)s?",
-  "sew(?:er|age) (?:bill|charge|fee|rate|treatment|plant|fly|flies|cap|cover|grate|inspection)s?",
-  "co (?:op|tenant|owner|worker|sign*|applicant|pay|resident|working)s?",
-  "(?:ceiling|wall|floor|roof|porch|deck|balcony|stair|garage) (?:fan|light|lamp|tile|vent|clock|mirror|shelf|shelves|paper|paint|mount|hook|plate|mat|fixture|shingle|chair|umbrella|screen|cover|trim|art|grille?|register|table|furniture|blind|gutter)s?",
-  "water (?:bill|pressure|stain|mark|spot|damage|filter|fountain|feature|bottle|dispenser)s?",
-  "burn(?:ed|t|ing|s) out|burning hot|burn marks?|wood burning",
-  "overflow (?:cover|drain|plate|pipe|tube|valve|parking|pan|hole)s?",
-  "elevator (?:button|key|light|fan|pad|mirror|carpet|certificate|reservation|lobby)s?",
+  "fire (alarm|door|escape|exit|extinguisher|pit|place|lane|hydrant|sprinkler|hazard|drill|code|ant|risk|panel|pump|hose|wall|stair|box|stick|truck|table|key|plan|rating|blanket|cracker)s?",
+  "fire (inspect*|marshal*|passage*|safety|department|dept|rated|suppression|system|insurance|damage*|wood|works|up|proof*|retardant|tv|station|prevention|protection|season|watch|evacuation|route|bowl|feature|starter|stop*|damper|riser|egress)",
+  "(to|wont|doesnt|didnt|not|cant|will|please|should) fire",
+  "smoke (and |or )?(carbon monoxide |co )?(alarm|detect|sensor)*",
+  "smoke (stain*|damage*|free|shop|test*|break*|policy|residue|marks?|machine|gr[ae]y|colored)",
+  "(no|non) smoking|smoking (area|policy|rules?|section|signs?|ban)",
+  "flood (light*|lamps?|bulbs?|insurance|zone|plain|damage*|risk|sensors?|map|barriers?|policy|coverage|claim|history|cleanup|repairs?)|flooded with (?!water|sew)*|flood of (?!water|sew)*",
+  "spark (plugs?|igniter|ignitor|arrestor|module|electrode)",
+  "sewer gas|gas (bill|company|station|cap|can|grill cover|mileage|pedal|spring|strut|usage|account|charge)s?",
+  "sew(er|age) (bill|charge|fee|rate|treatment|plant|fly|flies|cap|cover|grate|inspection)s?",
+  "co (op|tenant|owner|worker|sign*|applicant|pay|resident|working)s?",
+  "(ceiling|wall|floor|roof|porch|deck|balcony|stair|garage) (fan|light|lamp|tile|vent|clock|mirror|shelf|shelves|paper|paint|mount|hook|plate|mat|fixture|shingle|chair|umbrella|screen|cover|trim|art|grille?|register|table|furniture|blind|gutter)s?",
+  "water (bill|pressure|stain|mark|spot|damage|filter|fountain|feature|bottle|dispenser)s?",
+  "burn(ed|t|ing|s) out|burning hot|burn marks?|wood burning",
+  "overflow (cover|drain|plate|pipe|tube|valve|parking|pan|hole)s?",
+  "elevator (button|key|light|fan|pad|mirror|carpet|certificate|reservation|lobby)s?",
 ];
 
 const NEGATION = matchAny(
-  "no|not|never|without|nothing|nobody|no one|neither|zero",
+  "no|not|never|without(?! it)|nothing|nobody|no one|neither|zero",
   "dont|doesnt|didnt|isnt|arent|wasnt|werent|hasnt|havent|wont|cant|couldnt|aint",
 );
 
@@ -35,55 +35,59 @@ const NEGATION_FILLER = matchAny(
 
 const DENIABLE_PHRASE = `${matchAny(
   "smell*|odors?|gas|propane|rotten eggs?|sulfur|leak*|hiss*|fumes|carbon monoxide|co|symptoms?|dizz*|sick|headaches?|nause*",
-  "smok*|(?:on )?fire|flames?|burn*|spark*|arcing|shock*|buzz*|crackl*|hot|warm|scorch*|melt*|live",
-  "flood*|overflow*|pouring|gushing|spraying|burst*|standing water|water(?= (?:on|coming|pouring|is|or|anywhere))|sewage|sewer|back(?:ed|ing)? ?up",
-  "stuck|trapped|inside|in it|collaps*|sagging|bulging|falling|caving|(?:going|go|gone|went) off|alarming|sounding|beeping|coming (?:out|up)|low battery|chirp*",
-)}(?: (?:smell*|odors?|leak*|backup|chirp*|marks?|(?:of|like) (?:gas|smoke|burning|sewage|rotten eggs?)))?`;
+  "smok*|(on )?fire|flames?|burn*|spark*|arcing|shock*|buzz*|crackl*|hot|warm|scorch*|melt*|live",
+  "flood*|overflow*|pouring|gushing|spraying|burst*|standing water|water(?= (on|coming|pouring|is|or|anywhere))|sewage|sewer|back(ed|ing)? ?up",
+  "stuck|trapped|inside|in it|collaps*|sagging|bulging|falling|caving|(going|go|gone|went) off|alarming|sounding|beeping|coming (out|up)|low battery|chirp*|the battery|cigarettes?|cooking|drill|drip|urgent|emergency",
+)}( (smell*|odors?|leak*|backup|chirp*|marks?|(of|like) (gas|smoke|burning|sewage|rotten eggs?)))?`;
 
-const DENIAL = `${NEGATION}(?: ${NEGATION_FILLER}){0,5} ${DENIABLE_PHRASE}`;
-const FURTHER_DENIALS = `(?:(?: , ${DENIABLE_PHRASE}){0,4}(?: ,)? n?or(?: ${NEGATION_FILLER}){0,3} ${DENIABLE_PHRASE}){0,3}`;
+const DENIAL = `${NEGATION}( ${NEGATION_FILLER}){0,5} ${DENIABLE_PHRASE}`;
+const FURTHER_DENIALS = `(( , ${DENIABLE_PHRASE}){0,4}( ,)? n?or( ${NEGATION_FILLER}){0,3} ${DENIABLE_PHRASE}){0,3}`;
 
 /** From one of these to the end of its clause, the text speaks of what could happen. */
 const HYPOTHETICAL = matchAny(
-  "prevent*|avoid*|in case|in the event|risk (?:of|for)|prone to|protect* (?:against|from)|chance of",
-  "(?:what|who|where|how) ~7 if|if ~2 ever|next time",
-  "before ~3 (?:\\w+s|catch|burst|flood|collapse|start|cause|get|have)(?= (?:a |an |on |stuck|trapped|fire|shocked))|before ~3 (?:bursts?|floods?|collapses?|overflows?|falls?|caves?)",
-  "(?:could|might|may|will|would|can|going to|gonna)(?: \\w+ly| someday| one day)? (?:cause|start|lead to|catch|turn into|become|flood|burst|overflow|spark|get (?:stuck|trapped|shocked))",
-  "so ~3 (?:dont|doesnt|wont|never)",
-  "(?:after|from|since|during|by|following) (?:the|that|last \\w+) ~1 (?:flood|fire|backup|collapse)(?= ,| \\.|$| (?:in|last|is|was|we|has|have|and|the|my|our|needs?|still))",
+  "prevent*|avoid*|in case|in the event|risk (of|for)|prone to|protect* (against|from)|chance of",
+  "(what|who|where|how) ~7 if|if ~2 ever|next time",
+  "before ~3 (\\w+s|catch|burst|flood|collapse|start|cause|get|have)(?= (a |an |on |stuck|trapped|fire|shocked))|before ~3 (bursts?|floods?|collapses?|overflows?|falls?|caves?)",
+  "(could|might|may|will|would|can|going to|gonna)( \\w+ly| someday| one day)? (cause|start|lead to|catch|turn into|become|flood|burst|overflow|spark|get (stuck|trapped|shocked))",
+  "(could|would|can|will) (they|it|this|that) (burst|flood|overflow|collapse|catch|cause|start)|in a (fire|flood)",
+  "so ~3 (dont|doesnt|wont|never)",
+  "(after|from|since|during|by|following) (the|that|last \\w+) ~1 (flood|fire|backup|collapse)(?= ,| \\.|$| (in|last|is|was|we|has|have|and|the|my|our|needs?|still))",
 );
 
 const DISTANT_PAST = matchAny(
-  "last (?:year|month|week|winter|spring|summer|fall)|(?:weeks?|months?|years?|a while|long) (?:ago|back)",
-  "(?:in|last) (?:january|february|march|april|may|june|july|august|september|october|november|december|(?:19|20)\\d\\d)",
-  "used to|in the past|previously|before (?:i|we) moved|(?:old|previous|past|prior) (?:flood*|fire|gas leak|sewage|collapse)",
+  "last (year|month|week|winter|spring|summer|fall)|(weeks?|months?|years?|a while|long) (ago|back)",
+  "(in|last) (january|february|march|april|may|june|july|august|september|october|november|december|(19|20)\\d\\d)",
+  "used to(?! be)|in the past|previously|before (i|we) moved|(old|previous|past|prior) (flood*|fire|gas leak|sewage|collapse)",
 );
 
 const RESOLVED = matchAny(
-  "(?:was|were|been|got|already|now|is|are|they|you|plumber|electrician|company|crew|maintenance)(?: \\w+ly| all| already)? (?:fixed|repaired|resolved|cleaned up|rescued|dried out)",
-  "(?:thanks?|thank you) for ~1 (?:fix|repair|clean|clear|handl|deal|com|tak|stopp|gett|send)*",
-  "(?:smell|odor|smoke) (?:is|has) (?:\\w+ )?gone",
+  "(was|were|been|got|already|now|is|are|they|you|plumber|electrician|company|crew|maintenance)( \\w+ly| all| already)? (fixed|repaired|resolved|cleaned up|rescued|dried out|put out|replaced)",
+  "(thanks?|thank you) for ~1 (fix|repair|clean|clear|handl|deal|com|tak|stopp|gett|send)*",
+  "(smell|odor|smoke) (is|has) (\\w+ )?gone",
 );
 
 /** Says that an earlier event has not ended, wherever it stands in the text. */
 const RECURRENCE = compilePattern(
   matchAny(
-    "again|(?:is|its|came|has come|are) back|worse|stronger|(?:same|happening) (?:thing|now)",
-    "still (?:there|here|happening|going|doing|does|smell*|leak*|spark*|coming|pouring|flood*|strong)",
+    "again|(is|its|came|has come|are) back|worse|stronger|(same|happening) (thing|now)",
+    "still (there|here|happening|going|doing|does|smell*|leak*|spark*|coming|pouring|flood*|strong)",
   ),
 );
 
 const HARMLESS_PATTERN = compilePattern(matchAny(...HARMLESS_PHRASES), "g");
 const DENIAL_PATTERN = compilePattern(DENIAL + FURTHER_DENIALS, "g");
-const HYPOTHETICAL_PATTERN = compilePattern(`${HYPOTHETICAL}(?: (?!and |but )\\w+){0,30}`, "g");
+const HYPOTHETICAL_PATTERN = compilePattern(`${HYPOTHETICAL}( (?!and |but )\\w+){0,30}`, "g");
 const ENDED_PATTERN = compilePattern(matchAny(DISTANT_PAST, RESOLVED));
 const ONGOING_PATTERN = compilePattern(
-  "since|started|now|today|tonight|just|is (?:\\w+ing|on fire)|smells?(?<!the \\w+ smell)",
+  "since|started|now|today|tonight|just|is (\\w+ing|on fire)|smells?(?<!the \\w+ smell)",
 );
-const CLAUSE_PATTERN = /\w+(?: (?!(?:but|and|so|because) )\w+)*/g;
+const SUBJECT_PATTERN = compilePattern("elevator|co|monoxide|detector|alarm|outlet|breaker|pipe|ceiling|toilet", "g");
+const CLAUSE_PATTERN = /\w+( (?!(but|and|because) )\w+)*/g;
 
-function hasEnded(clause: string): boolean {
-  return ENDED_PATTERN.test(clause) && !ONGOING_PATTERN.test(clause);
+/** A clause about an ended event keeps its subjects, to which a later "it" may refer. */
+function removeEndedEvent(clause: string): string {
+  if (!ENDED_PATTERN.test(clause) || ONGOING_PATTERN.test(clause)) return clause;
+  return ["_ended", ...(clause.match(SUBJECT_PATTERN) ?? [])].join(" ");
 }
 
 /**
@@ -97,6 +101,6 @@ export function extractAssertions(words: string): string {
     .replace(HYPOTHETICAL_PATTERN, "_hypothetical");
   const presentAssertions = RECURRENCE.test(assertions)
     ? assertions
-    : assertions.replace(CLAUSE_PATTERN, (clause) => (hasEnded(clause) ? "_ended" : clause));
+    : assertions.replace(CLAUSE_PATTERN, removeEndedEvent);
   return presentAssertions.replace(/ ,/g, "");
 }

@@ -1,229 +1,242 @@
 import type { Hazard } from "../documents";
-import { matchAny, matchNear, type HazardRule } from "./patterns";
+import { matchAny, matchBoth, matchNear } from "./patterns";
 
-// Shared terms
+/** A passage describes a hazard if it matches `topic` and its `signs` add up to `HAZARD_THRESHOLD`. */
+export interface HazardRule {
+  topic: string;
+  /** Each sign counts once. 10 is enough alone, 20 outweighs any harmless context, and a negative sign is such a context. */
+  signs: [points: number, pattern: string][];
+}
 
+export const HAZARD_THRESHOLD = 10;
+
+const DISTRESS = "help|hurry|emergency|urgent*|asap|911|right now|immediately|evacuat*|scar(ed|y)|danger*|getting (worse|stronger)|(went|waiting|got|ran|running) out(side)?";
+const HABITUAL = "sometimes|occasional*|(every|each) (time|night|morning|day)|whenever|when (i|we|you|it rains)|after (it rains|rain)|always|for (weeks|months|years)";
+const MINOR = "little|bit|slight*|small|tiny|minor|slow*|faint|cosmetic|hairline";
 const SMELL = matchAny("smell*|odors?|stink*|stank|stench|reek*|whiffs?|fumes|scent|olor|huele");
-const ALARM_SOUNDING = matchAny(
-  "(?:going|goes|go|went|gone|set) off|sounding|sounded|blaring|alarming|ringing|screaming|screeching|shrieking|wailing",
-  "triggered|tripped|activated|alerting|wont (?:stop|shut)|non ?stop",
-);
-const LOW_BATTERY = matchAny(
-  "chirp*|batter(?:y|ies)|end of (?:its )?life|expired|replac*|test*|install*|missing",
-  "(?:every|once) ~2 (?:seconds?|minutes?|min|hour|often|while)|single|one beep|occasional*",
-);
+const BREAKAGE = matchAny("broke*|burst*|bust(ed)?|ruptur*|crack*|snapped|sever(ed)?|cut|punctur*|split|blew|blown|sheared|hole|(came|come|knocked|pulled|ripped|popped|fell) (loose|off|out|apart)|disconnected");
+const SOUNDING = matchAny("(going|goes|go|went|gone|set) off?|sound(ing|ed)|blaring|alarming|ringing|screaming|screeching|shrieking|wailing|triggered|tripped|activated|alert*|announc*|siren|howling|in alarm|freaking out|going (crazy|nuts)|wont (stop|shut|quit)");
+const LOW_BATTERY = "chirp*|low batter*|batter(y|ies) (is|are|needs?|might|may|warning)|(new|needs? an?|dead) batter*|end of (its )?life|expired|(every|once) ~2 (seconds?|minutes?|min|hour|often|while)|single|one beep|(short|quick|little) beeps?|now and then|intermittent*";
+const UPKEEP = "replace|replacement|replacing|test*|install*|missing|inspect*|mount*|needs? an?";
 /** Words that may stand between a subject and its verb. */
-const AUXILIARIES = `(?: ${matchAny(
-  "is|are|was|were|has|have|had|been|just|now|keeps?|kept|started|starting|beginning|to|all|still|also|\\w+ly",
-  "partly|kind of|looks?|seems?|feels?|like|it|its|about|ready|going|gonna|might|could|will|may|be|very|really|and",
-)}){0,7}`;
+const IS = "( (is|are|was|were|has|have|had|been|just|now|keeps?|kept|started|starting|beginning|to|all|still|also|\\w+ly|partly|kind of|looks?|seems?|feels?|like|it|its|about|ready|going|gonna|might|could|will|may|be|very|and|got|gets?|getting)){0,7}";
 
-// Terms of one hazard
+const BURNER = matchAny("stove*|range|oven|cooktop|burners?|grill|fireplace|logs?|dryer|furnace|(water )?heater|boiler");
+const GAS_PIPING = matchAny("(supply |flex |shut ?off )?(line|pipe|piping|main|meter|valve|hose|connect*|fitting|tank|regulator)s?");
+const GAS = `(?<!out of )(gas|propane|methane|mercaptan)(?! ${BURNER}s?\\b)`;
 
-const GAS_APPLIANCE = matchAny(
-  "stove*|range|oven|cooktop|burners?|grill|fireplace|logs?|dryer|furnace|heater|water|boiler",
-);
-const GAS = `(?:gas|propane|methane|mercaptan)(?! ${GAS_APPLIANCE}\\b)`;
-const GAS_PIPING = matchAny(
-  "(?:gas|propane) (?:supply |flex |shut ?off )?(?:line|pipe|piping|main|meter|valve|hose|connect*|fitting|tank|regulator)s?",
-);
-const BREAKAGE = matchAny(
-  "broke*|burst|busted|ruptur*|crack*|snapped|sever(?:ed)?|cut|punctur*|split|blew|sheared|(?:came|come|knocked|pulled|ripped|popped|blown) (?:loose|off|out|apart)",
-);
+const CO = matchAny("(carbon )?monoxide|carbon dioxide|co|carbon(?= (alarm|detector|monitor|sensor))|smoke_(and_|or_)?(co|carbon)_*");
+const CO_SYMPTOM = matchAny("dizz*|nause*|light ?headed|woozy|headaches?|drowsy|sleepy|lethargic|vomit*|throw(ing)? up|threw up|migraines?|(dont|not) feel* (well|good|right)|unwell|flu like|tired and|disoriented|faint(ed|ing)|pass(ed|ing) out|groggy|hard to wake|wont wake|unconscious|unresponsive|short of breath|(feel*|felt|getting|us|me|all|are|is) ~1 (sick|ill)|(feel*|felt) ~1 (faint|weak|confused)");
 
-const CO = matchAny(
-  "(?:carbon )?monoxide|carbon dioxide|co|carbon(?= (?:alarm|detector|monitor|sensor))|smoke_\\w{0,4}(?:co|carbon)_*",
-);
-const CO_SYMPTOM = matchAny(
-  "dizz*|nause*|light ?headed|woozy|headaches?|drowsy|sleepy|vomit*|throwing up|confused|disoriented|faint(?:ed|ing)|passed out|passing out|groggy|(?:feel*|felt|getting|us|me|all) ~1 (?:sick|ill|faint|weak)",
-);
-const COMBUSTION_SOURCE = matchAny(
-  "furnace|heaters?|boiler|stove|oven|fireplace|generator|exhaust|flue|heat(?:ing)? (?:is |was |came |comes |kicks |kicked |went |turn* )?(?:on|run*)|(?:on|run*) the heat",
-);
+const SMOKE = matchAny("smoke|smoky|smoking|smokes|smoked|humo");
+const SMOKERS = "cig*|tobacco|weed|marijuana|cannabis|vap(e|es|ing)|hookah|incense|second ?hand|smokers?|stale|(previous|last|prior) (tenant|resident|owner)s?|nicotine|(neighbou?rs?|people|some(one|body)|residents?|tenants?|guests?|kids|teen*|guys?|man|woman|he|she|they|who|workers?)( upstairs| downstairs| next door| below| above)?( is| are| was| were| keeps?| has been| have been| always| \\w+ly){0,3} (smoking|smokes?)|smoking (pot|on|by|near|outside)|(report|about|stop|from|of) smoking|(likes?|allowed|where|place|out|outside|not) to smoke";
+const COOKING = "(when|whenever|while|time|if) ~3 (cook*|toast|oven|bak*|shower*)|toast|popcorn|bacon|food|dinner|bbq|barbe*|grilling|range hood|self clean*|fire_pit|wildfires?|dust*|candles?|restaurant|(the|my) fireplace (is )?(smells?|smokes)|fireplace (needs|damper|draws|wont)";
 
-const TOBACCO = matchAny(
-  "cig*|tobacco|weed|marijuana|cannabis|pot|vap(?:e|es|ing)|hookah|incense|second ?hand|smokers?|stale|(?:previous|last|prior) (?:tenant|resident|owner)s?|nicotine|butts",
-);
-const PERSON_SMOKING = matchAny(
-  "(?:neighbou?rs?|people|some(?:one|body)|residents?|tenants?|guests?|kids|teens?|teenagers|guys?|man|woman|he|she|they|who|workers?|upstairs|downstairs|next door)(?: \\w+){0,3} (?:smoking|smokes)",
-  "(?:neighbou?rs?|people|residents|tenants|guests|they|who|to|i|we)(?: \\w+ly| always)? smoke",
-  "smoking (?:is|allowed|permitted)",
-);
-const COOKING = matchAny(
-  "cook(?:s|ing)?|toast|popcorn|bacon|food|dinner|bbq|barbe*|grilling|hood|self clean*|fire_pit|wildfires?|dust|candles?",
-);
-const COMBUSTIBLE = matchAny(
-  "plastic|rubber|wir(?:e|es|ing)|electric*|insulation|wood|metal|chemical|motor",
-);
+const ELECTRICAL = matchAny("outlets?|sockets?|receptacles?|plugs?|gfci|gfi|breakers?|fuse*|panel|(electric*|power) (box|meter)|switch(es)?|wir(e|es|ing)|cords?|junction box|power strip|extension|transformer|disconnect|conduit|(face|cover) ?plate|charger|electricity");
 
-const ELECTRICAL = matchAny(
-  "outlets?|sockets?|receptacles?|plugs?|gfci|gfi|breakers?|fuse*|(?:electric*|power|service|main|circuit) (?:panel|box|meter)|panel",
-  "switch(?:es)?|wir(?:e|es|ing)|cords?|junction box|power strip|transformer|fixture|(?:face|cover) ?plate",
-);
-const IGNITER = matchAny(
-  "ignit*|stove*|burners?|range|cooktop|grill|pilot|lighter|fireplace|debate|interest|argument",
-);
+const PLUMBING = matchAny("toilet|(bath)?tub|sink|shower|washer|washing machine|dishwasher|sump|water heater|faucet|valve|hose|pipes?|tank|radiator");
+const INDOORS = matchAny("apartment|unit|house|home|place|basement|garage|lobby|hall*|corridor|kitchen|\\w*room|floors?|carpet*|closet|stair*|building|storage|crawl ?space|downstairs");
 
-const GUSH = matchAny(
-  "pour(?:s|ed|ing)?|gush*|spew*|rush(?:es|ing)|streaming|cascad*|shooting|blasting|spurting|bursting|erupt*|dumping|spraying (?:out|everywhere|all|from|across)|raining",
-);
-const WATER_PIPING = matchAny(
-  "(?<!gas |exhaust |vent |flue |sewer |propane )(?:pipes?|(?:water|supply) (?:line|main|hose)|water (?:heater|tank)|washer hose|washing machine hose|radiator)",
-);
-const FIXTURE = matchAny(
-  "toilet|(?:bath)?tub|sink|shower|washer|washing machine|dishwasher|sump|water heater",
-);
-const UNSTOPPABLE = matchAny(
-  "(?:cant|wont|couldnt|unable to|not able to|how to|no way to|doesnt|not) ~3 (?:stop(?:ping)?|shut*|turn ~3 off)|keeps? (?:coming|rising|spreading)",
-);
-const HARMLESS_WATER = matchAny(
-  "lawn|grass|gutters?|downspouts?|flower ?beds?|garden|sidewalk|walkway|planters?|irrigation|sprinkler head|pool|puddles?|(?:when|whenever|after|every time) it rains",
-);
+const DRAIN = matchAny("drains?|toilets?|(bath)?tub|bath|shower|sinks?|clean ?out|pipes?|sewer|flush*|bathrooms?");
 
-const SEWAGE = matchAny("sewage|waste ?water|black ?water|effluent|aguas negras");
-const EXCREMENT = matchAny(
-  "(?<!dog |cat |bird |pet |mouse |rat |pigeon |animal |goose |duck )(?:poop?|feces|fecal|excrement|shit|crap|turds?|waste|toilet paper|toilet water|sludge)",
-);
-const BACKFLOW = matchAny(
-  "back(?:s|ed|ing)? ?(?:up|flow*)|(?:com(?:e|es|ing)|came) (?:back )?(?:up|out|through|into|from)|bubbl*|rising|overflow*|spill*|spew*|seep*|ooz*|gurgl* up|pouring|flood*|all over|everywhere|filling",
-);
-const DRAIN = matchAny(
-  "drains?|toilets?|(?:bath)?tub|shower|sinks?|clean ?out|pipes?|sewer|flush*|bathroom",
-);
+const PERSON = matchAny("i|im|ive|me|we|weve|us|he|she|hes|shes|they|theyre|some(one|body)s?|person|people|man|woman|lady|guy|child|children|kids?|baby|boy|girl|neighbou?rs?|residents?|tenants?|guests?|passengers?|visitors?|driver|movers?|mom|mother|dad|father|wife|husband|son|daughter|grand*|family|friend|roommate|partner|couple|sister|brother");
+const ELEVATOR = matchAny("elevators?|(?<=(the|a|in) )lift|ascensor");
 
-const ELEVATOR = matchAny("elevators?|(?:the|a|in) lift|ascensor");
-const PERSON = matchAny(
-  "i|im|me|we|us|he|she|hes|shes|they|theyre|some(?:one|body)s?|person|people|man|woman|lady|guy|child|children|kids?|baby|boy|girl",
-  "neighbou?rs?|residents?|tenants?|guests?|passengers?|visitors?|driver|movers?|mom|mother|dad|father|wife|husband|son|daughter|grand*|family|friend|roommate|partner|couple|sister|brother",
-);
-const IMMOBILE = matchAny(
-  "stuck|stopped|stall*|jammed|died|dead|froze*|broke*|(?:wont|not|isnt|doesnt|hasnt|cant|arent|dont) (?:mov|open|budg|go)*|between|power|shut",
-);
+const OVERHEAD = matchAny("ceilings?|roofs?|balcon(y|ies)|decks?|beams?|joists?|rafters?|truss(es)?|columns?|pillars?|carport|chimney|stair(s|case|way)|porch|fire_escape|overhang|facade|supports?( posts?)?|retaining wall|foundation|walkway|catwalk|breezeway|terrace|loft");
+const STRUCTURE = matchAny(OVERHEAD, "walls?|floors?|building|garage|stairwell|steps?|landing|awning|canopy|structure|concrete|bricks?|masonry|plaster|drywall|sheetrock");
+/** Matches "the ceiling in the bedroom is", and not "the shelf on the wall is". */
+const STRUCTURE_IS = `(?<!(on|off|from|to|in|into|against|by|near|onto|under|above|over|at|behind) (the|my|our) (\\w+ )?)${STRUCTURE}( (in|of|on|over|above|at|by|near|outside|under|behind|to|between|next|that|you|they) ~4 \\w+)?${IS}`;
+const FALLS = matchAny("fell|fall(s|en|ing)?(?! apart)|(came|come|comes|coming) (crashing )?down|toppl*|crash*|dropp(ed|ing)|(broke|broken|breaking|snapped|sheared) off");
 
-const STRUCTURE = matchAny(
-  "ceilings?|roofs?|walls?|floors?|flooring|balcon(?:y|ies)|decks?|porch|stair(?:s|case|way|well)?|steps|landing|carport|chimney|foundation",
-  "beams?|joists?|columns?|pillars?|supports?|support posts?|building|garage|facade|overhang|awning|canopy|walkway|structure|fire_escape",
-);
-/** Lets "the ceiling in the back bedroom fell" match, and keeps "the shelf on the wall fell" from matching. */
-const STRUCTURE_AS_SUBJECT = `(?<!(?:on|off|from|to|in|into|against|by|near|onto|under|above|over|at|behind) (?:the|my|our) (?:\\w+ )?)${STRUCTURE}(?: (?:in|of|on|over|above|at|by|near|outside|under|behind|to|between) ~3 \\w+)?${AUXILIARIES}`;
-const COLLAPSE = matchAny(
-  "collaps*|cav(?:e|ed|es|ing)|(?:gave|give|gives|giving|given) (?:way|out|in)|buckl*|toppl*|crash*",
-  "fell|fall(?:s|en|ing)?(?! apart)|(?:came|come|comes|coming) (?:crashing )?down",
-);
-const OVERHEAD_STRUCTURE = matchAny(
-  "ceilings?|roofs?|balcon(?:y|ies)|decks?|beams?|joists?|columns?|pillars?|carport|chimney|stair(?:s|case)|retaining wall|porch|fire_escape",
-);
-
-/** A hazard is detected if any one of its rules matches the output of `extractAssertions`. */
+/** The patterns run on the output of `extractAssertions`; `compilePattern` explains their notation. */
 // prettier-ignore
-export const HAZARD_RULES: Record<Hazard, HazardRule[]> = {
-  gas_leak: [
-    { when: `${SMELL} (?:\\w+ )?(?:of |like |a )?(?:natural )?(?:gas|propane)` },
-    { when: matchNear(GAS, SMELL, 6) },
-    { when: matchNear(GAS, "leak*|escap*|hiss*|seep*|spew*|fuga", 4) },
-    { when: `${GAS}${AUXILIARIES} (?:com(?:es|ing) (?:out|from|in)|pouring|blowing|flowing|filling|building up|everywhere|in the air)` },
-    { when: "(?:full of|fill* (?:up )?with) (?:gas|propane)|gassy|left the gas (?:on|running)|hear* ~1 gas" },
-    { when: `gas ${GAS_APPLIANCE} ~2 (?:leak*|hiss*)`, unless: "water|drip*|puddle" },
-    { when: matchNear(GAS_PIPING, `${BREAKAGE}|hit|struck|nicked|damaged|bubbl*|whistl*`, 5), unless: "cover|box|door|glass|handle|paint" },
-    { when: [GAS_PIPING, "hiss*|leak*|whistl*"], unless: "water|drip*" },
-    { when: matchNear(GAS, "(?:wont|cant|doesnt|not) (?:turn|shut) ~2 off|stuck (?:on|open)", 2) },
-    { when: matchNear("gas (?:leak )?(?:detector|alarm|sensor|monitor)", `${ALARM_SOUNDING}|beeping`, 4), unless: LOW_BATTERY },
-    { when: "(?:rott(?:en|ing)|bad|spoiled|old) (?:eggs?|cabbage)|eggy|sulfur*", unless: `(?<!hot )water (?:\\w+ )?(?:${SMELL}|tastes?|has)|hot water (?!heater|tank)\\w+|(?:in|from) the (?:tap |hot )?water(?! heater| tank)|fridge|refrigerator|threw|thrown|trash|garbage` },
-    { when: `${SMELL} (?:of|like) eggs?|eggs? ${SMELL}`, unless: "water(?! heater)|fridge|refrigerator|trash|garbage" },
-    { when: ["hiss*", "stove|range|oven|meter|furnace|fireplace|dryer", `${SMELL}|pipe|line|behind|valve`], unless: "water|steam|radiator" },
-  ],
+export const HAZARD_RULES: Record<Hazard, HazardRule> = {
+  gas_leak: {
+    topic: `gas|gassy|propane|methane|mercaptan|eggs?|eggy|cabbage|sulfur*|meter|${BURNER}`,
+    signs: [
+      [20, `${SMELL} (\\w+ )?(of |like |a |the |some |strong |raw |natural ){0,3}(gas|propane)|(gas|propane) (${SMELL}|leak*|escap*)|leaking (gas|propane)|gassy|fuga de gas`],
+      [12, `(rott(en|ing)|bad|spoiled|old) (eggs?|cabbage)|eggy|sulfur*|eggs? (like |type |ish )?${SMELL}|${SMELL} (of|like) ~4 eggs?`],
+      [10, matchNear("gas (detector|alarm|sensor|monitor)", `${SOUNDING}|beeping`, 4)],
+      [6, GAS],
+      [6, `gas ${BURNER} ~2 (leak*|hiss*)`],
+      [2, `${BURNER}|meter`],
+      [4, SMELL],
+      [5, "hiss*|whistl*|escaping"],
+      [5, matchNear("gas|propane", "leak*|escap*|seep*|spew*|bubbl*", 6)],
+      [4, `gas${IS} (com(es|ing) (out|from|in)|pouring|blowing|flowing|filling|building up|everywhere|in the air|running)|(full of|fill* (up )?with|hear* ~1) gas`],
+      [4, matchNear(GAS_PIPING, `${BREAKAGE}|loose|venting|blowing|is open|hit|struck|nicked|damaged|bumped|drilled|dug|severing|bent|kinked|backed into`, 4)],
+      [4, "(wont|cant|doesnt|not|no way to) (get ~2 to )?(turn|shut) ~2 off|stuck (on|open)|left ~2 (on|running)|gas (was|is|has been|stayed) (still )?on|(knobs?|burners?|everything) (is |are |turned |all ){0,2}off|unlit"],
+      [3, `behind the (stove|range|oven|dryer)|${matchNear(`(?<!water |gas |supply )${GAS_PIPING}`, "stove|range|oven|furnace|fireplace|meter", 6)}`],
+      [4, `(stove|range|oven|cooktop|burners?|fireplace|(?<!water )meter) ~2 leak*|${matchBoth(SMELL, CO_SYMPTOM)}`],
+      [2, "leak*|(weird|strange|funny|odd|strong|bad|awful|terrible|chemical|skunky) (smell|odor)|smells? (weird|strange|funny|odd|off)"],
+      [2, DISTRESS],
+      [-3, `${UPKEEP}|hook ?up|outage|gas (is|was|has been) (shut |turned )?off|turn* (back )?on`],
+      [-10, `water (${SMELL}|tastes?|has an?)|(in|from) the (tap |hot )?water(?! heater| tank)|(run|running|use) (the )?(hot )?water|(fridge|refrigerator|trash|garbage|disposal|dumpster|chute)( room| can)? ${SMELL}|(in|from) the (fridge|refrigerator|trash|garbage|disposal)|threw|thrown`],
+      [-6, "musty|mildew|mold*|burn(t|ing|ed)|smoke|food|dust*|dead|fish*|urine|paint|self clean*|clean* (it|cycle|product)s?|plastic|damp|clothes|grease"],
+      [-5, "drip*|puddle|water (on|under|from|is|all)|leak* water|steam|radiator|cover|glass|handle|batter*"],
+    ],
+  },
 
-  carbon_monoxide: [
-    { when: matchNear(CO, `${ALARM_SOUNDING}|beep*|flashing red|loud`, 8), unless: LOW_BATTERY },
-    { when: [CO, "still (?:going|sounding|beeping|alarming)|blaring|screaming|(?:four|4) ~1 (?:beeps|times)|continuous*|evacuat*|(?:is|are) going off"], unless: "chirp*|end of life" },
-    { when: [CO, CO_SYMPTOM], unless: "chirp*" },
-    { when: matchNear(CO, "leak*|poison*|levels?|ppm|\\d+ppm|read(?:s|ing)s?|detected|exposure|warning|danger*|high|elevated|build ?up", 4), unless: `${LOW_BATTERY}|zero|0|normal` },
-    { when: `(?:is|theres|have|has|be|of|suspect|its|smell*|with|detect(?:s|ing)) (?:carbon )?monoxide(?! (?:and|or|alarm|detect|monitor|sensor|test|inspect|device|unit)*)`, unless: LOW_BATTERY },
-    { when: [CO_SYMPTOM, COMBUSTION_SOURCE], unless: "noise|noisy|loud|rattl*|bang*|sick of|confused (?:about|by)|paint|fan" },
-    { when: [CO_SYMPTOM, "better (?:when|once|after) ~3 (?:outside|leave|out)|(?:everyone|everybody|all of us|we all|were all|are all|whole family|both of us) ~4 (?:dizzy|light ?headed|woozy|drowsy)"], unless: "paint|mold|noise" },
-    { when: matchNear("flue|(?:furnace|boiler|heater) (?:exhaust|vent)|exhaust (?:pipe|vent)", `${BREAKAGE}|disconnected|detached|fell (?:off|down)|blocked`, 3), unless: "dryer|fan|bath*|kitchen|cover|damper|handle|filter" },
-    { when: "back ?draft*|exhaust(?! fan| vent| hood) ~6 (?:filling|(?:venting|coming|leaking|blowing|seeping|backing up|getting) (?:back )?(?:in|into|inside))" },
-  ],
+  carbon_monoxide: {
+    topic: `${CO}|${CO_SYMPTOM}|exhaust|flue|back ?draft*|generator|furnace|boiler`,
+    signs: [
+      [6, CO],
+      [4, "monoxide(?! (and|or|alarm|detect|monitor|sensor|test|inspect|device|unit|thing|meter|batter)*)"],
+      [5, `${SOUNDING}|beep*|loud*|woke (us|me)|went crazy|(light|flashing|blinking|turned|solid|lit up) (is )?red|is active|picked up|fumes|red (light|tag*)|full alarm`],
+      [6, matchNear(CO, `${SOUNDING}|loud (noise|sound|alarm)`, 6)],
+      [11, matchBoth(CO, "(four|4) ~1 (beeps|times|chirps)|sets of (four|4)")],
+      [7, "still (going|sounding|beeping|alarming)|(sounded|off|beeping) again|continuous*|non ?stop|(changed|replaced|put|swapped) ~3 batter*|even (after|with) ~4 batter*|_denied batter*"],
+      [4, "fresh air|(we|i) (left|got out)|(are|were|went|staying) outside|is on|(says|saying)(?! (replace|low|end|err*))|measured|found|leak*|poison*|levels?|\\d*ppm|read(s|ing)s?|(shows?|showing|says|to|at) [1-9]\\d+(?! ?(am|pm))|detect(ed|ing|s)|exposure|warning|high|elevated|build ?up"],
+      [6, CO_SYMPTOM],
+      [4, matchBoth(CO_SYMPTOM, `${BURNER}s?|generator|exhaust|flue|fumes|gas|heat(ing)? ~2 (on|run*)|(on|run*) the heat`)],
+      [4, matchBoth(CO_SYMPTOM, "everyone|everybody|all (\\w+ )?of us|we all|(were|are) all|whole family|both of us|better ~4 (outside|leave|out)|only (when|at|in) ~3 (home|apartment|unit|inside|house)")],
+      [10, matchNear("flue|(furnace|boiler|heater)s? (exhaust|vent)|exhaust pipe", `${BREAKAGE}|detached|blocked`, 3)],
+      [10, "back ?draft*|(exhaust(?! fan| vent| hood)|(boiler|furnace|heater|generator|engine) fumes) ~6 (filling|(venting|coming|leaking|blowing|seeping|backing up|getting) (back )?(in|into|inside))|generator ~3 (indoors|inside|in (the|his|her|their) (garage|unit|apartment|basement))"],
+      [2, DISTRESS],
+      [-7, LOW_BATTERY],
+      [-3, UPKEEP],
+      [-6, "noise|noisy|rattl*|bang*|sick of|paint|mold|dryer (vent|exhaust)|damper|false alarm|(reads?|shows|says) (0|zero)"],
+    ],
+  },
 
-  fire_or_smoke: [
-    { when: "(?:on|caught|catching|catches|cought) fire|ablaze|blaze|up in flames|in flames|smoldering|smouldering|explo(?:sion|ded)|incendio|fuego", unless: "bulb|(?:pipe|hose|tank|bottle|can) ~1 exploded" },
-    { when: "fire", unless: "fireplace|fire_pit|fire_place|pilot|burners?|furnace|grill" },
-    { when: "(?:theres|is|was|have|see|started) an? (?:\\w+ )?fire(?! in the fire)|(?:grease|electrical|kitchen|oven|stove|dryer|dumpster|trash|grill) fire" },
-    { when: "flames?", unless: "pilot|burners?|stove*|cooktop|fireplace|fire_pit|grill|low|yellow|orange|blue|weak|sensor|goes out|going out" },
-    { when: "flames? ~2 (?:shoot*|shot|roll*|leap*|spread*|com(?:e|es|ing) (?:out|from|through)|behind|everywhere)|(?:shooting|see|saw|into) flames" },
-    { when: "smoke|smoky|smoking|smokes|smoked|humo", unless: `${TOBACCO}|${PERSON_SMOKING}|${COOKING}|fireplace|chimney|sign|complain*|every (?:night|day|evening)` },
-    { when: "(?:black|thick|heavy|gr[ae]y|white|dark|lots of|lot of) smoke|(?:fill*|full) (?:up )?(?:with|of) smoke|smoke ~2 (?:pouring|billowing|filling|everywhere)", unless: `${TOBACCO}|${PERSON_SMOKING}` },
-    { when: matchNear(`${ELECTRICAL}|dryer|furnace|heater|motor|dishwasher|microwave|oven`, "smoke ~1 coming|(?:is|started|starts|began|keeps) smoking", 4), unless: `${TOBACCO}|${PERSON_SMOKING}` },
-    { when: matchNear(SMELL, "burn(?:ing|t|ed)?|charred|scorch*|singed|melting|acrid", 5), unless: `${COOKING}|${TOBACCO}|eyes|nose|throat` },
-    { when: `burn(?:ing|t|ed) ${COMBUSTIBLE}|electrical ${SMELL}|${SMELL} (?:like |of )?(?:hot|melt*) ${COMBUSTIBLE}` },
-    { when: "(?:is|are|somethings?|its|started) burning(?! (?:my|me|us|our|through))", unless: `${COOKING}|${TOBACCO}|eyes|lawn|grass|pilot|flame|lights?|bulbs?|sun|leaves|water|apartment is|up in here` },
-    { when: `(?:fire_alarm|smoke_alarm|smoke_detector)s? ~5 (?:(?:is|are|all) ~1 (?:going off|sounding|blaring|ringing))|(?:fire_alarm|smoke_alarm|smoke_detector)s? (?:going off|sounding|blaring)`, unless: `${LOW_BATTERY}|${COOKING}|_denied|reason|random*|false|when*|every|shower|steam|again|sensitive|drill|malfunction*|itself|own` },
-  ],
+  fire_or_smoke: {
+    topic: `${SMOKE}|fires?|flames?|burn*|\\w*blaze|smou?lder*|embers?|explo*|charred|scorch*|singed|acrid|melt*|hot|glow*|alight|flaming|blew up|engulfed|caught|ignited|campfire|haz[ey]|extinguisher|fire_extinguisher|electrical|\\w*alarms?|smoke_detectors?|incendio|fuego`,
+    signs: [
+      [20, "(on|caught|catching|catches) fire|ablaze|alight|flaming|engulfed|(in|into) flames|smou?ldering|incendio|fuego|(theres|there is) an? (\\w+ )?fire(?! in the fire)|(grease|electrical|kitchen|oven|stove|dryer|dumpster|trash|grill|car) fire"],
+      [10, "fire(?! in the fire)|flames?|blaze|embers|explosion|(dryer|oven|stove|furnace|boiler|car|grill|microwave|transformer|battery) ~3 (exploded|blew up)"],
+      [10, SMOKE],
+      [10, matchNear(SMELL, "burn(ing|t|ed)?|charred|scorch*|singed|melting|acrid", 6)],
+      [10, `burn(ing|t|ed) (plastic|rubber|wir*|electric*|insulation|wood|metal|motor)|electrical ${SMELL}|hot (plastic|rubber|wir*) ${SMELL}|${SMELL} (like |of )?(hot|melt*) (plastic|rubber|wir*)`],
+      [10, "(?<!(we|eyes|i) )(is|are|somethings?|its|started) burning(?! (my|me|us|our|through|up in))"],
+      [8, "(black|thick|heavy|gr[ae]y|white|dark|lots of|lot of) smoke|(fill*|full) (up )?(with|of) smoke|smoke ~2 (pouring|billowing|filling|everywhere)|flames? ~2 (shoot*|shot|roll*|leap*|spread*|behind|com* (out|from|through))|(shooting|see|saw) flames"],
+      [8, matchNear(`${ELECTRICAL}|dryer|furnace|heater|motor|dishwasher|microwave|oven|battery|fixture|lamp|\\w*fan|vents?|wall|fridge|washer`, "smoke ~1 (coming|came|rising)|(is|started|starts|began|keeps) smoking", 4)],
+      [10, "(fire_alarm|smoke_alarm|smoke_detector|all the alarm)s?( in ~2 \\w+| next door)?( is| are| all| just){0,3} (going off|sounding|blaring|ringing)"],
+      [5, matchNear("fire_alarm|smoke_alarm|smoke_detector", SOUNDING, 3)],
+      [5, "(wall|door|floor|ceiling) ~3 (is|feels) (\\w+ )?hot|glow(ing)?|hazy|haze"],
+      [5, "crackling|spreading|cant breathe|coughing|campfire|ignited|scorch*|charr*"],
+      [5, "put (it|them) out|used (the|an?|my) (fire_)?extinguisher"],
+      [5, "caught (the|my|our)"],
+      [2, DISTRESS],
+      [-14, SMOKERS],
+      [-7, COOKING],
+      [-7, "pilot|burners?|(low|yellow|orange|blue|weak|uneven) flames?|flames? (\\w+ ){0,5}(low|yellow|orange|weak|uneven|sensor|effect)|bulbs?|lawn|grass|sun|annoying|complain*|drift*|wont (light|ignite|start)"],
+      [-8, `chirp*|(low|dead|new) batter*|reason|random*|false|shower|steam|sensitive|drill|test*|malfunction*|by itself|its own|(alarm|detector)s? ~8 _denied`],
+      [-3, HABITUAL],
+    ],
+  },
 
-  electrical_arcing: [
-    { when: "spark(?:s|ed|ing|y)?|chispas", unless: IGNITER },
-    { when: matchNear("spark(?:s|ed|ing)?", ELECTRICAL, 6), unless: "ignit*" },
-    { when: "sparks ~2 (?:fly*|flew|shoot*|shot|behind|from the back)|(?:shoot*|shot|throw*|threw|spit*) (?:out )?sparks|arcing|arced|arcs|arc flash|arking" },
-    { when: matchNear(ELECTRICAL, "crackl*|sizzl*|fizz*|popping|hissing|zap*|arching|glow(?:s|ing) (?:red|orange)|(?:are|is) glowing|short(?:ing|ed)|frying|fried", 6), unless: "breakers? ~2 popping|popping ~2 breakers?|popping (?:out|off)|phone|intercom|speaker" },
-    { when: matchNear(ELECTRICAL, "melt*|scorch*|charred|blackened|burn_marks?|burn(?:t|ed)|(?:turned|went|is|its|now) black|black marks?|soot", 7), unless: "bulb|snow|ice|freezer" },
-    { when: `${ELECTRICAL}(?: (?:in|by|near|behind|for|on|next to|under) ~2 \\w+| box| cover)?(?: \\w+ing)?${AUXILIARIES}(?: gets?| getting| got)?(?: very| really| super| too| so| extremely)? (?:hot|burning_hot|overheat*)(?! water| tub)` },
-    { when: matchNear("outlets?|sockets?|receptacles?|breakers?|fuse box|(?:electric*|main) (?:panel|box)", "buzz*|(?:loud*) hum*|hum* loud*", 5), unless: "fridge|refrigerator|intercom|doorbell|disposal|faint*|slight*|fluorescent" },
-    { when: [`${ELECTRICAL}|plugg*`, "(?:blue|bright|white|big|a|little) flash(?:es)?|flashed|loud (?:pop|bang|snap)"], unless: "flashed (?:red|green)|error" },
-    { when: "electrocut*|(?:electric*|got an?|gets? an?|getting an?|gave \\w+ an?|gives \\w+ an?|felt an?) (?:\\w+ )?(?:shock|zap|jolt)|(?:got|get|gets|getting|been) (?:shocked|zapped)|(?:shock|zap)(?:s|ed|ped|ing|ping) (?:me|us|my|him|her|you|people)", unless: "static|pool|bill|price" },
-    { when: matchNear("(?:was|were) shocked|tingl*", `${ELECTRICAL}|touch*`, 6), unless: "static|shocked (?:to|that|at|how)" },
-    { when: `live (?:\\w+ )?(?:wires?|wiring|cables?)|wires? (?:is|are) live|${matchNear("(?:power|electric*) (?:lines?|wires?|cables?)", "down|downed|fell|fallen|snapped|on the ground|lying", 3)}` },
-    { when: "water ~4 (?:into|onto|in|through|from|out of|inside|on) ~2 (?:outlets?|sockets?|breaker|fuse box|electric* (?:panel|box))" },
-  ],
+  electrical_arcing: {
+    topic: `${ELECTRICAL}|spark*|arc(s|ed|ing)?|chispas|shock*|zap*|electr*|current|tingl*|power|cables?|fixture|light|plugg*|unplugg*`,
+    signs: [
+      [20, "arcing|arced|arcs?(?! fault)|electrocut*|sparks ~2 (fly*|flew|shoot*|shot|came|com*)|(shoot*|shot|throw*|threw|spit*) (out )?sparks|electricity ~2 jump*"],
+      [10, `spark(s|ed|ing|y)?|chispas|${ELECTRICAL}${IS} sparkl*`],
+      [10, "(electric*|(got|gets?|getting|felt|feel|gave \\w+|gives \\w+)( an?)?) (\\w+ )?(shock|zap|jolt|current|tingle)s?|(got|get|gets|getting|been) (shocked|zapped)|(shock|zap)(s|ed|ped|ing|ping) (me|us|my|him|her|you|people)"],
+      [10, `live (\\w+ )?(wires?|wiring|cables?)|wires? (is|are) live|downed (\\w+ )?(wire|line|cable)s?|${matchNear("(power|electric*) (lines?|wires?|cables?)", "down|downed|fell|fallen|snapped|on the ground|lying", 3)}`],
+      [10, "water ~4 (into|onto|in|through|from|out of|inside|on) ~2 (outlets?|sockets?|breaker|fuse box|electric* (panel|box))"],
+      [5, ELECTRICAL],
+      [4, "fixture|plugg*|unplugg*"],
+      [2, "\\w*light|\\w*fan"],
+      [6, "crackl*|sizzl*|fizz*|frying|fried|sputter*|zap*|(?<!ly )arching|z+t|short(ing|ed)( out)?|short circuit*|(snapping|popping|hissing|spitting) (sound|noise)s?|(?<!(breaker|gfci|fuse) )(pop(s|ped|ping)|snaps) and|loud (pop|bang|snap|crack)|(is|its|hear*|and) (popping|snapping|hissing|spitting)|(popping|hissing) (from|in|inside)|blew(?! a fuse| the (fuse|breaker))(?<!(fuse|breaker) blew)"],
+      [5, "(blue|bright|white|big|a|little) flash(es)?|flash(ed|es)(?! red| green)|wires? ~3 flashing|glow(s|ing)|light (behind|inside)|fire|flames?|smok(e|ed|ing)|exploded"],
+      [5, "melt*|scorch*|charred|blackened|burn_marks?|burn(t|ed|ing)|(turn*|went|is|its|now) (black|brown)|black marks?|wall black|discolored|soot|fishy"],
+      [5, `${ELECTRICAL}( (in|by|near|behind|for|on|next to|under) ~2 \\w+| box| cover)?( \\w+ing)?${IS}( super| too| so)? (hot|burning_hot|overheat*)(?! water| tub)|(hot|warm) to (the )?touch`],
+      [3, "buzz*|hum(s|ming)|warm|hot(?! water| tub)"],
+      [2, matchNear("outlets?|sockets?|receptacles?|breakers?|fuse box|panel|electricity|wir(e|es|ing)", "buzz*|loud*", 5)],
+      [5, "(was|were) shocked(?! to| that| at| how)|tingl*"],
+      [5, matchNear("tingl*|shock*", "touch*", 5)],
+      [2, DISTRESS],
+      [-8, "ignit*|burners?|pilot|lighter|click*|(stove*|range|cooktop|grill|fireplace)( keeps| is| wont stop)? spark*"],
+      [-8, "static|(slight*|faint*) (buzz|hum)*|dimmer|pool (needs|was|is)|\\w*bill|price|phone (jack|line)|intercom|speaker|doorbell (is )?buzz*|fluorescent|disposal|snow|ice|bulb (is |has )?burn*"],
+    ],
+  },
 
-  flooding: [
-    { when: "flood(?:s|ed|ing)?|inunda*", unless: `${HARMLESS_WATER}|flood(?:ing)? (?:was|has been)` },
-    { when: matchNear("flood(?:s|ed|ing)?", "apartment|unit|house|home|basement|garage|lobby|hall*|kitchen|\\w+room|room|inside|floor|building", 3), unless: "(?:when|whenever|every time) it rains" },
-    { when: matchNear("water", GUSH, 4), unless: `${HARMLESS_WATER}|pour(?:s|ed|ing)? (?:\\w+ )?water (?:in|into|down) the (?:drain|sink)|shower ?head|sideways|when (?:its|it is) raining|sound` },
-    { when: `(?:${GUSH}) (?:\\w+ )?(?:through|from|out of|down) ~2 (?:ceiling|walls?|light)|(?:ceiling|pipe|toilet|${FIXTURE}|hose|valve|faucet|leak)${AUXILIARIES} (?:pouring|gushing|spewing|spraying (?:everywhere|all over))`, unless: "air|ants|bugs|smoke|roaches|termites|bees|light (?:is )?pour*|dust|shower ?head" },
-    { when: matchNear(WATER_PIPING, "burst*|bust(?:ed)?|ruptur*|exploded|blew|blown|split|let go|gave out", 3), unless: "fuse|breaker|pilot|element" },
-    { when: matchNear("pipes?|water (?:main|line)", "broke|broken|break|snapped", 1), unless: `${HARMLESS_WATER}|gas|vent|exhaust|drip*|cover|insulation|bracket|drain|fridge|ice` },
-    { when: [`${BREAKAGE}|leak*|overflow*|running`, `water ~3 (?:everywhere|all over)|spraying (?:everywhere|all over|water)`], unless: `${HARMLESS_WATER}|shower ?head|sprinklers?|counter|aerator` },
-    { when: "water (?:is |was )?(?:just )?(?:everywhere|all over (?:the|my|our) (?:\\w+ )?(?:floors?|place|apartment|unit|house|kitchen|\\w+room|hall*|basement|carpet))", unless: "shower (?:head|door|curtain)|when (?:i|we|you)" },
-    { when: "(?:inch|inches|foot|feet) (?:deep )?(?:of|in) (?:standing )?water|standing water|(?:standing|wading|walking) (?:in|through) water|water ~3 (?:inch|inches) deep", unless: `${HARMLESS_WATER}|(?:in|inside|at) (?:the|my) (?:bottom|${FIXTURE}|drum|basin|fridge|pan|tray|parking|yard|driveway)|wont drain|not draining|roof|mosquito*|balcony|patio` },
-    { when: "(?:ankle|knee|shin) (?:deep|high)|up to (?:my|our|the) (?:ankles?|knees?)|under ?water|submerged|waterfall|geyser|(?:like|is|into) a (?:lake|river|pond|swimming pool)|raining (?:in|inside|indoors)", unless: "lawn|grass|weeds|snow|leaves|trash|pool (?:light|waterfall)|pool|parking|faucet|fountain|feature" },
-    { when: "(?:basement|garage|room|\\w+room|kitchen|apartment|unit|floor|lobby|hall*|closet|crawl ?space) ~3 (?:fill*|full|covered) (?:up )?(?:with|of|in) water|water (?:level )?(?:is |keeps )?(?:rising|spreading)", unless: "bowl|sink|tub|bill" },
-    { when: `${FIXTURE} ~4 (?:overflow(?:s|ed|ing)|running over|spilling over)|overflowing (?:toilet|(?:bath)?tub|sink)`, unless: "almost|nearly|close to|about to|trash|yesterday|sometimes" },
-    { when: "water ~2 (?:com(?:es|ing)|running|flowing|leaking) (?:in |down |out )?(?:through|from|of|down) (?:the|my|our) (?:\\w+ ){0,2}(?:ceiling|ceiling_light|light|walls?)", unless: "little|slow*|small|slight*|drip*|bit|when it rains|condensation|occasional*" },
-    { when: ["water|leak*", UNSTOPPABLE, "floor|ceiling|everywhere|carpet|spray*|valve|wall"], unless: "drip*|slow*|small|little|toilet ~3 running" },
-    { when: "(?:major|huge|massive|severe|heavy|serious|giant|uncontroll*) (?:water )?leak*|leaking (?:badly|heavily|everywhere|like crazy|all over)|(?:gallons|tons|buckets|lots|(?:huge|large|massive) amounts?|so much) of water|so much water", unless: `${HARMLESS_WATER}|gas|air|wast*|us(?:e|es|ing)|bill|draft` },
-    { when: ["buckets?|towels|pots", "every (?:\\w+ )?minutes|cant keep up|(?:out of|all (?:my|our|the)) (?:buckets|towels)|fill* (?:up )?(?:fast|quickly)", "water|leak*|ceiling"] },
-    { when: `(?:fire_)?sprinklers? ~4 (?:went off|going off|burst|activated|spraying|discharg*|broke)`, unless: `${HARMLESS_WATER}|yard|outside|cars?|timer|schedule|night|morning|am|street|patio|window|fence|courtyard` },
-  ],
+  flooding: {
+    topic: `\\w*water|rain|leak*|flood*|inunda*|${PLUMBING}|\\w*sprinklers?|ceiling|ankles?|knee|river|lake|swamp*|floating|raining|underwater|submerged|waterfall|geyser|line`,
+    signs: [
+      [20, `${INDOORS}${IS} flood(ed|ing)|flood(ed|ing) (in |into )?(the|my|our) (\\w+ )?${INDOORS}|water${IS} (pouring|gushing) ~3 (through|ceiling|walls?)`],
+      [10, "flood(s|ed|ing)?|inunda*"],
+      [14, `${matchNear("(?<!gas |exhaust |vent |flue |sewer |propane )pipes?|(water|supply) (line|main|hose|heater|tank)|washer hose|radiator", "burst*|bust(ed)?|ruptur*|exploded|blew|split|let go", 6)}|(?<!gas |exhaust |vent |flue |sewer )(pipe|water main|water line)( just| has)? (broke|snapped|break)|broken (water )?(pipe|main)`],
+      [10, `${PLUMBING} ~4 (overflow(s|ed|ing)|running over|spilling over)|overflowing (toilet|(bath)?tub|sink)`],
+      [13, "(inch|inches|foot|feet) (deep )?(of|in) (standing )?water|(standing|sitting|wading|walking) (in|through) water|water ~3 (inch|inches)|(inch|inches) deep|(ankle|knee|shin) (deep|high)|up to (my|our|the) (ankles?|knees?|baseboards?|outlets?|(first|second) step)"],
+      [8, "standing water|(fill*|full|covered) (up )?(with|of|in) water"],
+      [9, "under ?water|submerged|waterfall|geyser|floating|a (lake|river|pond|swamp|swimming pool)|swamped|waterlogged|deluge|torrent|downpour|raining (in|inside|indoors)"],
+      [3, `water${IS} (pouring|gushing|spewing|rushing|streaming)`],
+      [9, "pour(s|ed|ing)|raining down|taking on water|gush*|spew*|rush(es|ing)|streaming|cascad*|shooting|blast(ing)?|spurting|jetting|bursting out|erupt*|dump(ed|ing)|spraying (out|everywhere|all|across|water)|(its|is) spraying|(steady|constant|in a|a) stream|like a (faucet|shower|hose|fountain)"],
+      [10, "(major|huge|massive|severe|heavy|serious|giant|uncontroll*) (water )?leak*|leaking (buckets|profusely|nonstop|badly|heavily|everywhere|like crazy|all over|a lot|really bad|fast)|(gallons|tons|buckets|lots|(huge|large|massive) amounts?) of water|so much water|water (is |was )?(just )?everywhere"],
+      [10, "(fire_sprinkler|ceiling sprinkler|sprinklers? in)s? ~4 (went off|going off|burst|activated|spraying|discharg*|broke)|sprinkler ~3 (went off|activated)|sprinklers? ~3 (burst|broke|blew) in"],
+      [8, "(com(es|ing)|came|running|flowing|leaking|pouring|bubbling|seeping|falling) (in |down |out |up )?(through|from|of|down) ((the|my|our) (\\w+ ){0,2}(ceiling*|light|fan|walls?|floor|roof|vents?|stair*)|upstairs|above)"],
+      [7, "(water|leak*|spray*|drip*|gush*|pour*|its|going|running|spill*) ~3 (all over|everywhere)|cover(ed|ing|s) (the|my|our) (\\w+ )?floor|across the (\\w+ )?(floor|room|kitchen)|(every|several|multiple|both|two|three) rooms?|(whole|entire) (\\w+ )?(floor|kitchen|\\w*room|apartment|unit|basement|carpet|place)|(into|to|down) the (hall*|unit below|apartment below|next room|living room|bedroom|stairs)|(\\w+) places"],
+      [5, "(cant|wont|couldnt|unable to|not able to|how to|no way to|doesnt|not) ~3 (stop(ping)?|shut*|turn ~3 off|keep up|find the (valve|shut*))|(keeps?|still) (coming|running|flowing|pumping|spraying)|every (\\w+ )?minutes"],
+      [8, "(water|leak|its|it is|and) ~2 (rising|spreading|getting (deeper|higher))|water ~2 (filling|coming in fast|wont stop coming)|soaking everything"],
+      [4, "getting worse|fast|quickly|rapidly|(big|large|bad) (water )?leak|a lot|lots|already|nonstop|non stop"],
+      [6, "soak(ed|ing)|floor is covered|drenched|saturated|(out of|all (my|our|the)) towels"],
+      [3, "pooling|buckets?|water is coming out|spilling|onto the floor|\\w*water ~2 (entering|(coming|running|flowing|getting) (in|into|out from|down|across))"],
+      [1, "under the (\\w+ )?door|on the floor"],
+      [3, `${BREAKAGE}|(about|going|starting) to overflow`],
+      [2, "(?<!(hot|cold|no) )(storm|rain)?water(?! heater)|leak*|rain is"],
+      [1, `${INDOORS}|ceiling|radiator|pipes?|heater|hose|tank`],
+      [2, DISTRESS],
+      [-7, "lawn|grass|gutters?|downspouts?|flower ?beds?|garden|sidewalk|walkway|planters?|irrigation|pool|parking lot|yard|driveway|on (the|my|our) balcony|outside (wall|by|in)|hose bib|weeds|snow|mosquito*|fountain"],
+      [-9, "(in|inside|at) (the|my) (bottom|drum|basin|pan|tray|bowl|fridge|freezer)|(wont|not|doesnt|isnt) drain*|drains? (is |very |really )?slow*|(tub|sink|washer|dishwasher|bowl) (is )?(fill*|full)|standing water in (the|my) (\\w+ )?(tub|bathtub|sink|shower|washer|dishwasher)|shower (head|door|curtain)|(after|when) ~1 shower*|sprayer|counter*|dishes|glasses|leaves standing|aerator|toilet ~3 running|toilet handle|flapper|almost|nearly"],
+      [-9, "(air|ants|bugs|roaches|termites|bees|smoke|light|sweat|gas|steam|calls)( is| are| keeps?)? (pour|rush|stream|leak|blast|com)*|pouring (rain|outside)|(was|is|its) pouring(?! (in|out|through|down|from|into|water))|(i|we|tried) ~1 pour*|(no|_denied|without) (hot |cold |running )?water ~3 (whole|entire|every)|(mold|stain|rust)s? (is|are)|pressure|bill|wasting|paint|dust|sound of|water (sound|noise)s?"],
+      [-4, `${MINOR}|drip(s|ping)?|damp|puddles?|condensation|trickl*|a towel|a (few|couple) (of )?days|no rush`],
+      [-3, HABITUAL],
+    ],
+  },
 
-  sewage_backup: [
-    { when: SEWAGE, unless: SMELL },
-    { when: `raw sewage|${SEWAGE}${AUXILIARIES} (?:${BACKFLOW}|leak*|on the floor|in (?:the|my|our) (?:tub|bathtub|shower|sink|basement))`, unless: `${SMELL} (?:of|like) sewage${AUXILIARIES} com*` },
-    { when: `(?:sewer|septic|main (?:line|drain))(?! ${SMELL})(?: \\w+)?${AUXILIARIES} (?:${BACKFLOW}|broke*|burst|leak*|ruptur*)|sewer water|back ?up (?:of|from|in) the sewer`, unless: `${SMELL} (?:of|like) (?:a |the )?sewer${AUXILIARIES} com*` },
-    { when: [matchNear(EXCREMENT, BACKFLOW, 7), DRAIN], unless: "(?:dog|cat|bird|pet|mouse|rat|pigeon|food|yard) (?:poop|waste|feces|droppings)|waste (?:of|bin|basket)|holder|trash" },
-    { when: "human (?:waste|feces|excrement) ~3 (?:seep*|com*|leak*|float*|back*)|(?:feces|fecal|poop|turds?) ~3 (?:in|into) (?:the|my|our) (?:(?:bath)?tub|shower|sink)", unless: "dog|cat|mouse|rat|bird" },
-    { when: [matchNear("(?:brown|black|dark|dirty|foul|filthy|murky|nasty|smelly|stink*|gr[ae]y|disgusting) (?:\\w+ )?(?:water|liquid|stuff|gunk|muck|sludge)", BACKFLOW, 6), DRAIN], unless: "taps?|faucets?|shower ?head|dishwasher|disposal|hot water|rust*" },
-    { when: "(?:all|every|both) ~3 (?:drains?|toilets?) ~4 (?:back(?:ed|ing) up|overflowing)|toilet ~3 back(?:s|ed|ing) up (?:in|into|through|onto|all over)|flush* ~5 (?:com(?:es|ing)|came|backs?) up (?:in|into|through)" },
-  ],
+  sewage_backup: {
+    topic: `sewage|septic|waste ?water|black ?water|effluent|aguas negras|main line|human waste|fecal matter|${DRAIN}`,
+    signs: [
+      [20, "raw (sewage|waste)|aguas negras"],
+      [14, `(?<!${SMELL} (of|like) )(sewage|waste ?water|effluent|sewer water)(?! ${SMELL})`],
+      [6, `(?<!${SMELL} (of|like) (a |the )?)(sewer|septic|main (line|drain))(?! ${SMELL})`],
+      [7, "(?<!(dog|cat|bird|pet|mouse|rat|pigeon|animal|goose|duck|food|yard|solid) )(poop?|feces|fecal|excrement|shit|crap|turds?|waste(?! of)|toilet (paper|water|contents)|urine)"],
+      [6, "(brown|black|dark|dirty|foul|filthy|murky|nasty|smelly|stink*|gr[ae]y|disgusting|gross) (\\w+ )?(water|liquid|stuff|gunk|muck)|sludge|blackwater|(black|brown|dark) and (foul|smelly|stink*)"],
+      [4, `back(s|ed|ing)? ?(up|flow*|into)|(?<!${SMELL} (is |keeps )?)(com(e|es|ing)|came) (back )?(up|out|through|into|from)|bubbl*|spit*|erupt*|gush*|rising|overflow*|spill*|spew*|seep*|ooz*|pouring|flood*|all over|everywhere|fill(ing|ed)|full of|floating|(running|flowing|leaking|pooling) (out|across|down|into|from)|water in the`],
+      [4, matchNear("sewer|septic|clean ?out", `${BREAKAGE}|leak*`, 3)],
+      [4, `${SMELL} (of|like) (a |the )?(sewer|sewage|toilet|poop|feces)|(sewer|sewage) ${SMELL}`],
+      [7, "(all|every|both) ~3 (drains?|toilets?|bathrooms)|(drains|toilets) are all|flush* ~5 (com(es|ing)|came|backs?) (up|out) (in|into|through|of)|toilet ~3 back(s|ed|ing) up (in|into|through|onto|all over)"],
+      [3, "(in|into|from) (the|my|our) ((bath)?tub|shower|floor drain)"],
+      [-8, "taps?|faucets?|shower ?head|dishwasher|disposal|hot water|rust*|holder|dispenser|trash|garbage|dog|cat|litter|slow*"],
+    ],
+  },
 
-  elevator_entrapment: [
-    { when: `(?:trapped|stranded|caught|locked|stuck|atrapad*) (?:\\w+ ){0,2}?(?:in|inside|on|en) ~4 ${ELEVATOR}`, unless: "(?:keys?|gum|card|cart|something|object|trash|paper|ball|bird|package|bag|sticker|coin|rock|mat|flyer|ring|phone) ~3 (?:stuck|caught|trapped)|stuck (?:in|on) ~2 elevator (?:floor|door|wall|track)s?" },
-    { when: [ELEVATOR, "trapped|entrap*"], unless: "bird|smell|odor|water|trash|afraid|scared|worried" },
-    { when: [ELEVATOR, `${PERSON}${AUXILIARIES} (?:stuck|stranded|locked in)|(?:cant|cannot|unable to|couldnt) get (?:out|off)|(?:let|get) (?:me|us|them|him|her) out`], unless: "(?:stuck|stranded) (?:upstairs|downstairs|at home|in (?:my|her|his|our|their)|on (?:the|my|her) \\w+ floor|taking|using|with|carrying|waiting)|out of (?:my|the|her|his) (?:apartment|unit|building)" },
-    { when: [ELEVATOR, IMMOBILE, `${PERSON}${AUXILIARIES} (?:inside|in (?:it|there|here)|(?:in|on) (?:the |an? )?(?:\\w+ )?elevator|on board)|with ~3 (?:inside|in it|in there|on board)|were (?:still )?(?:inside|in (?:it|here|the elevator))`], unless: "_denied|empty|(?:when|while) (?:i|im|we)|(?:i|we) was|fan|light|button" },
-    { when: [ELEVATOR, "(?:yell|scream|shout|call|cry|cri|ask)* (?:out )?for help|(?:yell|scream|shout|cry|pound|bang|knock)* (?:\\w+ ){0,4}(?:from )?(?:inside|in there|from the elevator)|some(?:one|body)s? (?:is )?in there"], unless: "kids ~2 play*|noise|sound|rattl*|party" },
-    { when: `${PERSON}${AUXILIARIES} (?:stuck|trapped|stranded) between ~5 floors?|were (?:stuck|trapped) between` },
-  ],
+  elevator_entrapment: {
+    topic: `${ELEVATOR}|between ~5 floors?`,
+    signs: [
+      [10, `trapped|entrap*|atrapad*|(stranded|caught|locked|shut|stuck) (\\w+ )?(in|inside|on) ~3 ${ELEVATOR}|(?<!(elevator|lift|car|it)s? (is |was |got |gets |keeps getting |has been )?)stuck between`],
+      [10, `(cant|unable to|couldnt) (get (out|off)|leave|exit) (of )?(the|this) ${ELEVATOR}|(let|get) (me|us|them|him|her) out`],
+      [7, "(cant|unable to|couldnt) (get (out|off)|leave|exit)|no way out"],
+      [4, `${PERSON}${IS} (inside|in (it|there|here))|were (still )?(inside|in (it|here))`],
+      [6, `inside|in (it|there|here)|occupied|passengers?|occupants?|aboard|on board|(still|been|im|were|are) (here|alone)|(i|we) cant (open|get|force)|${PERSON}${IS}( called me| calling)? (in|on|from) (the |an? )?(\\w+ )?${ELEVATOR}|(with|${PERSON}) ~2 in the (\\w+ )?elevator|riding|(is|are|am) (still )?in (the|an?) (\\w+ )?elevator`],
+      [6, `${PERSON}${IS} (stuck|stranded|locked in)`],
+      [10, "(yell|scream|shout|cry|cri|pound|panick)(s|ing|ed)|(banging|knocking) (on|from)|(for|send|get) help|panic attack|claustrophob*|hear (him|her|them|some(one|body)|people|voices)"],
+      [5, "stuck|stopped|halted|seized|hung up|stall*|jammed|died|dead|froze*|broke*|quit|malfunction*|shut down|(wont|not|isnt|doesnt|hasnt|cant|arent|dont|didnt) (mov|open|budg|go|let)*|between|power (went|is|was|cut)|lost power"],
+      [5, "(press|push|hit|ring|rang)* the (alarm|emergency|call|help)|alarm (bell )?~2 ringing"],
+      [4, `${DISTRESS}|\\w+ minutes|an hour`],
+      [-8, "_denied|empty|(?<!usually |normally )(us(e|ing)|tak(e|ing)|do|climb*|walk* (up|down)) (the )?stairs|(stuck|stranded|trapped) (upstairs|downstairs|at home|in (my|her|his|our|their)|on (my|her|his))|(leave|out of) (my|the|her|his) (apartment|unit|building|floor|home)|stuck (carry|us|tak|wait|walk|climb)ing|(i|we) was (inside|in)|afraid|scared of|play(s|ing)?|party|noisy|worried about"],
+      [-8, "(keys?|gum|card|cart|something|object|trash|paper|ball|bird|package|bag|sticker|coin|rock|mat|flyer|phone|odor|smell)( is| got| was| are)? (stuck|caught|trapped)|(light|bulb|hot|cold|dirty|fan|button|mirror|panel|floor|smell|graffiti|screen|display|phone)s? (inside|in the elevator)"],
+      [-4, HABITUAL],
+    ],
+  },
 
-  structural_collapse: [
-    { when: `${STRUCTURE_AS_SUBJECT} ${COLLAPSE}`, unless: "(?:paint|paper|wallpaper|flakes?|dust|popcorn|texture|caulk|leaves|snow|ice|shingles?|laminate|vinyl) ~4 (?:fall*|fell|com* down|buckl*)|(?:floor|flooring) ~5 buckl*|(?:i|she|he|someone|mother|mom) ~2 fell" },
-    { when: `(?:collapsed|collapsing|caved in|caving|fallen) ${STRUCTURE}|${STRUCTURE} (?:collapse|cave in)|collapse of|sink ?hole|landslide|mudslide|structural (?:failure|collapse)|derrumb*` },
-    { when: [`(?:chunks?|pieces?|sections?|parts?|slabs?|half|portion|corner|most|all) (?:of )?~3 (?:${STRUCTURE}|concrete|plaster|drywall|sheetrock|masonry|stucco)`, COLLAPSE], unless: "small|tiny|little|paint|trim|molding|tile|shelf" },
-    { when: `(?:concrete|bricks?|masonry|stones|debris|rubble)${AUXILIARIES} (?:falling|fell|coming down|dropping|crash*|breaking off)`, unless: "small|tiny|little|planter|tree" },
-    { when: `${OVERHEAD_STRUCTURE}(?: (?:in|of|on|over|above|under) ~2 \\w+)?${AUXILIARIES} (?:sagging|bulging|bowing|tilting|leaning|sinking|swaying|drooping|dropped|ballooning|separat*|detach*|(?:pull*|com*|came|break*|broke|tearing) (?:away|off|loose))`, unless: "slight*|little|bit|years|always|small|minor|paint|trim|carpet|tread|cosmetic|rail*|handrail" },
-    { when: matchNear("(?:support|load bearing|main|structural|roof|floor) (?:beams?|posts?|columns?|walls?|joists?)|beams?|joists?|truss(?:es)?", "snapped|cracked|split*|broke*|fail(?:ed|ing)|buckl*|giving", 4), unless: "hairline|paint|sensor|garage door|decorative|light|balance" },
-    { when: "(?:fell|fallen|went|gone|broke|crashed|came|smashed|falling) (?:right |straight )?through (?:the|my|our|a) (?:\\w+ )?(?:floor|roof|ceiling|deck|stairs?|steps?|porch|wall|balcony)|(?:leg|foot) (?:went|fell|broke) (?:right )?through", unless: "water|rain|smell|noise|mouse|mice|knob|handle|nail|screw|drill|leak" },
-    { when: "(?:tree|car|truck|vehicle|van|crane|pole) ~4 (?:fell|fallen|crashed|came down|drove|smashed|slammed|ran|plowed|landed) ~1 (?:on|onto|into|through) (?:the|my|our|a) (?:\\w+ )?(?:roof|building|house|unit|wall|apartment|garage|carport|balcony|home|\\w+room)", unless: "branch*|twigs?|leaves|garage door" },
-    { when: ["(?:huge|big|large|giant|massive|wide|deep|major|new) (?:\\w+ )?cracks?|cracks? ~4 (?:opened|appeared)", STRUCTURE, "(?:getting|growing|grown) (?:\\w+ )?(?:wider|bigger|longer)|widening|spreading (?:fast|quickly)|sudden*|overnight|by the (?:hour|minute)|shift*|daylight|groan*|loud"] },
-    { when: `(?:${OVERHEAD_STRUCTURE}|building|wall)(?: \\w+){0,6} (?:about to|going to|ready to|could|might|gonna) (?:fall|collapse|cave|give way|come down)`, unless: "shelf|cabinet|mirror|picture|rod|bar|tv|someone|somebody|people|kids?|child|paint" },
-  ],
+  structural_collapse: {
+    topic: `${STRUCTURE}|sink ?hole|landslide|mudslide|collapse|derrumb*|house|unit|apartment`,
+    signs: [
+      [20, `${STRUCTURE_IS} (collaps*|cav(e|ed|es|ing)|(gave|give|gives|giving|given) (way|out|in))|(collaps(ed|ing)|caved in|caving) ${STRUCTURE}|sink ?hole|landslide|mudslide|structural failure|derrumb*`],
+      [10, `${STRUCTURE_IS} (${FALLS}|buckl*|(break|broke|split|com|tear|tore)* (apart|through|away)|give)|fallen ${OVERHEAD}|${STRUCTURE} ~6 (about to|going to|ready to|could|might|gonna) (fall|collapse|cave|give way|come down)`],
+      [10, `(chunks?|pieces?|sections?|parts?|slabs?|half|portion|corner|side|most) (of )?~3 ${STRUCTURE} ~5 (${FALLS}|collaps*)|(debris|rubble|stones|blocks|bricks|chunks)${IS} (${FALLS}|(popping|coming) out)|where (the|my|our) (ceiling|floor|roof|wall) (used to be|was)`],
+      [10, "(fell|fallen|went|gone|broke|crashed|came|smashed|falling) (right |straight )?through (the|my|our|a) (\\w+ )?(floor|roof|ceiling|deck|stairs?|steps?|porch|balcony)|(leg|foot) (went|fell|broke) (right )?through"],
+      [10, "(tree|car|truck|vehicle|van|crane|pole) ~4 (fell|fallen|crashed|came down|drove|smashed|slammed|ran|plowed|landed) ~1 (on|onto|into|through) (the|my|our|a) (\\w+ )?(roof|building|house|unit|wall|apartment|garage|carport|balcony|home|\\w+room)"],
+      [10, matchNear("(support|load bearing|main|structural|roof|floor) (beams?|posts?|columns?|walls?)|beams?|joists?|rafters?|truss(es)?", "snapped|cracked|split*|broke*|fail(ed|ing)|buckl*|giving|bending", 4)],
+      [8, `${STRUCTURE_IS} (sagging|sagged|slump*|slid*|lurch*|listing|tipping|failing|splitting|crumbling|bending|bulging|bowing|tilting|leaning|sinking|swaying|drooping|ballooning|hanging|separat*|detach*|(pull*|com*|came|break*|broke|tearing) (away|off|loose))`],
+      [5, `(huge|big|large|giant|massive|wide|deep|major) (\\w+ )?(crack|bulge|bubble|gap|sag|dip|hole)s?|${STRUCTURE}${IS} cracking|cracks? ~4 (opened|appeared)|(split*|cracked|ripped|tore|torn|burst|bust*) (wide )?open`],
+      [5, "(getting|growing|grown) (\\w+ )?(wider|bigger|longer)|widening|sudden*|overnight|by the (hour|minute)|shift*|shook|groan*|cracking (sound|noise)s?|loud (crack*|creak*|bang|boom|pop*)|wide open|(is|are) (falling|dropping|coming down)|and (is|its) (cracking|leaning|sagging|bowing|bulging)|moving|rebar|unstable|unsafe|starting to|any (minute|second|moment)|inward"],
+      [4, "badly|severely|a lot|fast|(its|and is|and) (sagging|bulging|bowing|drooping|buckling|sinking)|cracks? ~5 spreading"],
+      [2, OVERHEAD],
+      [2, DISTRESS],
+      [-8, "paint|wallpaper|flak*|dust|popcorn|texture|caulk|shingles?|laminate|vinyl|hardwood|trim|molding|tiles?|carpet|shelf|cabinet|mirror|picture|rod|twigs?|leaves|(sidewalk|driveway) (is|has)|in the (sidewalk|driveway)|garage door|puddles?|sensor|water came|(i|she|he|someone|mother|mom|kids?) ~2 (fell|fall)|floor ~5 buckl*|(small|tiny|little) (piece|chunk|bit|part)s?"],
+      [-4, `${MINOR}|for (months|years)`],
+    ],
+  },
 };

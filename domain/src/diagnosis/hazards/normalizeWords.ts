@@ -10,58 +10,31 @@ const KEYWORDS = `alarm arcing backing balcony breaker burning burnt burst buste
 
 /** Real words that are one edit away from a keyword. */
 const DISTINCT_WORDS = new Set(
-  `arching baking banking barking basking boring breaded breaks bumped burned burping buried busied
-  butted cooling coding coping cracking calling comping failing fees fences faces feeling
-  felling filling flamed flakes flares floor floored flooring frames gashing hitting inset lacking leading
-  leaning leaping leaving outset porting pouting purring rotted rotting server sealer
-  shacked sharks smiling snaking sparkle sparkling spanking spares sparing spelling spells swelling swells
-  shells smalls spaying staying straying stocked shocker tapped tripped trapper`.split(/\s+/),
+  `arching arming baking balking banking barking basking bleaker boring breaded breaks brunt
+  bucking bumped buried burned burping burying busied buster butted cackling calling carton
+  coding coiling collapses combing comping cooing cooling coping coring cracking deflector
+  detect detects director elevate faces failing feeling fees felling fences filling flakes flame
+  flamed flares floor floored flooring frames gashing gusting hitting inset insider lacking lake
+  leading leafing leaning leaping leasing leaving outset porting pouting profane purring rotted
+  rotting sealer selling sells server shacked sharks shelling shells shocker smalls smelly
+  smiling snaking snoring socked soldering spanking spared spares sparing sparkle sparkled
+  sparkling spaying spelling spells staying stocked stoking straying swelling swells tapped
+  trapper tripped`.split(/\s+/),
 );
 
 /** Spellings that no general rule finds. */
+// prettier-ignore
 const REPLACEMENTS = new Map(
   Object.entries({
-    c0: "co",
-    c02: "co",
-    co2: "co",
-    gaz: "gas",
-    leek: "leak",
-    leeks: "leaks",
-    lek: "leak",
-    smelt: "smelled",
-    odour: "odor",
-    oder: "odor",
-    sulphur: "sulfur",
-    egss: "eggs",
-    smok: "smoke",
-    smoek: "smoke",
-    smokey: "smoky",
-    smokin: "smoking",
-    firr: "fire",
-    fyre: "fire",
-    flams: "flames",
-    sparx: "sparks",
-    sparcs: "sparks",
-    flud: "flood",
-    fludding: "flooding",
-    fluded: "flooded",
-    watr: "water",
-    wter: "water",
-    wata: "water",
-    brust: "burst",
-    bursted: "burst",
-    suage: "sewage",
-    sewerage: "sewage",
-    suer: "sewer",
-    faeces: "feces",
-    stuk: "stuck",
-    stuc: "stuck",
-    thru: "through",
-    cannot: "cant",
-    rn: "now",
-    bldg: "building",
-    alot: "lots",
-    n: "and",
+    c0: "co", c02: "co", co2: "co", gaz: "gas", leek: "leak", leeks: "leaks", lek: "leak",
+    smelt: "smelled", odour: "odor", oder: "odor", propain: "propane", waters: "water is", sewar: "sewer", sulphur: "sulfur", sulphury: "sulfur",
+    gasleak: "gas leak", carbonmonoxide: "carbon monoxide", goin: "going", comin: "coming",
+    ppl: "people", cought: "caught", arking: "arcing", egss: "eggs", smok: "smoke", smoek: "smoke",
+    smokey: "smoky", smokin: "smoking", firr: "fire", fyre: "fire", flams: "flames",
+    sparx: "sparks", sparcs: "sparks", flud: "flood", fludding: "flooding", fluded: "flooded",
+    watr: "water", wter: "water", wata: "water", brust: "burst", bursted: "burst", suage: "sewage",
+    sewerage: "sewage", suer: "sewer", faeces: "feces", stuk: "stuck", stuc: "stuck",
+    thru: "through", cannot: "cant", rn: "now", bldg: "building", alot: "lots", n: "and",
   }),
 );
 
@@ -105,6 +78,10 @@ export function normalizeWords(text: string): string {
       .normalize("NFKD")
       .toLowerCase()
       .replace(/[\u0300-\u036f'’`]/g, "")
+      .replace(/\b(mrs?|ms|dr|apt|bldg)\./g, "$1")
+      .replace(/\bc\.o\./g, "co")
+      .replace(/\bwill not\b/g, "wont")
+      .replace(/\b(can|could|do|does|did|is|are|has|have) not\b/g, (_match, verb) => (verb === "can" ? "cant" : `${verb}nt`))
       .replace(/[.!?;\n]+/g, " . ")
       .replace(/[,:()—–]| - /g, " , ")
       .replace(/\//g, " or ")
