@@ -84,7 +84,7 @@ export const diagnosisScreenshots: Screenshot[] = [
   },
   {
     name: "analyzing",
-    login: "secondNeighbor",
+    login: "manager",
     async path(seed) {
       const createdAt = new Date(Date.now() + 60_000);
       const copy = await copyRequest(seed, DIAGNOSIS_DEMO.unavailable, { createdAt });

@@ -21,9 +21,9 @@ const hazards = {
   },
   electrical_arcing: {
     name: "Possible electrical sparking",
-    title: "Keep away from it",
+    title: "Keep away from sparks and wires",
     steps:
-      "Don't touch it or use water. Turn off its breaker only if the panel is dry and safe to reach. Call 911 for smoke, flames, a shock or a downed line.",
+      "Don't touch them or use water. Turn off the breaker only if the panel is dry and safe to reach. Call 911 for smoke, flames, a shock or a downed line.",
   },
   flooding: {
     name: "Possible flooding",
@@ -45,7 +45,7 @@ const hazards = {
   },
   structural_collapse: {
     name: "Possible structural collapse",
-    title: "Move away from it now",
+    title: "Move away from the damage now",
     steps:
       "Keep everyone off it and out from under it. Call 911 if anyone is hurt or it is still moving.",
   },
