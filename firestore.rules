@@ -105,6 +105,8 @@ service cloud.firestore {
 
     match /organizations/{orgId} {
       allow read: if isPlatformAdmin() || isUser(resource.data.applicantId) || belongsTo(orgId);
+      // An applicant's listener outlives an application that they withdraw.
+      allow get: if resource == null && request.auth != null;
 
       match /paymentTotals/{totalId} {
         allow read: if isManager(orgId);

@@ -8,6 +8,7 @@ import { seedInspections } from "./seedInspections";
 import { seedInvoices } from "./seedInvoices";
 import { seedJobs } from "./seedJobs";
 import { seedMessages } from "./seedMessages";
+import { seedNotifications } from "./seedNotifications";
 import { seedOrganizations } from "./seedOrganizations";
 import { seedProviders } from "./seedProviders";
 import { seedRequests } from "./seedRequests";
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   seedCommunity,
   seedAmenities,
   seedInspections,
+  seedNotifications,
 ];
 
 /** Fills empty emulators with the demo. The steps call trigger handlers themselves, in order and with past times. */

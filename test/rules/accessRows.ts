@@ -282,5 +282,6 @@ export const ACCESS_ROWS: AccessRow[] = [
     "payoutAttempts/job",
     "technicianInvites/org",
     "requestCounters/org",
+    "accountDeletions/member",
   ].map(buildServerOnlyRow),
 ];

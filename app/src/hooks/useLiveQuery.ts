@@ -1,11 +1,12 @@
 import type { CollectionId, Documents } from "@commonkeep/domain/documents";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import isEqual from "react-fast-compare";
 import { subscribeToDocuments } from "../api/firestoreReads";
 import { getMirrorKey, type DocumentSpec, type QuerySpec } from "../api/queries";
 import { useServices } from "../services/useServices";
 import { findMirroredDocument, readMirror, removeMirror, writeMirror } from "../storage/mirror";
 import { useSessionStore } from "../stores/sessionStore";
+import { useStableValue } from "./useStableValue";
 
 export interface LiveResult<Data> {
   /** `unavailable`: access was denied. A document that does not exist is `ready` with no data. */
@@ -58,17 +59,18 @@ async function readMirroredResult(uid: string, spec: QuerySpec | DocumentSpec) {
   return listedCopy ?? readMirror(uid, getMirrorKey(spec));
 }
 
-function useListener<Id extends CollectionId>(spec: QuerySpec<Id> | DocumentSpec<Id> | null) {
+function useListener<Id extends CollectionId>(inputSpec: QuerySpec<Id> | DocumentSpec<Id> | null) {
   type Item = Documents[Id];
   const { firebase } = useServices();
   const uid = useSessionStore((session) => session.uid);
+  const spec = useStableValue(inputSpec);
   const specKey = JSON.stringify([uid, spec]);
   const [storedState, setState] = useState<ListenerState<Item>>(LOADING_STATE);
   const [paging, setPaging] = useState({ specKey, pageCount: 1 });
   const [attemptCount, setAttemptCount] = useState(0);
   const pageCount = paging.specKey === specKey ? paging.pageCount : 1;
 
-  const startListener = useEffectEvent(() => {
+  useEffect(() => {
     if (!spec || !uid) return undefined;
     let isActive = true;
     let hasServerResult = false;
@@ -117,8 +119,7 @@ function useListener<Id extends CollectionId>(spec: QuerySpec<Id> | DocumentSpec
       isActive = false;
       unsubscribe();
     };
-  });
-  useEffect(() => startListener(), [firebase, specKey, pageCount, attemptCount]);
+  }, [firebase, uid, spec, specKey, pageCount, attemptCount]);
 
   const retry = useCallback(() => {
     setState(LOADING_STATE);
@@ -127,10 +128,9 @@ function useListener<Id extends CollectionId>(spec: QuerySpec<Id> | DocumentSpec
 
   const { status, data, mirroredAt, loadedPageCount } =
     storedState.specKey === specKey ? storedState : LOADING_STATE;
-  const loadMore = useCallback(
-    () => setPaging({ specKey, pageCount: loadedPageCount + 1 }),
-    [specKey, loadedPageCount],
-  );
+  const loadMore = useCallback(() => {
+    if (pageCount === loadedPageCount) setPaging({ specKey, pageCount: pageCount + 1 });
+  }, [specKey, pageCount, loadedPageCount]);
   return { status: spec ? status : "ready", data, mirroredAt, retry, loadedPageCount, loadMore };
 }
 
