@@ -36,9 +36,9 @@
 }
 
 .auth-art {
-  width: min(100%, 440px);
+  width: min(100%, 480px);
   margin-top: auto;
-  border-radius: 20px 20px 0 0;
+  mask-image: linear-gradient(to right, transparent, black 5%, black 95%, transparent);
 }
 
 .dashboard {

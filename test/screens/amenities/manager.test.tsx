@@ -10,7 +10,7 @@ import {
   pickDateTime,
   press,
 } from "../../support/userActions";
-import { listConfirmedBookings, pickBookingDay } from "./bookingActions";
+import { bookPastSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
 
 const CONFIRM_CHANGE = "Cancel 1 booking and continue";
 
@@ -90,6 +90,16 @@ it("a manager is told that hours cannot cross midnight", async () => {
 
   await expectText(/^Hours can't run past midnight/);
   expect(await listAmenities(community)).toEqual([]);
+});
+
+it("a manager sees the number of today's bookings on each amenity", async () => {
+  const community = await createCommunity(server);
+  const amenity = await createAmenity(server, community);
+  await bookPastSlot(community.member, amenity, 0);
+
+  await renderApp(community.manager, { path: "amenities" });
+
+  await expectText("1 booking today");
 });
 
 it("a manager cancels a resident's booking with a reason", async () => {

@@ -3,9 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { bookSlot, buildClosurePeriod, createAmenity } from "../../factories/amenities";
 import { addMember, createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { connectTestServer } from "../../support/testServer";
 import { expectNoText, expectText, pickDateTime, press } from "../../support/userActions";
-import { findSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
+import { bookPastSlot, findSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
 
 const CONFIRM_BUTTON = /^Book .* at 10:00 AM$/;
 
@@ -107,10 +106,7 @@ it("a member sees why the office cancelled a booking", async () => {
 
 it("a member finds a finished booking under Past, where it cannot be cancelled", async () => {
   const { member, amenity } = await setUpAmenity();
-  const pastServer = connectTestServer(process.env.GCLOUD_PROJECT);
-  pastServer.setTime(amenity.getInstant("09:00", -3));
-  await bookSlot(pastServer, member, amenity, { dayOffset: -3 });
-  await pastServer.disconnect();
+  await bookPastSlot(member, amenity, -3);
   await renderApp(member, { path: "my-bookings" });
   await expectText("No upcoming bookings");
 

@@ -11,10 +11,11 @@ import { useLocatedAmenity } from "../../hooks/amenities/useLocatedAmenity";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { formatInstant, joinDetails } from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
+import { useIsOffline } from "../../stores/sessionStore";
 import { PressableCard } from "../ui/Card";
 import { Chip } from "../ui/Chip";
-import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
+import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 import { AmenityCover } from "./AmenityCover";
 import { formatOpeningHours } from "./bookingFormatters";
@@ -38,6 +39,20 @@ function summarizeToday(amenity: ZonedAmenity, occupancy: DailyOccupancy | undef
   };
 }
 
+/** Has the height of the summary that it stands in for. */
+function TodayPlaceholder({ isLoading }: { isLoading: boolean }) {
+  const { t } = useTranslation(["amenities", "common"]);
+  const isWaiting = !useIsOffline() && isLoading;
+  return (
+    <Column gap="sm" aria-label={isWaiting ? t("common:states.loading") : undefined}>
+      <Text variant="detail" color="textSecondary">
+        {t(isWaiting ? "list.todayLoading" : "list.todayUnavailable")}
+      </Text>
+      <ProgressBar fraction={0} />
+    </Column>
+  );
+}
+
 /** An amenity in the manager's list, with today's bookings. It opens the schedule. */
 export const AmenityCard = memo(function AmenityCard({
   amenity,
@@ -49,7 +64,8 @@ export const AmenityCard = memo(function AmenityCard({
   const { t } = useTranslation("amenities");
   const navigation = useNavigation();
   const { id: amenityId, name, isArchived } = amenity;
-  const located = useLocatedAmenity(amenity).data;
+  const locatedAmenity = useLocatedAmenity(amenity);
+  const located = locatedAmenity.data;
   const occupancy = useLiveDocument(
     located && !isArchived ? selectOccupancy(amenityId, getLocalDate(now, located.timeZone)) : null,
   );
@@ -82,31 +98,29 @@ export const AmenityCard = memo(function AmenityCard({
             </Text>
           )}
         </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>
-      {isArchived ? null : (
-        <Column gap="sm" style={styles.today}>
-          {today ? (
-            <>
-              <Row gap="xs" wrap justify="space-between">
-                <Text variant="label">{today.countText}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {today.nextText}
-                </Text>
-              </Row>
-              <OccupancyBar slots={today.slots} capacity={amenity.capacity} />
-            </>
-          ) : null}
+      {today ? (
+        <Column gap="sm">
+          <Row gap="xs" wrap justify="space-between">
+            <Text variant="label">{today.countText}</Text>
+            <Text variant="caption" color="textSecondary">
+              {today.nextText}
+            </Text>
+          </Row>
+          <OccupancyBar slots={today.slots} capacity={amenity.capacity} />
         </Column>
+      ) : null}
+      {today || isArchived ? null : (
+        <TodayPlaceholder
+          isLoading={locatedAmenity.status === "loading" || occupancy.status === "loading"}
+        />
       )}
     </PressableCard>
   );
 });
 
 const styles = StyleSheet.create({
-  cover: { width: 96 },
+  cover: { width: 92 },
   archived: { opacity: 0.5 },
   line: { alignSelf: "stretch" },
-  // Reserves the summary's height while it loads.
-  today: { minHeight: 34 },
 });

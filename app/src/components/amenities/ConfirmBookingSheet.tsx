@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { getErrorReason } from "../../api/errors";
 import { useOperation } from "../../hooks/useOperation";
-import { formatDay, formatDayAndTime } from "../../i18n/formatters";
+import { formatDay, formatInstant } from "../../i18n/formatters";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { showDialog, showToast } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
@@ -45,7 +45,10 @@ export function ConfirmBookingSheet({
   // One id per sheet, so that a retry after a lost response cannot book twice.
   const [bookingId] = useState(randomUUID);
   const { timeZone, houseRules } = amenity;
-  const time = formatDayAndTime(slot.startsAt, timeZone);
+  const time = t("common:time.dayAtTime", {
+    day: formatInstant(slot.startsAt, "weekdayMonthDay", timeZone),
+    time: formatInstant(slot.startsAt, "time", timeZone),
+  });
 
   async function bookSlot() {
     try {

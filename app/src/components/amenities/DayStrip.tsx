@@ -12,7 +12,7 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 const DAY_COUNT = 15;
-const DAY_WIDTH = 54;
+const DAY_WIDTH = 50;
 /** The number of days that stay in view before the selected one. */
 const LEADING_DAY_COUNT = 2;
 

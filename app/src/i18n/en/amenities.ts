@@ -96,6 +96,8 @@ export const amenityStrings = {
     bookingCount_zero: "No bookings today",
     bookingCount_one: "{{count}} booking today",
     bookingCount_other: "{{count}} bookings today",
+    todayLoading: "Checking today's bookings…",
+    todayUnavailable: "Today's bookings aren't available right now",
     inUse: "In use now",
     next: "Next at {{time}}",
     closedNow: "Closed",
