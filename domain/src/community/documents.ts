@@ -100,6 +100,16 @@ export interface CommunityDocuments {
   broadcasts: Broadcast;
 }
 
+const RECENT_DURATION_MS = 48 * 3_600_000;
+
+/** True for two days after posting. */
+export function isAnnouncementRecent(
+  { createdAt }: Pick<Announcement, "createdAt">,
+  now: Date,
+): boolean {
+  return now.getTime() - createdAt.getTime() < RECENT_DURATION_MS;
+}
+
 /** Returns the property that `announcement` is addressed to, or null for the whole community. */
 export function getAudiencePropertyId({ audience, orgId }: Announcement): string | null {
   return audience === orgId ? null : audience;

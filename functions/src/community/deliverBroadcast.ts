@@ -1,5 +1,4 @@
 import type { Broadcast } from "@commonkeep/domain/community/documents";
-import * as logger from "firebase-functions/logger";
 import { getReference, readDocuments } from "../core/documents";
 import { runAction } from "../core/runAction";
 import type { ServerContext, Trigger } from "../core/types";
@@ -59,6 +58,5 @@ export const deliverBroadcast: Trigger = {
     while (broadcast && !broadcast.isComplete) {
       broadcast = await deliverNextPage(context, broadcast);
     }
-    logger.info("Broadcast delivered", { broadcastId, recipientCount: broadcast?.recipientCount });
   },
 };

@@ -5,7 +5,7 @@ import type { Property } from "@commonkeep/domain/organizations/documents";
 import { randomUUID } from "node:crypto";
 import { getReference } from "../core/documents";
 import type { Action } from "../core/runAction";
-import { notifyInspectionIssued } from "./inspectionNotifications";
+import { notifyInspectionDue, notifyInspectionIssued } from "./inspectionNotifications";
 import type { Unit } from "./readUnits";
 
 interface Round {
@@ -70,6 +70,9 @@ export function applyUnitChange(
       transaction.update(reference, { memberIds: occupantIds, roundNumber: round.roundNumber });
       const newMemberIds = occupantIds.filter((id) => !currentInspection.memberIds.includes(id));
       notifyInspectionIssued(action, currentInspection, newMemberIds);
+      const isCarriedOver = currentInspection.roundNumber < round.roundNumber;
+      if (isCarriedOver)
+        notifyInspectionDue(action, { ...currentInspection, memberIds: occupantIds }, null);
     }
   }
   if (change.shouldIssue) issueInspection(action, round, unit);

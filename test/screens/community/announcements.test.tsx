@@ -117,6 +117,18 @@ describe("a member's Home", () => {
     await expectNoText("Annex only");
   });
 
+  it("leads to an announcement whose link opens", async () => {
+    const community = await createCommunity(server);
+    await postAnnouncement(server, community, { body: "Minutes: https://example.com/minutes" });
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+    await renderApp(community.member);
+    await press(/^Water off Thursday/);
+
+    await press("https://example.com/minutes", "link");
+
+    expect(openUrl).toHaveBeenCalledWith("https://example.com/minutes");
+  });
+
   it("welcomes a new member and opens the request form", async () => {
     await renderApp((await createCommunity(server)).member);
     await expectText("Welcome to Maple Court");

@@ -176,6 +176,18 @@ describe("the next round", () => {
     expect(await listInspections(server, property)).toMatchObject([{ dueAt: "2027-03-15" }]);
   });
 
+  it("a tenant who is still overdue is reminded when the round starts", async () => {
+    const { server, community, member } = await setUpLandlord();
+    await createDueInspection(server, community);
+
+    server.setTime(SECOND_ROUND_TIME);
+    await startInspectionRounds.run(server);
+
+    expect((await server.listNotifications(member)).slice(1)).toMatchObject([
+      { title: "Your home inspection is overdue" },
+    ]);
+  });
+
   it("a new interval moves the next round", async () => {
     const { server, community, property } = await setUpLandlord();
     await updateSettings(server, community, true);

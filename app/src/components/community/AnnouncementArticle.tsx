@@ -6,6 +6,7 @@ import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { Column, Divider, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
+import { LinkedText } from "./LinkedText";
 
 export function AnnouncementArticle({ announcement }: { announcement: Announcement }) {
   const { t } = useTranslation("community");
@@ -36,7 +37,7 @@ export function AnnouncementArticle({ announcement }: { announcement: Announceme
         </Column>
       </Row>
       <Divider />
-      <Text selectable>{body}</Text>
+      <LinkedText text={body} />
     </Card>
   );
 }

@@ -1,12 +1,10 @@
-import type { Announcement } from "@commonkeep/domain/community/documents";
+import { isAnnouncementRecent, type Announcement } from "@commonkeep/domain/community/documents";
 import { useTranslation } from "react-i18next";
 import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../i18n/formatters";
 import { Chip } from "../ui/Chip";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-
-const NEW_DURATION_MS = 48 * 3_600_000;
 
 interface AnnouncementSummaryProps {
   announcement: Pick<Announcement, "title" | "body" | "pinned" | "propertyName" | "createdAt">;
@@ -19,7 +17,7 @@ export function AnnouncementSummary({ announcement, maxLineCount }: Announcement
   const { t } = useTranslation("community");
   const now = useNow();
   const { title, body, pinned, propertyName, createdAt } = announcement;
-  const isNew = !pinned && now.getTime() - createdAt.getTime() < NEW_DURATION_MS;
+  const isNew = !pinned && isAnnouncementRecent(announcement, now);
   const age = (
     <Text variant="caption" color="textSecondary">
       {formatAge(createdAt, now, true)}

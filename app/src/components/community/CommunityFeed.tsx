@@ -1,4 +1,8 @@
-import type { Announcement, CommunityEvent } from "@commonkeep/domain/community/documents";
+import {
+  isAnnouncementRecent,
+  type Announcement,
+  type CommunityEvent,
+} from "@commonkeep/domain/community/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,15 +31,16 @@ function renderFeedItem(item: FeedItem) {
   return "startsAt" in item ? <EventCard event={item} /> : <AnnouncementCard announcement={item} />;
 }
 
-/** Pinned announcements, the next few events, then the other announcements, which page. */
+/** Pinned and recent announcements, the next few events, then the older announcements, which page. */
 function mergeFeed(
   announcements: LiveQuery<Announcement>,
   events: LiveQuery<CommunityEvent>,
 ): LiveQuery<FeedItem> {
+  const isLeading = (item: Announcement) => item.pinned || isAnnouncementRecent(item, new Date());
   const items = [
-    ...announcements.data.filter(({ pinned }) => pinned),
+    ...announcements.data.filter(isLeading),
     ...events.data.slice(0, MAX_EVENT_COUNT_IN_ALL),
-    ...announcements.data.filter(({ pinned }) => !pinned),
+    ...announcements.data.filter((item) => !isLeading(item)),
   ];
   return { ...announcements, ...combineResults([announcements, events], items) };
 }

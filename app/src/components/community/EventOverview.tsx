@@ -12,6 +12,7 @@ import { ListGroup, ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { formatEventHours } from "./eventFormatters";
+import { LinkedText } from "./LinkedText";
 import { PlanChangeNotice } from "./PlanChangeNotice";
 
 function HeroDetail({ icon, text, isOpen }: { icon: IconName; text: string; isOpen: boolean }) {
@@ -79,14 +80,14 @@ export function EventOverview({ event, isOpen }: EventOverviewProps) {
           <Text role="heading" variant="subheading">
             {t("event.about")}
           </Text>
-          <Text selectable>{description}</Text>
+          <LinkedText text={description} />
         </Card>
       ) : null}
       <ListGroup>
         <ListRow
           icon="people"
           tone="primary"
-          title={t("event.guests")}
+          title={t(isOpen ? "event.guests" : "event.pastGuests")}
           subtitle={joinDetails(
             t("event.going", { count: yesCount }),
             t("event.notGoing", { count: noCount }),

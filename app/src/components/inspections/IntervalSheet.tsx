@@ -11,7 +11,7 @@ import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { FormTextField } from "../ui/TextField";
 
-const PRESET_DAY_COUNTS = [30, 90, 180, 365];
+const PRESET_DAY_COUNTS = [90, 180, 365];
 
 /** Sets a property's interval, and turns its inspections on if they are off. */
 export function IntervalSheet({ property, onClose }: { property: Property; onClose(): void }) {

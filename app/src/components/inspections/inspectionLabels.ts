@@ -8,8 +8,9 @@ const t = i18n.getFixedT(null, "inspections");
 
 /** "Due Jan 24" or "Was due Jan 8". */
 export function formatDueDate(inspection: Inspection, now: Date): string {
+  const isThisYear = inspection.dueAt.startsWith(String(now.getFullYear()));
   return t(isInspectionOverdue(inspection, now) ? "status.wasDueOn" : "status.dueOn", {
-    date: formatDate(inspection.dueAt, "monthDay"),
+    date: formatDate(inspection.dueAt, isThisYear ? "monthDay" : "full"),
   });
 }
 
