@@ -33,19 +33,19 @@ function anonymizeRequest(request: MaintenanceRequest, deletion: AccountDeletion
 
 async function eraseNameInRequests(context: ServerContext, deletion: AccountDeletion) {
   const { firestore } = context;
-  const rewrite = (request: MaintenanceRequest) => anonymizeRequest(request, deletion);
+  const replaceName = (request: MaintenanceRequest) => anonymizeRequest(request, deletion);
   const requests = getCollection(firestore, "requests");
   const queries = [
     requests.where("reporterId", "==", deletion.id),
     requests.where("residentId", "==", deletion.id),
     ...deletion.managedOrgIds.map((orgId) => requests.where("orgId", "==", orgId)),
   ];
-  for (const query of queries) await rewriteDocuments(context, query, rewrite);
+  for (const query of queries) await rewriteDocuments(context, query, replaceName);
 
   const providedJobs = getCollection(firestore, "jobs").where("providerId", "==", deletion.id);
   for await (const jobs of readPages(providedJobs)) {
     for (const { requestId } of jobs) {
-      await rewriteDocument(context, getReference(firestore, "requests", requestId), rewrite);
+      await rewriteDocument(context, getReference(firestore, "requests", requestId), replaceName);
     }
   }
 }
@@ -56,17 +56,17 @@ async function eraseNameInOrganization(
   orgId: string,
 ) {
   const { firestore } = context;
-  const rewrite = <Data>(data: Data) => anonymizeNames(data, deletion);
-  await rewriteDocument(context, getReference(firestore, "organizations", orgId), rewrite);
+  const replaceName = <Data>(data: Data) => anonymizeNames(data, deletion);
+  await rewriteDocument(context, getReference(firestore, "organizations", orgId), replaceName);
   for (const collectionId of RECORDS_BY_ORGANIZATION) {
     const query = getCollection(firestore, collectionId).where("orgId", "==", orgId);
-    await rewriteDocuments(context, query, rewrite);
+    await rewriteDocuments(context, query, replaceName);
   }
   for (const [parentCollectionId, collectionId] of NESTED_RECORDS) {
     const parents = getCollection(firestore, parentCollectionId).where("orgId", "==", orgId);
     for await (const snapshots of readSnapshotPages(parents)) {
       await Promise.all(
-        snapshots.map(({ ref }) => rewriteDocuments(context, getCollection(ref, collectionId), rewrite)),
+        snapshots.map(({ ref }) => rewriteDocuments(context, getCollection(ref, collectionId), replaceName)),
       );
     }
   }

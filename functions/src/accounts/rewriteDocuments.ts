@@ -20,32 +20,32 @@ export async function deleteDocuments<Data>(query: Query<Data>): Promise<void> {
   }
 }
 
-/** Stores the fields that `rewrite` changes, in a transaction. A field that becomes undefined is deleted. */
+/** Stores the fields that `rewriteData` changes, in a transaction. A field that becomes undefined is deleted. */
 export function rewriteDocument<Data extends object>(
   context: ServerContext,
   reference: DocumentReference<Data>,
-  rewrite: (data: Data) => Data,
+  rewriteData: (data: Data) => Data,
 ): Promise<void> {
   return runAction(context, async ({ transaction }) => {
     const data = (await transaction.get(reference)).data();
     if (!data) return;
-    const changes = Object.entries(rewrite(data))
+    const changes = Object.entries(rewriteData(data))
       .filter(([field, value]) => !isDeepStrictEqual(value, data[field as keyof Data]))
       .map(([field, value]) => [field, value === undefined ? FieldValue.delete() : value]);
     if (changes.length > 0) transaction.update(reference, Object.fromEntries(changes));
   });
 }
 
-/** Applies `rewriteDocument` to each result of `query` that `rewrite` would change. */
+/** Applies `rewriteDocument` to each result of `query` that `rewriteData` would change. */
 export async function rewriteDocuments<Data extends object>(
   context: ServerContext,
   query: Query<Data>,
-  rewrite: (data: Data) => Data,
+  rewriteData: (data: Data) => Data,
 ): Promise<void> {
   for await (const snapshots of readSnapshotPages(query)) {
     const affectedSnapshots = snapshots.filter(
-      (snapshot) => !isDeepStrictEqual(rewrite(snapshot.data()), snapshot.data()),
+      (snapshot) => !isDeepStrictEqual(rewriteData(snapshot.data()), snapshot.data()),
     );
-    await Promise.all(affectedSnapshots.map(({ ref }) => rewriteDocument(context, ref, rewrite)));
+    await Promise.all(affectedSnapshots.map(({ ref }) => rewriteDocument(context, ref, rewriteData)));
   }
 }

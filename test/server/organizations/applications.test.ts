@@ -43,9 +43,9 @@ describe("submitApplication", () => {
   it("creates one application for simultaneous taps", async () => {
     const server = createTestServer();
     const applicant = await createUser(server, "manager");
-    const submit = () => server.call(applicant, "submitApplication", APPLICATION);
+    const submitApplication = () => server.call(applicant, "submitApplication", APPLICATION);
 
-    const [first, second] = await Promise.all([submit(), submit()]);
+    const [first, second] = await Promise.all([submitApplication(), submitApplication()]);
 
     expect(second).toEqual(first);
     expect(await listIds(server, "organizations")).toEqual([first.orgId]);

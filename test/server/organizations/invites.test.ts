@@ -16,7 +16,7 @@ async function createFixture() {
     orgId,
     newcomer: await createUser(server, "member", { displayName: "Sam Okafor" }),
     createCode: (role: "member" | "manager") => createInviteCode(server, community, role),
-    join: (user: Caller, code: string, unit?: string) =>
+    joinWithCode: (user: Caller, code: string, unit?: string) =>
       server.call(user, "joinOrganization", { code, unit }),
     readMembership: (user: Caller) => server.read("memberships", `${orgId}_${user.id}`),
   };
@@ -66,10 +66,10 @@ describe("a resident's code", () => {
   });
 
   it("admits a newcomer who pastes it with spaces, a dash and in lower case", async () => {
-    const { property, newcomer, createCode, join, readMembership } = await createFixture();
+    const { property, newcomer, createCode, joinWithCode, readMembership } = await createFixture();
     const code = (await createCode("member")).toLowerCase();
 
-    await join(newcomer, ` ${code.slice(0, 5)}-${code.slice(5)} `, "Apt 12-A");
+    await joinWithCode(newcomer, ` ${code.slice(0, 5)}-${code.slice(5)} `, "Apt 12-A");
 
     expect(await readMembership(newcomer)).toMatchObject({
       role: "member",
@@ -80,17 +80,17 @@ describe("a resident's code", () => {
   });
 
   it.each([undefined, " ", "#"])("refuses the unit %j", async (unit) => {
-    const { newcomer, createCode, join } = await createFixture();
+    const { newcomer, createCode, joinWithCode } = await createFixture();
 
-    await expectRefusal(join(newcomer, await createCode("member"), unit), "invalid_input");
+    await expectRefusal(joinWithCode(newcomer, await createCode("member"), unit), "invalid_input");
   });
 
   it("tells the managers once when someone joins an occupied unit", async () => {
-    const { server, manager, newcomer, createCode, join } = await createFixture();
+    const { server, manager, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("member");
 
-    await join(newcomer, code, "apt 4b");
-    await join(newcomer, code, "apt 4b");
+    await joinWithCode(newcomer, code, "apt 4b");
+    await joinWithCode(newcomer, code, "apt 4b");
 
     expect(await server.listNotifications(manager)).toMatchObject([
       { title: "Sam Okafor joined an occupied unit" },
@@ -98,71 +98,71 @@ describe("a resident's code", () => {
   });
 
   it("tells nobody about a vacant unit", async () => {
-    const { server, manager, newcomer, createCode, join } = await createFixture();
+    const { server, manager, newcomer, createCode, joinWithCode } = await createFixture();
 
-    await join(newcomer, await createCode("member"), "9Z");
+    await joinWithCode(newcomer, await createCode("member"), "9Z");
 
     expect(await server.listNotifications(manager)).toEqual([]);
   });
 
   it("does not let a member move themselves to another unit", async () => {
-    const { member, createCode, join, readMembership } = await createFixture();
+    const { member, createCode, joinWithCode, readMembership } = await createFixture();
 
-    await join(member, await createCode("member"), "9Z");
+    await joinWithCode(member, await createCode("member"), "9Z");
 
     expect((await readMembership(member)).unit).toBe("4B");
   });
 
   it("gives a manager a unit and does not lower their role", async () => {
-    const { manager, createCode, join, readMembership } = await createFixture();
+    const { manager, createCode, joinWithCode, readMembership } = await createFixture();
 
-    await join(manager, await createCode("member"), "9C");
+    await joinWithCode(manager, await createCode("member"), "9C");
 
     expect(await readMembership(manager)).toMatchObject({ role: "manager", unit: "9C" });
   });
 
   it("admits nobody once it is revoked", async () => {
-    const { server, manager, newcomer, createCode, join } = await createFixture();
+    const { server, manager, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("member");
 
     await server.call(manager, "revokeInviteCode", { code });
 
-    await expectRefusal(join(newcomer, code, "1A"), "invalid_invite_code");
+    await expectRefusal(joinWithCode(newcomer, code, "1A"), "invalid_invite_code");
   });
 
   it("does not readmit someone who was removed after it was created", async () => {
-    const { server, orgId, manager, member, createCode, join } = await createFixture();
+    const { server, orgId, manager, member, createCode, joinWithCode } = await createFixture();
     const code = await createCode("member");
 
     await server.call(manager, "removeMembership", { orgId, userId: member.id });
 
-    await expectRefusal(join(member, code, "4B"), "invalid_invite_code");
+    await expectRefusal(joinWithCode(member, code, "4B"), "invalid_invite_code");
   });
 
   it("readmits someone who was removed before it was created", async () => {
-    const { server, orgId, manager, member, createCode, join } = await createFixture();
+    const { server, orgId, manager, member, createCode, joinWithCode } = await createFixture();
     await server.call(manager, "removeMembership", { orgId, userId: member.id });
     server.setTime(Date.now() + DAY_MS);
 
-    expect(await join(member, await createCode("member"), "4B")).toEqual({ orgId });
+    expect(await joinWithCode(member, await createCode("member"), "4B")).toEqual({ orgId });
   });
 });
 
 describe("a manager's code", () => {
   it("promotes a member, who keeps their unit", async () => {
-    const { server, orgId, manager, member, createCode, join, readMembership } = await createFixture();
+    const { server, orgId, manager, member, createCode, joinWithCode, readMembership } = await createFixture();
 
-    await join(member, await createCode("manager"));
+    await joinWithCode(member, await createCode("manager"));
 
     expect(await readMembership(member)).toMatchObject({ role: "manager", unit: "4B" });
     expect((await server.read("organizations", orgId)).managerIds).toEqual([manager.id, member.id]);
   });
 
   it("admits one of two people who use it at the same moment", async () => {
-    const { member, newcomer, createCode, join } = await createFixture();
+    const { member, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
 
-    const results = await Promise.allSettled([join(member, code), join(newcomer, code)]);
+    const results = await Promise.allSettled([joinWithCode(member, code), joinWithCode(newcomer, code)]);
 
     expect(results.filter(({ status }) => status === "rejected")).toMatchObject([
       { reason: { details: { reason: "invalid_invite_code" } } },
@@ -170,39 +170,39 @@ describe("a manager's code", () => {
   });
 
   it("can be repeated by the person who used it", async () => {
-    const { orgId, newcomer, createCode, join } = await createFixture();
+    const { orgId, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
-    await join(newcomer, code);
+    await joinWithCode(newcomer, code);
 
-    expect(await join(newcomer, code)).toEqual({ orgId });
+    expect(await joinWithCode(newcomer, code)).toEqual({ orgId });
   });
 
   it("expires after 7 days", async () => {
-    const { server, newcomer, createCode, join } = await createFixture();
+    const { server, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
 
     server.setTime(Date.now() + 8 * DAY_MS);
 
-    await expectRefusal(join(newcomer, code), "invalid_invite_code");
+    await expectRefusal(joinWithCode(newcomer, code), "invalid_invite_code");
   });
 
   it("ends with the membership of the manager who created it", async () => {
-    const { server, orgId, manager, newcomer, createCode, join } = await createFixture();
+    const { server, orgId, manager, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
 
     await server.call(await addManager(server, orgId), "removeMembership", { orgId, userId: manager.id });
 
-    await expectRefusal(join(newcomer, code), "invalid_invite_code");
+    await expectRefusal(joinWithCode(newcomer, code), "invalid_invite_code");
   });
 });
 
 it("after 20 wrong codes in an hour, even a right one is refused", async () => {
-  const { server, newcomer, createCode, join } = await createFixture();
+  const { server, newcomer, createCode, joinWithCode } = await createFixture();
   server.setTime(Date.now());
   const code = await createCode("member");
   for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++) {
-    await expectRefusal(join(newcomer, `WRONG${attemptIndex}`, "1A"), "invalid_invite_code");
+    await expectRefusal(joinWithCode(newcomer, `WRONG${attemptIndex}`, "1A"), "invalid_invite_code");
   }
 
-  await expectRefusal(join(newcomer, code, "1A"), "rate_limited");
+  await expectRefusal(joinWithCode(newcomer, code, "1A"), "rate_limited");
 });

@@ -16,7 +16,7 @@ async function createFixture(organizationFields = {}) {
     server,
     orgId,
     saveProperty: (fields: object) => server.call(manager, "saveProperty", { ...propertyInput, ...fields }),
-    remove: (caller: Caller, user: Caller) => server.call(caller, "removeMembership", { orgId, userId: user.id }),
+    removeMembership: (caller: Caller, user: Caller) => server.call(caller, "removeMembership", { orgId, userId: user.id }),
     readMembership: (user: Caller) => server.read("memberships", `${orgId}_${user.id}`),
   };
 }
@@ -117,9 +117,9 @@ describe("updateMembershipUnit", () => {
 
 describe("removeMembership", () => {
   it("deletes the membership and records the removal for the person to see", async () => {
-    const { server, orgId, manager, member, remove, readMembership } = await createFixture();
+    const { server, orgId, manager, member, removeMembership, readMembership } = await createFixture();
 
-    await remove(manager, member);
+    await removeMembership(manager, member);
 
     expect(await readMembership(member)).toBeUndefined();
     expect((await server.read("users", member.id)).removals[orgId]).toMatchObject({
@@ -129,19 +129,19 @@ describe("removeMembership", () => {
   });
 
   it("lets a member leave, and repeat the call", async () => {
-    const { member, remove, readMembership } = await createFixture();
+    const { member, removeMembership, readMembership } = await createFixture();
 
-    await remove(member, member);
-    await remove(member, member);
+    await removeMembership(member, member);
+    await removeMembership(member, member);
 
     expect(await readMembership(member)).toBeUndefined();
   });
 
   it("ends a removed applicant's access to the organization", async () => {
-    const { server, orgId, manager, remove } = await createFixture();
+    const { server, orgId, manager, removeMembership } = await createFixture();
     const successor = await addManager(server, orgId);
 
-    await remove(successor, manager);
+    await removeMembership(successor, manager);
 
     expect(await server.read("organizations", orgId)).toMatchObject({
       applicantId: null,
@@ -150,29 +150,29 @@ describe("removeMembership", () => {
   });
 
   it("clears the removed manager as a maintenance contact in this organization only", async () => {
-    const { server, orgId, manager, remove } = await createFixture();
+    const { server, orgId, manager, removeMembership } = await createFixture();
     const contact = await addManager(server, orgId);
     const fields = { maintenanceContactId: contact.id };
     const ownProperty = await createProperty(server, orgId, fields);
     const otherProperty = await createProperty(server, "other", fields);
 
-    await remove(manager, contact);
+    await removeMembership(manager, contact);
 
     expect((await server.read("properties", ownProperty.id)).maintenanceContactId).toBeNull();
     expect(await server.read("properties", otherProperty.id)).toMatchObject(fields);
   });
 
   it("refuses to remove the last manager", async () => {
-    const { manager, remove } = await createFixture();
+    const { manager, removeMembership } = await createFixture();
 
-    await expectRefusal(remove(manager, manager), "last_manager");
+    await expectRefusal(removeMembership(manager, manager), "last_manager");
   });
 
   it("keeps one manager when two remove each other at the same moment", async () => {
-    const { server, orgId, manager, remove } = await createFixture();
+    const { server, orgId, manager, removeMembership } = await createFixture();
     const other = await addManager(server, orgId);
 
-    await Promise.allSettled([remove(manager, other), remove(other, manager)]);
+    await Promise.allSettled([removeMembership(manager, other), removeMembership(other, manager)]);
 
     expect((await server.read("organizations", orgId)).managerIds).toHaveLength(1);
   });

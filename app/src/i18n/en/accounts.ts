@@ -104,7 +104,7 @@ export const accountErrors = {
   "auth/invalid-credential": wrongCredentials,
   "auth/user-not-found": wrongCredentials,
   "auth/wrong-password": wrongCredentials,
-  "auth/invalid-email": "Enter an email address, such as name@example.com.",
+  "auth/invalid-email": "Check the email address. It needs an @ and no spaces.",
   "auth/email-already-in-use": "This email already has an account. Go back and sign in.",
   "auth/weak-password": "Choose a longer password.",
   "auth/password-does-not-meet-requirements": "Choose a stronger password.",
