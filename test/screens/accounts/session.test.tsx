@@ -169,9 +169,13 @@ describe("sign-up", () => {
 describe("account", () => {
   it("a second account on the same phone sees nothing of the first", async () => {
     const community = await createCommunity(server);
-    const neighbor = await addMember(server, community.property, { unit: "7A", displayName: "Tom Becker" });
+    const neighbor = await addMember(server, community.property, {
+      unit: "7A",
+      displayName: "Tom Becker",
+    });
     await createAuthAccount(server, neighbor);
     await createRequest(server, community, { title: "Bedroom window is stuck" });
+    await createRequest(server, { ...community, member: neighbor }, { title: "Oven is cold" });
     await renderApp(community.member);
     await openTab("Requests");
     await expectText("Bedroom window is stuck");
@@ -182,6 +186,7 @@ describe("account", () => {
     await signIn(neighbor.email);
 
     await openTab("Requests");
+    await expectText("Oven is cold");
     await expectNoText(/Bedroom window is stuck|Maya/);
     await waitFor(async () => expect(await listStorageKeys(community.member)).toEqual([]));
   });

@@ -21,7 +21,7 @@ export const accountStrings = {
     submit: "Create account",
     invitedTitle: "You're invited",
     invitedMessage:
-      "Create an account and we'll fill in your invite code. If you have one already, go back and sign in.",
+      "Sign up and we'll fill in your invite code. Already have an account? Go back and sign in.",
   },
   reset: {
     title: "Reset your password",
@@ -78,12 +78,15 @@ export const accountStrings = {
     removed: {
       community:
         "Your sign-in, name and contact details, messages, RSVPs, entry notes and request photos. Upcoming bookings are canceled.",
-      provider: "Your sign-in, name and contact details, business profile and messages. Open offers are declined.",
+      provider:
+        "Your sign-in, name and contact details, business profile and messages. Open offers are declined.",
     },
     keptTitle: "What organizations keep",
     kept: {
-      community: "The record of repairs and inspections, without your name, and invoices as they were approved and paid.",
-      provider: "Your finished jobs, under your business name, and your invoices as you issued them.",
+      community:
+        "The record of repairs and inspections, without your name, and invoices as they were approved and paid.",
+      provider:
+        "Your finished jobs, under your business name, and your invoices as you issued them.",
     },
     passwordHint: "Enter your password to confirm that it's you.",
     wrongPassword: "That password isn't right.",
