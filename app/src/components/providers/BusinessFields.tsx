@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ProviderForm } from "../../hooks/providers/useProviderForm";
 import { ChoiceChips } from "../ui/ChoiceChips";
+import { FieldFrame } from "../ui/FieldFrame";
 import { FormTextField } from "../ui/TextField";
 
 export function BusinessFields({ form: { control, clearErrors } }: { form: ProviderForm }) {
@@ -27,12 +28,16 @@ export function BusinessFields({ form: { control, clearErrors } }: { form: Provi
         textContentType="organizationName"
         returnKeyType="done"
       />
-      <ChoiceChips
+      {/* The error stands above the chips, which run past the end of a small screen. */}
+      <FieldFrame
         label={t("fields.trades")}
+        hint={t("fields.tradesHint")}
+        error={fieldState.error?.message}
+      />
+      <ChoiceChips
         options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`) }))}
         selection={trades.value}
         onSelect={toggleTrade}
-        error={fieldState.error?.message}
       />
     </>
   );

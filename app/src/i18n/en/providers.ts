@@ -32,6 +32,7 @@ export const providerStrings = {
     businessName: "Business name",
     businessNameHint: "Your own name is fine if you work alone.",
     trades: "Trades",
+    tradesHint: "Choose all that you do.",
     address: "Base address",
     radius: "Radius in km",
     radiusOption: "{{value}} km",
@@ -52,8 +53,8 @@ export const providerStrings = {
     radius: "Within {{distance}} of {{address}}",
     insuredThrough: "Insured through {{date}}",
     insuranceEnded: "Insurance ended {{date}}",
-    organizations: "Communities you work with",
-    organizationsSubtitle: "Enter a manager's code",
+    organizations: "Clients",
+    organizationsSubtitle: "Communities you work with, and their codes",
   },
   readiness: {
     readyTitle: "You're open for offers",

@@ -55,7 +55,7 @@ const HYPOTHETICAL = matchAny(
 );
 
 const DISTANT_PAST = matchAny(
-  "last (year|month|week|winter|spring|summer|fall)|(weeks?|months?|years?|a while|long) (ago|back)",
+  "last (year|month|week|winter|spring|summer|fall)|(weeks?|months?|years?|winters?|summers?|a while|long) (ago|back)",
   "(in|last) (january|february|march|april|may|june|july|august|september|october|november|december|(19|20)\\d\\d)",
   "used to(?! be)|in the past|previously|before (i|we) moved|(old|previous|past|prior) (flood*|fire|gas leak|sewage|collapse)",
 );
@@ -81,7 +81,10 @@ const ENDED_PATTERN = compilePattern(matchAny(DISTANT_PAST, RESOLVED));
 const ONGOING_PATTERN = compilePattern(
   "since|started|now|today|tonight|just|is (\\w+ing|on fire)|smells?(?<!the \\w+ smell)",
 );
-const SUBJECT_PATTERN = compilePattern("elevator|co|monoxide|detector|alarm|outlet|breaker|pipe|ceiling|toilet", "g");
+const SUBJECT_PATTERN = compilePattern(
+  "elevator|co|monoxide|detector|alarm|outlet|breaker|pipe|ceiling|toilet",
+  "g",
+);
 const CLAUSE_PATTERN = /\w+( (?!(but|and|because) )\w+)*/g;
 
 /** A clause about an ended event keeps its subjects, to which a later "it" may refer. */
