@@ -3,16 +3,30 @@ import { hasJobReached, isJobTerminated } from "@commonkeep/domain/jobs/jobState
 import type { JobContact } from "@commonkeep/domain/jobs/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 import { useOperationResult } from "../../hooks/dispatch/useOperationResult";
 import { joinDetails } from "../../i18n/formatters";
 import { callPhoneNumber } from "../../services/callPhoneNumber";
+import { useIsOffline } from "../../stores/sessionStore";
+import { useTheme } from "../../theme/useTheme";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { ListGroup, ListRow } from "../ui/ListRow";
 
-function ContactRow({ name, detail, phone }: { name: string; detail: string; phone?: string }) {
-  const { t } = useTranslation("jobs");
+interface ContactRowProps {
+  name: string;
+  detail: string;
+  phone?: string;
+  isPhoneLoading?: boolean;
+}
+
+function ContactRow({ name, detail, phone, isPhoneLoading }: ContactRowProps) {
+  const { t } = useTranslation(["jobs", "common"]);
+  const { colors } = useTheme();
+  const spinner = isPhoneLoading ? (
+    <ActivityIndicator aria-label={t("common:states.loading")} color={colors.textSecondary} />
+  ) : null;
   return (
     <ListRow
       leading={<Avatar name={name} size={40} />}
@@ -25,7 +39,9 @@ function ContactRow({ name, detail, phone }: { name: string; detail: string; pho
             icon="call-outline"
             onPress={() => callPhoneNumber(phone)}
           />
-        ) : null
+        ) : (
+          spinner
+        )
       }
     />
   );
@@ -42,6 +58,7 @@ interface JobContactsProps {
 export function JobContacts({ job, side, children }: JobContactsProps) {
   const { t } = useTranslation(["jobs", "common"]);
   const isCallable = !isJobTerminated(job) && job.status !== "paid";
+  const isOffline = useIsOffline();
   const isConfirmed = hasJobReached(job, "confirmed");
   const result = useOperationResult(
     "getJobContacts",
@@ -66,6 +83,7 @@ export function JobContacts({ job, side, children }: JobContactsProps) {
           missingPhone,
         )}
         phone={counterpart?.phone}
+        isPhoneLoading={isCallable && !isOffline && result.status === "loading"}
       />
       {resident ? (
         <ContactRow

@@ -33,7 +33,7 @@ function VisitNotice({ job, timeZone }: { job: JobSummary; timeZone: string | un
   if (hasJobReached(job, "completed")) {
     return (
       <Text variant="label" color="textSecondary">
-        {joinDetails(t("summary.finished"), time)}
+        {joinDetails(t("summary.visited"), time)}
       </Text>
     );
   }

@@ -28,7 +28,7 @@ export const jobStrings = {
       chip: "Completed",
       headline: "Work completed",
       provider: "Next: the manager confirms, then you send the invoice",
-      manager: "Next: check the work and confirm it",
+      manager: "Next: confirm the work, or ask for another visit",
     },
     no_access: {
       chip: "No access",
@@ -248,7 +248,7 @@ export const jobStrings = {
     revisit: "Coming back for another visit",
     revisitAt: "Coming back: {{time}}",
     inProgress: "Working on it now",
-    finished: "Work finished",
+    visited: "Visited",
     capRequested: "Asks for a higher limit",
     viewJob: "View job",
   },
