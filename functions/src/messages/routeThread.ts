@@ -1,3 +1,4 @@
+import { DELETED_ACCOUNT_NAME } from "@commonkeep/domain/accounts/anonymizeNames";
 import { getProviderRelationId } from "@commonkeep/domain/dispatch/documents";
 import type { Thread } from "@commonkeep/domain/messages/documents";
 import { chooseContactId, isJobChatEnded } from "@commonkeep/domain/messages/threadRouting";
@@ -7,8 +8,6 @@ import type { Action } from "../core/runAction";
 import { appendEvent } from "./appendEvent";
 import { buildThread } from "./buildThread";
 import { getReadMarkerReference } from "./references";
-
-const DELETED_ACCOUNT_NAME = "Deleted account";
 
 interface RoutingInput {
   thread: Thread;

@@ -36,3 +36,7 @@ export function expectMessagesBadge(count: number) {
   const name = count > 0 ? `Messages, ${count} new` : "Messages";
   return waitFor(() => expect(screen.getByRole("tab", { name })).toBeOnTheScreen());
 }
+
+export async function listTexts(threadId: string) {
+  return (await listMessages(threadId)).map(({ text }) => text);
+}

@@ -172,6 +172,7 @@ describe("push permission", () => {
     await expectText("Notifications are off");
     await press("Open Settings");
     await openTab("Home");
+    await expectText("Welcome to Maple Court");
     await createMessage(server, threadId, manager);
 
     await expectMessagesBadge(1);
