@@ -14,7 +14,7 @@ const APPLIANCE = { category: "appliance", urgency: "low", suggestedTrade: "appl
 
 async function createClassifier() {
   const { server, community } = await createTestCommunity();
-  async function classify(requestId: string, overrides = {}) {
+  async function classifyRequest(requestId: string, overrides = {}) {
     await server.call(community.manager, "classifyRequest", {
       requestId,
       ...APPLIANCE,
@@ -22,14 +22,14 @@ async function createClassifier() {
     });
     return server.read("requests", requestId);
   }
-  return { server, community, classify };
+  return { server, community, classifyRequest };
 }
 
 it("a manager classifies a request that has no diagnosis", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createUndiagnosedRequest(server, community);
 
-  expect(await classify(id)).toMatchObject({
+  expect(await classifyRequest(id)).toMatchObject({
     status: "diagnosed",
     urgency: "low",
     diagnosisStatus: "ready",
@@ -38,20 +38,20 @@ it("a manager classifies a request that has no diagnosis", async () => {
 });
 
 it("the model's answer survives two corrections", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const request = await createRequest(server, community);
-  await classify(request.id);
+  await classifyRequest(request.id);
 
-  const { originalDiagnosis } = await classify(request.id, { urgency: "normal" });
+  const { originalDiagnosis } = await classifyRequest(request.id, { urgency: "normal" });
 
   expect(originalDiagnosis).toEqual(request.diagnosis);
 });
 
 it("a correction records who changed what", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createRequest(server, community);
 
-  expect((await classify(id)).diagnosisEdits).toMatchObject([
+  expect((await classifyRequest(id)).diagnosisEdits).toMatchObject([
     {
       actorName: "Dana Whitfield",
       before: { category: "plumbing", urgency: "high" },
@@ -66,53 +66,56 @@ it.each([
 ])(
   "classifying a plumbing diagnosis as %s leaves the likely cause %j",
   async (category, expectedCause) => {
-    const { server, community, classify } = await createClassifier();
+    const { server, community, classifyRequest } = await createClassifier();
     const { id } = await createRequest(server, community);
 
-    expect((await classify(id, { category })).diagnosis.likelyCause).toBe(expectedCause);
+    expect((await classifyRequest(id, { category })).diagnosis.likelyCause).toBe(expectedCause);
   },
 );
 
 it("a repeated classification changes nothing", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createRequest(server, community);
-  const firstResult = await classify(id);
+  const firstResult = await classifyRequest(id);
 
-  expect(await classify(id)).toEqual(firstResult);
+  expect(await classifyRequest(id)).toEqual(firstResult);
 });
 
 it("a manager lowers the urgency of a detected hazard", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await submitRequest(server, community, { description: GAS_REPORT });
 
-  expect((await classify(id)).urgency).toBe("low");
+  expect((await classifyRequest(id)).urgency).toBe("low");
 });
 
 it("a manager's emergency notifies the managers once, even if lowered and raised again", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createRequest(server, community);
-  await classify(id, { urgency: "emergency" });
+  await classifyRequest(id, { urgency: "emergency" });
   const notifications = await listEmergencyNotifications(server, community.manager);
 
-  await classify(id);
-  await classify(id, { urgency: "emergency" });
+  await classifyRequest(id);
+  await classifyRequest(id, { urgency: "emergency" });
 
   expect(notifications).toHaveLength(1);
   expect(await listEmergencyNotifications(server, community.manager)).toEqual(notifications);
 });
 
 it("an approved request stays approved when it is reclassified", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createRequest(server, community, { status: "approved" });
 
-  expect(await classify(id)).toMatchObject({ status: "approved", pendingAction: "dispatch" });
+  expect(await classifyRequest(id)).toMatchObject({
+    status: "approved",
+    pendingAction: "dispatch",
+  });
 });
 
 it("classifying a request whose trigger never ran completes its intake and keeps the manager's urgency", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await storeSubmission(server, community, { description: GAS_REPORT });
 
-  expect(await classify(id)).toMatchObject({
+  expect(await classifyRequest(id)).toMatchObject({
     requestNumber: 1001,
     hazards: ["gas_leak"],
     urgency: "low",
@@ -122,16 +125,16 @@ it("classifying a request whose trigger never ran completes its intake and keeps
 it.each(["dispatched", "rejected", "closed"] as const)(
   "a %s request cannot be classified",
   async (status) => {
-    const { server, community, classify } = await createClassifier();
+    const { server, community, classifyRequest } = await createClassifier();
     const { id } = await createRequest(server, community, { status });
 
-    await expectRefusal(classify(id), "invalid_status");
+    await expectRefusal(classifyRequest(id), "invalid_status");
   },
 );
 
 it("an unknown category is refused", async () => {
-  const { server, community, classify } = await createClassifier();
+  const { server, community, classifyRequest } = await createClassifier();
   const { id } = await createRequest(server, community);
 
-  await expectRefusal(classify(id, { category: "magic" }), "invalid_input");
+  await expectRefusal(classifyRequest(id, { category: "magic" }), "invalid_input");
 });

@@ -16,7 +16,7 @@ async function readCsv(content: string) {
 }
 
 it.each(["Missed hazards", "False alarms"])(
-  "%s stay below 1%% of the tuning cases",
+  "%s stay below 1 percent of the tuning cases",
   async (rateName) => {
     const cases = await readCases(resolveFromRoot("bench/diagnosis/cases/hazardsTuning.csv"));
 

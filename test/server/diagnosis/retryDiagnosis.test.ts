@@ -11,16 +11,16 @@ const FAILING_DESCRIPTION = `The sink drips. ${MODEL_MARKERS.error}`;
 
 async function createRetrier() {
   const { server, community } = await createTestCommunity();
-  const retry = (requestId: string) =>
+  const retryDiagnosis = (requestId: string) =>
     server.call(community.manager, "retryDiagnosis", { requestId });
-  return { server, community, retry };
+  return { server, community, retryDiagnosis };
 }
 
 it("a manager's retry diagnoses the request", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await createUndiagnosedRequest(server, community);
 
-  expect(await retry(id)).toEqual({ diagnosisStatus: "ready" });
+  expect(await retryDiagnosis(id)).toEqual({ diagnosisStatus: "ready" });
   expect(await server.read("requests", id)).toMatchObject({
     status: "diagnosed",
     diagnosis: { source: "ai" },
@@ -28,29 +28,29 @@ it("a manager's retry diagnoses the request", async () => {
 });
 
 it("a retry that fails leaves the request submitted", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await createUndiagnosedRequest(server, community, {
     description: FAILING_DESCRIPTION,
   });
 
-  expect(await retry(id)).toEqual({ diagnosisStatus: "unavailable" });
+  expect(await retryDiagnosis(id)).toEqual({ diagnosisStatus: "unavailable" });
   expect((await server.read("requests", id)).status).toBe("submitted");
 });
 
 it("a retry of a diagnosed request calls no model", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await createRequest(server, community);
   const diagnose = stubModelAnswer(server);
 
-  expect(await retry(id)).toEqual({ diagnosisStatus: "ready" });
+  expect(await retryDiagnosis(id)).toEqual({ diagnosisStatus: "ready" });
   expect(diagnose).not.toHaveBeenCalled();
 });
 
 it("a retry of a request whose trigger never ran also finds its hazards and numbers it", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await storeSubmission(server, community, { description: GAS_REPORT });
 
-  await retry(id);
+  await retryDiagnosis(id);
 
   expect(await server.read("requests", id)).toMatchObject({
     urgency: "emergency",
@@ -59,27 +59,28 @@ it("a retry of a request whose trigger never ran also finds its hazards and numb
 });
 
 it("a retry of a rejected request is refused", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await createUndiagnosedRequest(server, community, { status: "rejected" });
 
-  await expectRefusal(retry(id), "invalid_status");
+  await expectRefusal(retryDiagnosis(id), "invalid_status");
 });
 
 it("a retry is refused while no model is configured", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   const { id } = await createUndiagnosedRequest(server, community);
   server.services.diagnosisModel = createChatCompletionsModel({});
 
-  await expectRefusal(retry(id), "service_not_configured");
+  await expectRefusal(retryDiagnosis(id), "service_not_configured");
 });
 
 it("a retry is refused past the manager's hourly limit", async () => {
-  const { server, community, retry } = await createRetrier();
+  const { server, community, retryDiagnosis } = await createRetrier();
   server.setTime(Date.now());
   const { id } = await createUndiagnosedRequest(server, community, {
     description: FAILING_DESCRIPTION,
   });
-  for (let callCount = 0; callCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; callCount++) await retry(id);
+  for (let callCount = 0; callCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; callCount++)
+    await retryDiagnosis(id);
 
-  await expectRefusal(retry(id), "rate_limited");
+  await expectRefusal(retryDiagnosis(id), "rate_limited");
 });

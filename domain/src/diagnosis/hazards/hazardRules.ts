@@ -4,7 +4,7 @@ import { matchAny, matchBoth, matchNear } from "./patterns";
 /** A passage describes a hazard if it matches `topic` and its `signs` add up to `HAZARD_THRESHOLD`. */
 export interface HazardRule {
   topic: string;
-  /** Each sign counts once. 10 is enough alone, 20 outweighs any harmless context, and a negative sign is such a context. */
+  /** Each sign counts once. One of 10 points is enough alone; a negative one is a harmless context. */
   signs: [points: number, pattern: string][];
 }
 
