@@ -9,11 +9,7 @@ export const photoScreenshots: Screenshot[] = [
     path: findRequestPath({ reporterId: "walter", status: "diagnosed" }),
     async interact(page) {
       await page.getByRole("button", { name: "Photo 1 of 3" }).click();
-      await page.getByRole("button", { name: "Next photo" }).waitFor();
-      await page.mouse.move(340, 400);
-      await page.mouse.down();
-      await page.mouse.move(40, 400, { steps: 10 });
-      await page.mouse.up();
+      await page.getByRole("button", { name: "Next photo" }).click();
       await page.getByText("2 of 3").waitFor();
     },
   },

@@ -103,7 +103,10 @@ const useStyles = createStyles((colors) => ({
     padding: 5,
   },
   removeBadge: {
-    padding: spacing.xs,
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: radius.pill,
     backgroundColor: colors.viewerBackground,
   },

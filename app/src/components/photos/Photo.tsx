@@ -54,6 +54,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
+    pointerEvents: "none",
     backgroundColor: colors.surfaceMuted,
   },
 }));

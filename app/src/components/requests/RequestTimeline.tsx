@@ -57,6 +57,8 @@ function listPastSteps({ request, audience, now }: RequestViewProps, t: Translat
 function describeCurrentStep({ request, audience }: RequestViewProps, t: Translate) {
   const { pendingAction } = getRequestState(request);
   if (audience === "manager" && pendingAction) return t(`waitingForManager.${pendingAction}`);
+  const isInvoiceDue = request.job?.status === "confirmed" && request.status !== "closed";
+  if (audience === "manager" && isInvoiceDue) return t("managerStages.awaitingInvoice");
   const stage = getRequestStage(request);
   return isActiveStage(stage) ? describeNextStep(request, stage) : null;
 }

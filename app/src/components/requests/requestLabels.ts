@@ -62,7 +62,8 @@ export function formatTimeInSentence(instant: Date, timeZone: string | undefined
 /** Says what the repair is waiting for. */
 export function describeNextStep(request: MaintenanceRequest, stage: ActiveStage): string {
   const visitAt = request.job?.visitAt;
-  return t(`nextSteps.${stage}`, {
+  const step = stage === "revisit" && visitAt ? "scheduled" : stage;
+  return t(`nextSteps.${step}`, {
     name: request.externalHandling?.handlerName ?? "",
     time: visitAt ? formatTimeInSentence(visitAt, request.timeZone) : "",
   });
