@@ -9,7 +9,14 @@ export default defineConfig({
     projects: [
       { test: { name: "domain", include: ["domain/**/*.test.ts"], testTimeout: 30_000 } },
       { test: { name: "rules", include: ["test/rules/**/*.test.ts"], ...emulatorTimeouts } },
-      { test: { name: "server", include: ["test/server/**/*.test.ts"], ...emulatorTimeouts } },
+      {
+        test: {
+          name: "server",
+          include: ["test/server/**/*.test.ts"],
+          setupFiles: ["test/server/setup.ts"],
+          ...emulatorTimeouts,
+        },
+      },
       { test: { name: "browser", include: ["test/browser/**/*.test.ts"], ...emulatorTimeouts } },
     ],
   },

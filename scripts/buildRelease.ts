@@ -1,4 +1,5 @@
-import { rm } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { copyFile, rm } from "node:fs/promises";
 import { bundleFunctions } from "./bundleFunctions";
 import { checkRelease } from "./checkRelease";
 import { resolveFromRoot } from "./paths";
@@ -25,10 +26,18 @@ async function buildApp(): Promise<void> {
   });
 }
 
+async function buildFunctions(): Promise<void> {
+  const outputDirectory = resolveFromRoot("functions/dist");
+  await rm(outputDirectory, { recursive: true, force: true });
+  await bundleFunctions(resolveFromRoot("functions/src/index.ts"), outputDirectory);
+  // The Firebase CLI reads the settings from the directory that it deploys.
+  const settingsPath = resolveFromRoot("functions/.env");
+  if (existsSync(settingsPath))
+    await copyFile(settingsPath, resolveFromRoot("functions/dist/.env"));
+}
+
 async function main(): Promise<number> {
-  const functionsDirectory = resolveFromRoot("functions", "dist");
-  await rm(functionsDirectory, { recursive: true, force: true });
-  await bundleFunctions(resolveFromRoot("functions/src/index.ts"), functionsDirectory);
+  await buildFunctions();
   await runCommandOrThrow("npx", ["vite", "build", "admin"]);
   await buildApp();
 

@@ -140,9 +140,9 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   };
   process.once("exit", requestStop);
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const)
-    process.on(signal, () => void stop().then(() => process.exit(130)));
+    process.on(signal, () => void stopEmulators().then(() => process.exit(130)));
 
-  async function stop() {
+  async function stopEmulators() {
     requestStop();
     await exitEvent;
     await rm(directory, { recursive: true, force: true });
@@ -174,5 +174,5 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
     if (!response.ok) throw new Error(`${action} failed with HTTP status ${response.status}`);
   }
 
-  return { ports, setTriggersEnabled, stop };
+  return { ports, setTriggersEnabled, stop: stopEmulators };
 }

@@ -13,6 +13,7 @@ import { SessionNavigator } from "./navigation/SessionNavigator";
 import type { AppServices } from "./services/types";
 import { ServicesContext } from "./services/useServices";
 import { INITIAL_OVERLAY_STATE, useOverlayStore } from "./stores/overlayStore";
+import { useSessionStore } from "./stores/sessionStore";
 import { useAppFonts } from "./theme/useAppFonts";
 import { useTheme } from "./theme/useTheme";
 
@@ -20,6 +21,12 @@ void preventAutoHideAsync();
 
 function resetOverlays(): void {
   useOverlayStore.setState(INITIAL_OVERLAY_STATE);
+}
+
+/** Keeps the app from reopening a launch link whose screen has just thrown. */
+function prepareRestart(): void {
+  resetOverlays();
+  useSessionStore.setState({ isLaunchLinkUsed: true });
 }
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
@@ -54,7 +61,7 @@ export function App({ services }: { services: AppServices }) {
           <I18nextProvider i18n={i18n}>
             <ServicesContext value={services}>
               <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-              <ErrorBoundary FallbackComponent={CrashScreen} onReset={resetOverlays}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onReset={prepareRestart}>
                 <SessionNavigator />
               </ErrorBoundary>
             </ServicesContext>

@@ -1,8 +1,9 @@
 import path from "node:path";
-import type { Browser, Page } from "playwright-core";
+import type { Browser, CDPSession, Page } from "playwright-core";
 import type { EmulatorPorts } from "../../scripts/emulators";
 import { TEST_LOGINS, type LoginName } from "../logins";
 import type { SeedContext } from "../seed/seedContext";
+import { visitQueryStates } from "./queryStates";
 import type { Screenshot } from "./types";
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -27,6 +28,21 @@ export interface CaptureEnvironment {
   baseUrl: string;
   ports: EmulatorPorts;
   variantNames: VariantName[];
+  /** Returns true if the screen at `url` has yet to be captured in its offline, loading and error states. */
+  claimQueryStates(url: string, login: string): Promise<boolean>;
+}
+
+const devtoolsByPage = new WeakMap<Page, CDPSession>();
+
+async function emulatePhone(
+  page: Page,
+  { insets, ...viewport }: typeof LARGE_PHONE,
+): Promise<void> {
+  const devtools = devtoolsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  devtoolsByPage.set(page, devtools);
+  await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 async function waitUntilLoaded(page: Page): Promise<void> {
@@ -34,7 +50,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
   // One loaded query can start the next, so check twice.
   for (let checkIndex = 0; checkIndex < 2; checkIndex++) {
     await page.waitForFunction(
-      "![...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]:not([role=button])')].some((element) => element.checkVisibility()) && [...document.images].every((image) => image.complete)",
+      "![...document.querySelectorAll('[aria-label=Loading], [aria-busy=true]:not([role=button])')].some((element) => element.checkVisibility()) && [...document.images].every((image) => image.complete || !image.checkVisibility())",
     );
     await page.waitForTimeout(SETTLE_DELAY_MS);
   }
@@ -46,36 +62,58 @@ function measureHiddenHeight(page: Page): Promise<number> {
   );
 }
 
-/** Opens `screenshot` and saves each variant as `<outputDirectory>/<name>.<variant>.png`. */
+async function saveVariants(
+  page: Page,
+  variantNames: VariantName[],
+  pathPrefix: string,
+): Promise<void> {
+  for (const variantName of variantNames) {
+    const { phone, colorScheme } = VARIANTS[variantName];
+    await page.emulateMedia({ colorScheme });
+    await emulatePhone(page, phone);
+    if (variantName === "full") {
+      await emulatePhone(page, {
+        ...phone,
+        height: Math.min(phone.height + (await measureHiddenHeight(page)), MAX_FULL_HEIGHT),
+      });
+    }
+    await page.screenshot({ path: `${pathPrefix}.${variantName}.png` });
+  }
+}
+
+function getEmail(login: string): string {
+  return login in TEST_LOGINS ? TEST_LOGINS[login as LoginName].email : `${login}@example.com`;
+}
+
+/** Opens `screenshot` and saves each variant as `<outputDirectory>/<name>.<variant>.png`. Returns the names saved and the URL shown. */
 export async function capturePage(
-  { browser, seed, baseUrl, ports, variantNames }: CaptureEnvironment,
+  environment: CaptureEnvironment,
   screenshot: Screenshot,
   outputDirectory: string,
-): Promise<void> {
+) {
+  const { browser, seed, baseUrl, ports, variantNames } = environment;
+  const { name, login } = screenshot;
   const context = await browser.newContext({
-    viewport: LARGE_PHONE,
     deviceScaleFactor: 1.5,
     reducedMotion: "reduce",
     timezoneId: "America/Chicago",
     locale: "en-US",
   });
   const page = await context.newPage();
-  const devtools = await context.newCDPSession(page);
   const pageErrors: string[] = [];
   page.on("pageerror", (error) => pageErrors.push(error.message));
-  const getOutputPath = (variantName: string) =>
-    path.join(outputDirectory, `${screenshot.name}.${variantName}.png`);
+
+  const savedNames: string[] = [];
+  async function saveAs(savedName: string, variants: VariantName[]) {
+    await saveVariants(page, variants, path.join(outputDirectory, savedName));
+    savedNames.push(savedName);
+  }
 
   try {
-    const { login } = screenshot;
-    const email =
-      login === null
-        ? null
-        : login in TEST_LOGINS
-          ? TEST_LOGINS[login as LoginName].email
-          : `${login}@example.com`;
-    await page.addInitScript(`window.screenshotSettings = ${JSON.stringify({ ports, email })}`);
-    await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets: LARGE_PHONE.insets });
+    await page.addInitScript(
+      `window.screenshotSettings = ${JSON.stringify({ ports, email: login && getEmail(login) })}`,
+    );
+    await emulatePhone(page, LARGE_PHONE);
     await page.goto(
       `${baseUrl}/${typeof screenshot.path === "string" ? screenshot.path : await screenshot.path(seed)}`,
     );
@@ -84,25 +122,18 @@ export async function capturePage(
       await screenshot.interact(page, seed);
       await waitUntilLoaded(page);
     }
+    const url = page.url();
+    await saveAs(name, variantNames);
+    if (pageErrors.length > 0 || (await page.getByText("Back to the start").count()) > 0)
+      throw new Error("The page threw");
 
-    for (const variantName of variantNames) {
-      const { phone, colorScheme } = VARIANTS[variantName];
-      await page.emulateMedia({ colorScheme });
-      await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets: phone.insets });
-      await page.setViewportSize(phone);
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      if (variantName === "full") {
-        await page.setViewportSize({
-          ...phone,
-          height: Math.min(phone.height + (await measureHiddenHeight(page)), MAX_FULL_HEIGHT),
-        });
-        await page.waitForTimeout(SETTLE_DELAY_MS);
-      }
-      await page.screenshot({ path: getOutputPath(variantName) });
+    if (login && !screenshot.interact && (await environment.claimQueryStates(url, login))) {
+      const stateVariants = variantNames.filter((variantName) => variantName !== "full");
+      await visitQueryStates(page, (stateName) => saveAs(`${name}~${stateName}`, stateVariants));
     }
-    if (pageErrors.length > 0) throw new Error("The page threw");
+    return { savedNames, url };
   } catch (error) {
-    await page.screenshot({ path: getOutputPath("failed") });
+    await page.screenshot({ path: path.join(outputDirectory, `${name}.failed.png`) });
     throw new Error([String(error), ...pageErrors].join("\n"), { cause: error });
   } finally {
     await context.close();

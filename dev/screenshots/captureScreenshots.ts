@@ -9,19 +9,25 @@ import { startEmulators } from "../../scripts/emulators";
 import { launchChromium } from "../../scripts/launchChromium";
 import { resolveFromRoot } from "../../scripts/paths";
 import { runCommandOrThrow, runMain } from "../../scripts/processes";
-import { createSeedContext } from "../seed/seedContext";
+import { createSeedContext, type SeedContext } from "../seed/seedContext";
 import { seedDemo } from "../seed/seedDemo";
 import { capturePage, VARIANTS, type CaptureEnvironment, type VariantName } from "./capturePage";
 import { SCREENSHOTS_BY_AREA } from "./catalog";
+import { findRoutePattern, listRoutePatterns } from "./routePatterns";
 import type { Screenshot } from "./types";
 import { writeContactSheets } from "./writeContactSheets";
 
+const ROUTE_PATTERNS = listRoutePatterns();
+const CONCURRENT_AREA_COUNT = 3;
 const PREVIEW_DIRECTORY = resolveFromRoot("dev", "dist");
 
 /** Each positional argument selects the screenshots whose `<area>/<name>` starts with it. */
 const { values: options, positionals: prefixes } = parseArgs({
   allowPositionals: true,
-  options: { variants: { type: "string", default: Object.keys(VARIANTS).join() } },
+  options: {
+    variants: { type: "string", default: Object.keys(VARIANTS).join() },
+    "skip-states": { type: "boolean" },
+  },
 });
 
 async function servePreview(): Promise<string> {
@@ -42,35 +48,46 @@ async function servePreview(): Promise<string> {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
-/** Returns the number of screenshots that failed. */
 async function captureArea(
   environment: CaptureEnvironment,
   area: string,
   screenshots: Screenshot[],
-): Promise<number> {
+) {
   const areaDirectory = resolveFromRoot("screenshots", area);
   await rm(areaDirectory, { recursive: true, force: true });
   await mkdir(areaDirectory, { recursive: true });
 
-  const capturedNames: string[] = [];
+  const captures: { savedNames: string[]; url: string }[] = [];
   for (const screenshot of screenshots) {
     try {
-      await capturePage(environment, screenshot, areaDirectory);
-      capturedNames.push(screenshot.name);
+      captures.push(await capturePage(environment, screenshot, areaDirectory));
     } catch (error) {
       console.error(`${area}/${screenshot.name} failed: ${String(error)}`);
     }
   }
+  const savedNames = captures.flatMap((capture) => capture.savedNames);
   for (const variantName of environment.variantNames) {
-    const imagePaths = capturedNames.map((name) =>
-      path.join(areaDirectory, `${name}.${variantName}.png`),
+    const getImagePaths = (isState: boolean) =>
+      savedNames
+        .filter((name) => name.includes("~") === isState)
+        .map((name) => path.join(areaDirectory, `${name}.${variantName}.png`));
+    await writeContactSheets(
+      getImagePaths(false),
+      path.join(areaDirectory, `_sheet-${variantName}`),
     );
-    await writeContactSheets(imagePaths, path.join(areaDirectory, `_sheet-${variantName}`));
+    if (variantName !== "full")
+      await writeContactSheets(
+        getImagePaths(true),
+        path.join(areaDirectory, `_states-${variantName}`),
+      );
   }
   console.log(
-    `${capturedNames.length} of ${screenshots.length} captured; contact sheets: screenshots/${area}/_sheet-*.png`,
+    `${captures.length} of ${screenshots.length} captured; contact sheets: screenshots/${area}/_*.png`,
   );
-  return screenshots.length - capturedNames.length;
+  return {
+    failureCount: screenshots.length - captures.length,
+    urls: captures.map(({ url }) => url),
+  };
 }
 
 async function startSeededEmulators() {
@@ -83,31 +100,66 @@ async function startSeededEmulators() {
   return { emulators, seed };
 }
 
+/** The query states are captured once for each route and role. */
+function createQueryStateClaims(seed: SeedContext): CaptureEnvironment["claimQueryStates"] {
+  const claimedKeys = new Set<string>();
+  return async (url, login) => {
+    const role: unknown = (await seed.firestore.doc(`users/${login}`).get()).get("role");
+    const key = `${findRoutePattern(ROUTE_PATTERNS, url)}/${String(role)}`;
+    if (options["skip-states"] || claimedKeys.has(key)) return false;
+    claimedKeys.add(key);
+    return true;
+  };
+}
+
+function selectScreenshots() {
+  return Object.entries(SCREENSHOTS_BY_AREA)
+    .map(([area, screenshots]) => ({
+      area,
+      screenshots: screenshots.filter(
+        ({ name }) =>
+          prefixes.length === 0 || prefixes.some((prefix) => `${area}/${name}`.startsWith(prefix)),
+      ),
+    }))
+    .filter(({ screenshots }) => screenshots.length > 0);
+}
+
 async function main(): Promise<number> {
   const browser = await launchChromium();
   const [baseUrl, { emulators, seed }] = await Promise.all([
     servePreview(),
     startSeededEmulators(),
   ]);
+  const variantNames = options.variants.split(",") as VariantName[];
   const environment = {
     browser,
     seed,
     baseUrl,
     ports: emulators.ports,
-    variantNames: options.variants.split(",") as VariantName[],
+    variantNames,
+    claimQueryStates: createQueryStateClaims(seed),
   };
 
-  let failureCount = 0;
-  for (const [area, screenshots] of Object.entries(SCREENSHOTS_BY_AREA)) {
-    const selection = screenshots.filter(
-      ({ name }) =>
-        prefixes.length === 0 || prefixes.some((prefix) => `${area}/${name}`.startsWith(prefix)),
-    );
-    if (selection.length > 0) failureCount += await captureArea(environment, area, selection);
+  const areaQueue = selectScreenshots();
+  const results: Awaited<ReturnType<typeof captureArea>>[] = [];
+  async function drainAreaQueue() {
+    for (let next = areaQueue.shift(); next; next = areaQueue.shift())
+      results.push(await captureArea(environment, next.area, next.screenshots));
   }
+  await Promise.all(Array.from({ length: CONCURRENT_AREA_COUNT }, drainAreaQueue));
   await browser.close();
   await emulators.stop();
-  return failureCount > 0 ? 1 : 0;
+
+  const capturedPatterns = results.flatMap(({ urls }) =>
+    urls.map((url) => findRoutePattern(ROUTE_PATTERNS, url)),
+  );
+  const missingPatterns =
+    prefixes.length > 0
+      ? []
+      : ROUTE_PATTERNS.filter((pattern) => !capturedPatterns.includes(pattern));
+  if (missingPatterns.length > 0)
+    console.error(`No screenshot shows these routes: ${missingPatterns.join(", ")}`);
+  return missingPatterns.length > 0 || results.some(({ failureCount }) => failureCount > 0) ? 1 : 0;
 }
 
 runMain(main);

@@ -41,61 +41,74 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     transform: [{ translateX: withTiming(pillOffset, PILL_TIMING) }],
   }));
 
+  const bottom = Math.max(insets.bottom, spacing.md);
+
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
-      <Animated.View style={[styles.pill, pillStyle]} />
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const label = t(`tabs.${name}`);
-        const isSelected = index === state.index;
-        const color = isSelected ? "primary" : "textSecondary";
-        const badgeCount = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
+    <>
+      {/* Keeps scrolling content from showing again below the bar. */}
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <Animated.View style={[styles.pill, pillStyle]} />
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const label = t(`tabs.${name}`);
+          const isSelected = index === state.index;
+          const color = isSelected ? "primary" : "textSecondary";
+          const badgeCount = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
 
-        function handlePress() {
-          const event = navigation.emit({
-            type: "tabPress",
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (isSelected || event.defaultPrevented) return;
-          void selectionAsync();
-          navigation.navigate(route.name);
-        }
+          function handlePress() {
+            const event = navigation.emit({
+              type: "tabPress",
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (isSelected || event.defaultPrevented) return;
+            void selectionAsync();
+            navigation.navigate(route.name);
+          }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={badgeCount > 0 ? t("withCount", { label, count: badgeCount }) : label}
-            aria-selected={isSelected}
-            onPress={handlePress}
-            style={styles.tab}
-          >
-            <View style={styles.icon}>
-              <Icon name={ICONS[name][isSelected ? 1 : 0]} size={22} color={color} />
-              <CountBadge count={badgeCount} style={styles.badge} />
-            </View>
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-              style={[
-                isSelected && styles.selectedLabel,
-                tabWidth < NARROW_TAB_WIDTH && styles.narrowLabel,
-              ]}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={badgeCount > 0 ? t("withCount", { label, count: badgeCount }) : label}
+              aria-selected={isSelected}
+              onPress={handlePress}
+              style={styles.tab}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View style={styles.icon}>
+                <Icon name={ICONS[name][isSelected ? 1 : 0]} size={22} color={color} />
+                <CountBadge count={badgeCount} style={styles.badge} />
+              </View>
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                style={[
+                  isSelected && styles.selectedLabel,
+                  tabWidth < NARROW_TAB_WIDTH && styles.narrowLabel,
+                ]}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  backdrop: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: "absolute",
     left: spacing.md,
