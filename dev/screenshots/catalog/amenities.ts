@@ -87,7 +87,7 @@ export const amenityScreenshots: Screenshot[] = [
     },
   },
   { name: "editor-new", login: "landlord", path: "amenity-editor" },
-  { name: "editor", login: "manager", path: "amenity-editor/pool" },
+  { name: "editor", login: "manager", path: "amenity-editor/grill" },
   { name: "closure", login: "manager", path: "amenities/tennis-court/close" },
   {
     name: "affected-bookings",

@@ -2,7 +2,7 @@ import type { DailyOccupancy, Interval, ZonedAmenity } from "./documents";
 import { countOverlappingBookings } from "./occupancy";
 import { getBookableDateRange, isOverlapping, listSlots } from "./slots";
 
-export type SlotStatus = "free" | "taken" | "yours" | "closed" | "past";
+type SlotStatus = "free" | "taken" | "yours" | "closed" | "past";
 
 export interface SlotAvailability extends Interval {
   status: SlotStatus;

@@ -78,7 +78,7 @@ export interface DailyOccupancy {
   bookingCounts: Record<string, number>;
 }
 
-export interface UnitBooking extends Interval {
+interface UnitBooking extends Interval {
   userId: string | null;
 }
 

@@ -1,7 +1,7 @@
 import type { Booking, ConflictCause, ZonedAmenity } from "./documents";
 import { getLocalDate, getOpeningInterval, isOverlapping } from "./slots";
 
-export interface Conflict {
+interface Conflict {
   booking: Booking;
   cause: ConflictCause;
   /** The reason of the closure. */

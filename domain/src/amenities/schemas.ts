@@ -83,7 +83,7 @@ export const closurePeriodSchema = z
     { path: ["endTime"], message: "closure_not_ordered" },
   );
 
-export type ClosurePeriod = z.output<typeof closurePeriodSchema>;
+type ClosurePeriod = z.output<typeof closurePeriodSchema>;
 
 export function resolveClosurePeriod(
   { startDate, startTime, endDate, endTime, reason }: ClosurePeriod,

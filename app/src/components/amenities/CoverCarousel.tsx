@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { radius, spacing } from "../../theme/scales";
 import { PressableCard } from "../ui/Card";
@@ -24,8 +25,20 @@ export function CoverCarousel<Id extends string>({
   onEndReached,
 }: CoverCarouselProps<Id>) {
   const width = TILE_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TILE_SCALE);
+  const listRef = useRef<FlatList>(null);
+  // The tile before the selected one stays in view.
+  const firstVisibleIndex = Math.max(options.findIndex(({ id }) => id === selectedId) - 1, 0);
+  const offset = firstVisibleIndex * (width + spacing.sm);
+  const scrollToSelection = useCallback(
+    () => listRef.current?.scrollToOffset({ offset }),
+    [offset],
+  );
+  useEffect(scrollToSelection, [scrollToSelection]);
+
   return (
     <FlatList
+      ref={listRef}
+      onLayout={scrollToSelection}
       horizontal
       role="radiogroup"
       aria-label={label}
