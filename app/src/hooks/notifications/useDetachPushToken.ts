@@ -13,13 +13,14 @@ export function useDetachPushToken(): () => Promise<void> {
   const deletePushToken = useOperation("deletePushToken");
 
   async function detachOnServer() {
+    // `user` can predate a token that was just saved, so the permission counts as well.
+    if (!user?.pushDevices?.length && !(await pushRegistrar.permission.getState()).granted) return;
     const device = await pushRegistrar.register();
     if (!device) throw new Error("The device token is unavailable");
     await deletePushToken(device);
   }
 
   return async () => {
-    if (!user?.pushDevices?.length) return;
     try {
       await applyTimeout(detachOnServer(), DETACH_TIMEOUT_MS);
     } catch {
