@@ -1,6 +1,9 @@
-import NativePicker from "@react-native-community/datetimepicker";
+import NativePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from "@react-native-community/datetimepicker";
 import { DateTime } from "luxon";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { Button } from "../components/ui/Button";
@@ -17,6 +20,32 @@ function parseLocalValue(mode: DateTimePickerProps["mode"], value: string): Date
   return DateTime.fromISO(
     mode === "date" ? `${value}T12:00` : `${TIME_REFERENCE_DATE}T${value}`,
   ).toJSDate();
+}
+
+interface AndroidPickerDialogProps extends Pick<
+  AndroidNativeProps,
+  "mode" | "value" | "minimumDate" | "maximumDate"
+> {
+  onConfirm(date: Date): void;
+  onCancel(): void;
+}
+
+/** Opens the dialog once. `NativePicker` would reopen it on every render, which resets the selection. */
+function AndroidPickerDialog({ onConfirm, onCancel, ...options }: AndroidPickerDialogProps) {
+  const confirmDate = useEffectEvent(onConfirm);
+  const cancelDialog = useEffectEvent(onCancel);
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => cancelDialog(),
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(options.mode);
+  }, [options.mode]);
+  return null;
 }
 
 export function PhoneDateTimePicker({
@@ -39,15 +68,8 @@ export function PhoneDateTimePicker({
     maximumDate: maximumDate ? parseLocalValue("date", maximumDate) : undefined,
   };
 
-  if (Platform.OS === "android") {
-    return (
-      <NativePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => confirmDate(date)}
-        onDismiss={onCancel}
-      />
-    );
-  }
+  if (Platform.OS === "android")
+    return <AndroidPickerDialog {...pickerProps} onConfirm={confirmDate} onCancel={onCancel} />;
   return (
     <Sheet
       title={title}

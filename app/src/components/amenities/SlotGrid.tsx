@@ -2,7 +2,8 @@ import type { SlotAvailability } from "@commonkeep/domain/amenities/availability
 import type { ZonedAmenity } from "@commonkeep/domain/amenities/documents";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatInstant } from "../../i18n/formatters";
 import { radius, sizes, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
@@ -12,7 +13,6 @@ import { Touchable } from "../ui/Touchable";
 
 /** More past slots than this are collapsed, so that the free ones stay in view. */
 const MAX_SHOWN_PAST_COUNT = 3;
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 interface SlotGridProps {
   amenity: ZonedAmenity;
@@ -65,7 +65,7 @@ export function SlotGrid({ slots, ...buttonProps }: SlotGridProps) {
   const { t } = useTranslation("amenities");
   const styles = useStyles();
   const [isPastExpanded, setIsPastExpanded] = useState(false);
-  const columnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+  const cellWidth = useIsTextLarge() ? "50%" : "33.33%";
   const currentSlots = slots.filter(({ status }) => status !== "past");
   const pastCount = slots.length - currentSlots.length;
   const isPastCollapsed = pastCount > MAX_SHOWN_PAST_COUNT && !isPastExpanded;
@@ -81,10 +81,7 @@ export function SlotGrid({ slots, ...buttonProps }: SlotGridProps) {
       ) : null}
       <View style={styles.grid}>
         {(isPastCollapsed ? currentSlots : slots).map((slot) => (
-          <View
-            key={slot.startsAt.getTime()}
-            style={[styles.cell, { width: columnCount === 2 ? "50%" : "33.33%" }]}
-          >
+          <View key={slot.startsAt.getTime()} style={[styles.cell, { width: cellWidth }]}>
             <SlotButton slot={slot} {...buttonProps} />
           </View>
         ))}

@@ -6,7 +6,7 @@ import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
 import { useOperation } from "../../hooks/useOperation";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { showDialog, showToast } from "../../stores/overlayStore";
-import { Row } from "../ui/Layout";
+import { ActionRow } from "../ui/ActionRow";
 import { ReasonSheet } from "../ui/ReasonSheet";
 import { SubmitButton } from "../ui/SubmitButton";
 
@@ -52,7 +52,7 @@ export function OfferActions({ offer }: { offer: Offer }) {
   }
 
   return (
-    <Row align="stretch">
+    <ActionRow>
       <SubmitButton
         label={t("offer.decline")}
         variant="secondary"
@@ -70,6 +70,6 @@ export function OfferActions({ offer }: { offer: Offer }) {
           onClose={() => setIsDeclining(false)}
         />
       ) : null}
-    </Row>
+    </ActionRow>
   );
 }

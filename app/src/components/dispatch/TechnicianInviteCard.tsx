@@ -8,9 +8,10 @@ import { useCommunity } from "../../hooks/useSession";
 import { showDialog, showToast } from "../../stores/overlayStore";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
+import { Column } from "../ui/Layout";
 import { QueryFallback } from "../ui/QueryView";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
@@ -66,7 +67,7 @@ export function TechnicianInviteCard() {
         </Text>
       </Column>
       <Column gap="xs">
-        <Row gap="sm" align="stretch">
+        <ActionRow gap="sm">
           <Button
             fill
             compact
@@ -82,7 +83,7 @@ export function TechnicianInviteCard() {
             label={t("ownTechnicians.share")}
             onPress={() => Share.share({ message: shareMessage })}
           />
-        </Row>
+        </ActionRow>
         <SubmitButton variant="link" label={t("ownTechnicians.replace")} onPress={replaceCode} />
       </Column>
     </Card>

@@ -13,6 +13,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useOperation } from "../../hooks/useOperation";
 import { formatUnit, joinDetails } from "../../i18n/formatters";
 import { showToast } from "../../stores/overlayStore";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
 import { StackHeader } from "../ui/Headers";
 import { IconBox } from "../ui/IconBox";
@@ -80,7 +81,7 @@ export function ChecklistStep({ inspection, draft }: ChecklistStepProps) {
   }
 
   const footer = (
-    <Row gap="sm" align="stretch">
+    <ActionRow gap="sm">
       {roomIndex > 0 ? (
         <Button variant="secondary" label={t("checklist.previous")} onPress={openPreviousRoom} />
       ) : null}
@@ -89,7 +90,7 @@ export function ChecklistStep({ inspection, draft }: ChecklistStepProps) {
       ) : (
         <Button fill label={t("checklist.next")} onPress={finishRoom} />
       )}
-    </Row>
+    </ActionRow>
   );
   const subtitle = joinDetails(formatUnit(inspection.unit), formatDueDate(inspection, new Date()));
 

@@ -5,8 +5,8 @@ import type { JobSide } from "@commonkeep/domain/jobs/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { usePayInvoice } from "../../hooks/invoices/usePayInvoice";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
 
 /** A disputed invoice waits for its provider, and any other open one for a manager. */
@@ -30,10 +30,10 @@ export function InvoiceActions({ invoice, onPay, onDispute }: InvoiceActionsProp
   switch (invoice.status) {
     case "submitted":
       return (
-        <Row gap="sm" align="stretch">
+        <ActionRow gap="sm">
           <SubmitButton variant="secondary" label={t("dispute.action")} onPress={onDispute} />
           <SubmitButton fill label={t("pay.approveAndPay", { amount })} onPress={onPay} />
-        </Row>
+        </ActionRow>
       );
     case "approved":
       return <SubmitButton label={t("pay.action", { amount })} onPress={onPay} />;

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
+import { ActionRow } from "../ui/ActionRow";
 import { Column, Divider, Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
 import { ReasonSheet } from "../ui/ReasonSheet";
@@ -52,7 +53,7 @@ export function FixedQuestion({ job }: { job: JobSummary }) {
           {t("feedback.questionDetail")}
         </Text>
       </Column>
-      <Row gap="sm" align="stretch">
+      <ActionRow gap="sm">
         <SubmitButton
           compact
           variant="secondary"
@@ -60,7 +61,7 @@ export function FixedQuestion({ job }: { job: JobSummary }) {
           onPress={() => setIsSheetOpen(true)}
         />
         <SubmitButton compact fill label={t("feedback.yes")} onPress={() => submitAnswer(true)} />
-      </Row>
+      </ActionRow>
       {isSheetOpen ? (
         <ReasonSheet
           isOptional

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { useAnswerCapRequest } from "../../hooks/jobs/useAnswerCapRequest";
 import { useOperation } from "../../hooks/useOperation";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
 import { ReasonSheet } from "../ui/ReasonSheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { ConfirmWorkSheet } from "./ConfirmWorkSheet";
@@ -19,7 +19,7 @@ function CapActions({ job, capRequest }: { job: Job; capRequest: CapRequest }) {
   const answerCapRequest = useAnswerCapRequest(job, capRequest);
   const [isDeclining, setIsDeclining] = useState(false);
   return (
-    <Row align="stretch">
+    <ActionRow>
       <SubmitButton
         label={t("cap.decline")}
         variant="secondary"
@@ -44,7 +44,7 @@ function CapActions({ job, capRequest }: { job: Job; capRequest: CapRequest }) {
           onClose={() => setIsDeclining(false)}
         />
       ) : null}
-    </Row>
+    </ActionRow>
   );
 }
 
@@ -56,7 +56,7 @@ function ReviewActions({ job }: { job: Job }) {
   const isDoubtful = job.noAccess || job.residentFeedback?.isFixed === false;
   const closeSheet = () => setOpenSheet(null);
   return (
-    <Row align="stretch">
+    <ActionRow>
       {job.isRevisitOpen ? null : (
         <SubmitButton
           fill
@@ -87,7 +87,7 @@ function ReviewActions({ job }: { job: Job }) {
           onClose={closeSheet}
         />
       ) : null}
-    </Row>
+    </ActionRow>
   );
 }
 

@@ -10,8 +10,8 @@ import {
   type CompletionForm,
 } from "../../hooks/jobs/useCompletionForm";
 import { useOperation } from "../../hooks/useOperation";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
 import { ReasonSheet } from "../ui/ReasonSheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { CompletionFields } from "./CompletionFields";
@@ -48,7 +48,7 @@ function VisitActions({ job, form }: { job: Job; form: CompletionForm }) {
   }
 
   return (
-    <Row align="stretch">
+    <ActionRow>
       <SubmitButton
         label={t("actions.noAccess")}
         variant="secondary"
@@ -72,7 +72,7 @@ function VisitActions({ job, form }: { job: Job; form: CompletionForm }) {
           onClose={() => setIsSheetOpen(false)}
         />
       ) : null}
-    </Row>
+    </ActionRow>
   );
 }
 

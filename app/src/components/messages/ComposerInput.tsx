@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { TextInput, useWindowDimensions } from "react-native";
 import { useIsOffline } from "../../stores/sessionStore";
 import { MAX_FONT_SCALE, sizes, spacing, typography } from "../../theme/scales";
-import { createStyles, useTheme } from "../../theme/useTheme";
+import { createStyles } from "../../theme/useTheme";
+import { useInputAppearance } from "../ui/useInputAppearance";
 
 const MAX_HEIGHT = 120;
 /** The padding and the border above and below the text. */
@@ -16,7 +17,7 @@ interface ComposerInputProps {
 /** Grows with its text up to `MAX_HEIGHT`, and then scrolls. It stays editable offline, for the draft. */
 export function ComposerInput({ value, onChangeText }: ComposerInputProps) {
   const { t } = useTranslation("messages");
-  const { colors, scheme } = useTheme();
+  const appearance = useInputAppearance();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -27,10 +28,7 @@ export function ComposerInput({ value, onChangeText }: ComposerInputProps) {
       placeholder={t(isOffline ? "composer.offlinePlaceholder" : "composer.label")}
       value={value}
       onChangeText={onChangeText}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
-      keyboardAppearance={scheme}
+      {...appearance}
       // A multiline input does not always shrink when its text is cleared from code.
       style={[
         styles.input,

@@ -14,7 +14,7 @@ import { useDraft } from "../../hooks/useDraft";
 import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
-import { Row } from "../ui/Layout";
+import { ActionRow } from "../ui/ActionRow";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { StepProgress } from "../ui/ProgressBar";
@@ -105,7 +105,7 @@ function LoadedForm({ declined, onBack, draft }: LoadedFormProps) {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <Row align="stretch" role="radiogroup">
+      <ActionRow role="radiogroup">
         {ORGANIZATION_TYPES.map((option) => (
           <Tile
             key={option}
@@ -116,7 +116,7 @@ function LoadedForm({ declined, onBack, draft }: LoadedFormProps) {
             onPress={() => typeField.onChange(option)}
           />
         ))}
-      </Row>
+      </ActionRow>
       <AddressField
         label={t("application.address")}
         initialAddress={address}

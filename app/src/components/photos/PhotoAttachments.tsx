@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { PhotoAttachmentsState } from "../../hooks/photos/usePhotoAttachments";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
 import { FieldFrame } from "../ui/FieldFrame";
 import { Column, Row } from "../ui/Layout";
@@ -35,7 +36,7 @@ export function PhotoAttachments({ attachments, label }: PhotoAttachmentsProps) 
         <AttachmentTiles attachments={attachments} />
         {isUploading ? <ProgressBar fraction={photoKeys.length / items.length} /> : null}
         {items.length < maxCount ? (
-          <Row gap="sm" align="stretch">
+          <ActionRow gap="sm">
             <Button
               fill
               compact
@@ -53,7 +54,7 @@ export function PhotoAttachments({ attachments, label }: PhotoAttachmentsProps) 
               accessibleName={t("choosePhotos")}
               onPress={addFromLibrary}
             />
-          </Row>
+          </ActionRow>
         ) : null}
       </Column>
     </FieldFrame>

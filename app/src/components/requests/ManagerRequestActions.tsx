@@ -5,8 +5,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
+import { ActionRow } from "../ui/ActionRow";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 import type { RequestSheetName } from "./RequestSheets";
@@ -39,7 +39,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
           {t("detail.approveHint")}
         </Text>
       )}
-      <Row gap="sm" align="stretch">
+      <ActionRow gap="sm">
         <SubmitButton
           variant="secondary"
           label={t("detail.reject")}
@@ -57,7 +57,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
           hint={t("detail.matchHint")}
           onPress={() => navigation.navigate("Match", { requestId })}
         />
-      </Row>
+      </ActionRow>
     </>
   );
 }
@@ -75,7 +75,7 @@ export function ManagerRequestActions(props: ManagerRequestActionsProps) {
     case "dispatch":
     case "redispatch":
       return (
-        <Row gap="sm" align="stretch">
+        <ActionRow gap="sm">
           <SubmitButton
             fill
             variant="secondary"
@@ -87,7 +87,7 @@ export function ManagerRequestActions(props: ManagerRequestActionsProps) {
             label={t("detail.match")}
             onPress={() => navigation.navigate("Match", { requestId: request.id })}
           />
-        </Row>
+        </ActionRow>
       );
     case "approve_cap":
     case "confirm":

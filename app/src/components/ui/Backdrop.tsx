@@ -1,19 +1,12 @@
-import { useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet } from "react-native";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { useBackHandler } from "../../hooks/useBackHandler";
 import { useTheme } from "../../theme/useTheme";
 
 /** Dims the screen behind a sheet or dialog. A tap on it, or Android's back button, calls `onDismiss`. */
 export function Backdrop({ onDismiss }: { onDismiss(): void }) {
   const { colors } = useTheme();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(onDismiss);
 
   return (
     <Animated.View

@@ -3,6 +3,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { ColorName } from "../../theme/colors";
 import { radius, sizes, spacing } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
+import { useFillStyle } from "./ActionRow";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -26,7 +27,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shows the spinner for work that something else started. */
   busy?: boolean;
-  /** Takes the remaining width of a `Row`. */
+  /** Takes the remaining width of a `Row` or an `ActionRow`. */
   fill?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibleName?: string;
@@ -46,6 +47,7 @@ export function Button({
   hint,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const fillStyle = useFillStyle();
   const { runAction, isPending } = useAsyncAction(onPress);
   const isBusy = isPending || busy === true;
   const { background, foreground: enabledForeground } = VARIANTS[variant];
@@ -64,7 +66,7 @@ export function Button({
         background
           ? { backgroundColor: colors[disabled ? "surfaceMuted" : background] }
           : styles.link,
-        fill && styles.fill,
+        fill && fillStyle,
         disabled && styles.disabled,
       ]}
     >
@@ -105,7 +107,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: 0,
   },
-  fill: { flex: 1 },
   disabled: { opacity: 0.6 },
   content: {
     flexDirection: "row",

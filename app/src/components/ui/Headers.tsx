@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useBackHandler } from "../../hooks/useBackHandler";
 import { sizes, spacing } from "../../theme/scales";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
@@ -46,7 +47,10 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps) {
   );
 }
 
-/** The header of a pushed screen. It has a back button if there is a screen to return to, or an `onBack`. */
+/**
+ * The header of a pushed screen. It has a back button if there is a screen to return to, or an
+ * `onBack`, which Android's back button then also calls.
+ */
 export function StackHeader({
   title,
   subtitle,
@@ -55,6 +59,7 @@ export function StackHeader({
 }: HeaderProps & { onBack?(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useBackHandler(useIsFocused() ? onBack : undefined);
   return (
     <Row style={styles.header}>
       {onBack || navigation.canGoBack() ? (

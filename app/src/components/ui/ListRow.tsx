@@ -1,5 +1,6 @@
 import { Children, Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import type { ColorName, Tone } from "../../theme/colors";
 import { sizes, spacing } from "../../theme/scales";
 import { Card } from "./Card";
@@ -40,10 +41,13 @@ export function ListRow({
   disabled,
   accessibleName,
 }: ListRowProps) {
+  // With large text, a wide `trailing` moves below the title and does not squeeze it.
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
   const content = (
     <>
       {leading ?? (icon ? <IconBox icon={icon} tone={tone} /> : null)}
-      <Column gap="none" fill>
+      <Column gap="none" fill style={isTextLarge && styles.wideTexts}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>
@@ -59,13 +63,13 @@ export function ListRow({
       ) : null}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       label={accessibleName ?? (subtitle ? `${title}, ${subtitle}` : title)}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[rowStyle, disabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -94,6 +98,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.field,
     paddingVertical: spacing.md,
   },
+  wrappingRow: { flexWrap: "wrap" },
+  wideTexts: { minWidth: "50%" },
   group: { gap: 0, paddingVertical: 2 },
   disabled: { opacity: 0.5 },
 });

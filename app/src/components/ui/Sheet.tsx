@@ -1,6 +1,6 @@
-import { useId, useLayoutEffect, type ReactNode } from "react";
+import { useEffect, useId, useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, TextInput, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,9 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
+/** The space that stays visible above the focused input, for its label. */
+const FOCUSED_INPUT_OFFSET = spacing.xxxl;
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -22,6 +25,31 @@ interface SheetProps {
   /** The primary action; it stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+/** The scrolling content. The keyboard shortens it, and iOS does not keep the focused input in view. */
+function SheetContent({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => {
+      if (!contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y: Math.max(y - FOCUSED_INPUT_OFFSET, 0) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, children }: SheetProps) {
@@ -60,13 +88,7 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
             </Column>
             <IconButton label={t("close")} icon="close" variant="plain" onPress={dismissSheet} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer ? (
             <Column gap="sm" style={styles.footer}>
               {footer}

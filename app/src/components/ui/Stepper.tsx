@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { ListRow } from "./ListRow";
@@ -25,22 +26,29 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    // The focus stays on the button, and iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   const controls = (
     <Row gap="xs">
       <IconButton
         label={t("decrease", { label: title })}
         icon="remove"
         disabled={value <= minimum}
-        onPress={() => onChange(Math.max(minimum, value - step))}
+        onPress={() => changeValue(Math.max(minimum, value - step))}
       />
-      <Text variant="subheading" align="center" aria-live="polite" style={{ minWidth: 32 }}>
+      <Text variant="subheading" align="center" style={{ minWidth: 32 }}>
         {value}
       </Text>
       <IconButton
         label={t("increase", { label: title })}
         icon="add"
         disabled={value >= maximum}
-        onPress={() => onChange(Math.min(maximum, value + step))}
+        onPress={() => changeValue(Math.min(maximum, value + step))}
       />
     </Row>
   );

@@ -1,11 +1,12 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { MAX_FONT_SCALE, sizes, spacing, typography } from "../../theme/scales";
+import { sizes, spacing, typography } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 import { FieldFrame, useFieldStyles } from "./FieldFrame";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { useInputAppearance } from "./useInputAppearance";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** Also the accessible name. */
@@ -39,7 +40,8 @@ export function TextField({
   textAlign,
   ...inputProps
 }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const appearance = useInputAppearance();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -56,10 +58,7 @@ export function TextField({
         {prefix ? <Text color="textSecondary">{prefix}</Text> : null}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
-          keyboardAppearance={scheme}
+          {...appearance}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import type { Tone } from "../../theme/colors";
+import { useFillStyle } from "./ActionRow";
 import { PressableCard } from "./Card";
 import type { IconName } from "./Icon";
 import { IconBox } from "./IconBox";
@@ -16,8 +17,9 @@ interface TileProps {
   onPress(): void;
 }
 
-/** Half of a two-column menu. Place two in a `<Row align="stretch">`. */
+/** Half of a two-column menu. Place two in an `ActionRow`. */
 export function Tile({ title, subtitle, icon, tone, selected, onPress }: TileProps) {
+  const fillStyle = useFillStyle();
   return (
     <PressableCard
       label={title}
@@ -26,7 +28,7 @@ export function Tile({ title, subtitle, icon, tone, selected, onPress }: TilePro
       aria-checked={selected}
       variant={selected ? "selected" : "surface"}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, fillStyle]}
     >
       <IconBox icon={icon} tone={tone} />
       <Column gap="none">
@@ -41,4 +43,4 @@ export function Tile({ title, subtitle, icon, tone, selected, onPress }: TilePro
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, padding: 14 } });
+const styles = StyleSheet.create({ tile: { padding: 14 } });

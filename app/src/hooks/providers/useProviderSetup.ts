@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
-import { BackHandler } from "react-native";
+import { useEffect, useState } from "react";
 import { z } from "zod";
 import { useOperation } from "../useOperation";
 import { useSession } from "../useSession";
@@ -46,17 +44,6 @@ export function useProviderSetup({ initialDraft, saveDraft, clearDraft }: SetupD
     saveValues();
     return subscribe({ formState: { values: true }, callback: saveValues });
   }, [step, getValues, subscribe, saveDraft, clearDraft]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!previousStep) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setStep(previousStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep]),
-  );
 
   const saveProfile = form.handleSubmit(async (values) => {
     await saveProviderProfile(values);

@@ -9,8 +9,8 @@ import { DueInspectionCard } from "../../components/inspections/DueInspectionCar
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { ActiveRepairCard } from "../../components/requests/ActiveRepairCard";
 import { AccountButton } from "../../components/ui/AccountButton";
+import { ActionRow } from "../../components/ui/ActionRow";
 import { TabHeader } from "../../components/ui/Headers";
-import { Row } from "../../components/ui/Layout";
 import { Screen } from "../../components/ui/Screen";
 import { Tile } from "../../components/ui/Tile";
 import { useHomeContent } from "../../hooks/community/useHomeContent";
@@ -53,7 +53,7 @@ export function HomeScreen() {
     <Screen header={header}>
       <ActiveRepairCard />
       {dueInspection ? <DueInspectionCard inspection={dueInspection} /> : null}
-      <Row align="stretch">
+      <ActionRow>
         <Tile
           icon="camera"
           tone="primary"
@@ -68,7 +68,7 @@ export function HomeScreen() {
           subtitle={t("home.bookHint")}
           onPress={() => openTab("Book")}
         />
-      </Row>
+      </ActionRow>
       {isEmpty ? (
         <WelcomeCard communityName={communityName} />
       ) : (

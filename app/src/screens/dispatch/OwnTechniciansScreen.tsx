@@ -10,7 +10,8 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 
 function renderTechnician(relation: ProviderRelation) {
-  return <TechnicianRow relation={relation} />;
+  // The key keeps a recycled cell from carrying an open sheet over to another technician.
+  return <TechnicianRow key={relation.id} relation={relation} />;
 }
 
 export function OwnTechniciansScreen() {

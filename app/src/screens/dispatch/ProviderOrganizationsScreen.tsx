@@ -10,7 +10,8 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSession } from "../../hooks/useSession";
 
 function renderOrganization(relation: ProviderRelation) {
-  return <OrganizationRow relation={relation} />;
+  // The key keeps a recycled cell from carrying an open sheet over to another organization.
+  return <OrganizationRow key={relation.id} relation={relation} />;
 }
 
 export function ProviderOrganizationsScreen() {

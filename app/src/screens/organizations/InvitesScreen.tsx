@@ -24,7 +24,8 @@ import { useRouteParams } from "../../navigation/useRouteParams";
 const ROLE_ORDER = ["member", "manager"] as const;
 
 function renderInviteCode(inviteCode: InviteCode) {
-  return <InviteCodeCard inviteCode={inviteCode} />;
+  // The key keeps a recycled cell from carrying an open sheet over to another code.
+  return <InviteCodeCard key={inviteCode.id} inviteCode={inviteCode} />;
 }
 
 export function InvitesScreen() {

@@ -6,8 +6,8 @@ import { selectProperties } from "../../api/session";
 import { PaymentsSummaryCard } from "../../components/invoices/PaymentsSummaryCard";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
 import { AccountButton } from "../../components/ui/AccountButton";
+import { ActionRow } from "../../components/ui/ActionRow";
 import { TabHeader } from "../../components/ui/Headers";
-import { Row } from "../../components/ui/Layout";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
 import { Tile } from "../../components/ui/Tile";
@@ -42,7 +42,7 @@ function MenuTiles() {
   const peopleCount = useCount(selectMembers(orgId));
   return (
     <>
-      <Row align="stretch">
+      <ActionRow>
         <Tile
           icon="business"
           tone="primary"
@@ -61,13 +61,15 @@ function MenuTiles() {
             onPress={() => navigation.navigate("OwnTechnicians")}
           />
         )}
-      </Row>
-      <Row align="stretch">
+      </ActionRow>
+      <ActionRow>
         <Tile
           icon="card"
           tone="warning"
           title={t("more.payments")}
-          subtitle={invoiceCount === undefined ? undefined : t("more.invoiceCount", { count: invoiceCount })}
+          subtitle={
+            invoiceCount === undefined ? undefined : t("more.invoiceCount", { count: invoiceCount })
+          }
           onPress={() => navigation.navigate("Payments")}
         />
         <Tile
@@ -77,7 +79,7 @@ function MenuTiles() {
           subtitle={peopleCount ? t("more.peopleCount", { count: peopleCount }) : undefined}
           onPress={() => navigation.navigate("People")}
         />
-      </Row>
+      </ActionRow>
     </>
   );
 }

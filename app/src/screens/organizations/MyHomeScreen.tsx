@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { selectProperty } from "../../api/session";
 import { UnitSheet } from "../../components/organizations/UnitSheet";
+import { ActionRow } from "../../components/ui/ActionRow";
 import { Card } from "../../components/ui/Card";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { StackHeader } from "../../components/ui/Headers";
-import { Row } from "../../components/ui/Layout";
 import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { Screen } from "../../components/ui/Screen";
 import { Text } from "../../components/ui/Text";
@@ -39,7 +39,7 @@ function HomeMenu({ propertyId, unit, onEditUnit }: HomeMenuProps) {
           {property?.address}
         </Text>
       </Card>
-      <Row align="stretch">
+      <ActionRow>
         <Tile
           icon="camera"
           tone="primary"
@@ -54,7 +54,7 @@ function HomeMenu({ propertyId, unit, onEditUnit }: HomeMenuProps) {
           subtitle={t("myHome.bookHint")}
           onPress={() => navigation.navigate("BookAsResident")}
         />
-      </Row>
+      </ActionRow>
       <ListGroup>
         <ListRow
           icon="construct-outline"
