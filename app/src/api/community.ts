@@ -1,5 +1,5 @@
 import type { RsvpAnswer } from "@commonkeep/domain/community/documents";
-import { getMembershipId, type Membership } from "@commonkeep/domain/organizations/documents";
+import type { Membership } from "@commonkeep/domain/organizations/documents";
 import { doc, setDoc } from "firebase/firestore";
 import type { FirebaseClient } from "./client";
 import { applyTimeout } from "./errors";
@@ -51,19 +51,6 @@ export function selectAudience(orgId: string, propertyId: string | null) {
       ["orgId", "==", orgId],
       ...(propertyId ? [["propertyId", "==", propertyId] as const] : []),
     ],
-  });
-}
-
-export function selectMembership(orgId: string, userId: string) {
-  return defineDocument("memberships", getMembershipId(orgId, userId));
-}
-
-/** The property whose time zone a new event takes. */
-export function selectFirstProperty(orgId: string) {
-  return defineQuery("properties", {
-    where: [["orgId", "==", orgId]],
-    orderBy: [["name", "asc"]],
-    pageSize: 1,
   });
 }
 

@@ -1,4 +1,5 @@
 import { defineDocument, defineQuery } from "./queries";
+import { selectProperties } from "./session";
 
 /** Each property's card also reads its schedule and three units. */
 const PROPERTY_PAGE_SIZE = 10;
@@ -14,11 +15,7 @@ export function selectInspectionSchedule(propertyId: string) {
 }
 
 export function selectInspectableProperties(orgId: string) {
-  return defineQuery("properties", {
-    where: [["orgId", "==", orgId]],
-    orderBy: [["name", "asc"]],
-    pageSize: PROPERTY_PAGE_SIZE,
-  });
+  return { ...selectProperties(orgId), pageSize: PROPERTY_PAGE_SIZE };
 }
 
 export function selectInspectionsToReview(orgId: string) {

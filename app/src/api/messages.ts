@@ -61,16 +61,6 @@ export function selectReadMarkers(threadId: string) {
   });
 }
 
-/** A query, because the rules deny a read of a relation that does not exist. */
-export function selectProviderRelation(orgId: string, providerId: string) {
-  return defineQuery("providerRelations", {
-    where: [
-      ["orgId", "==", orgId],
-      ["providerId", "==", providerId],
-    ],
-  });
-}
-
 export function selectUnreadSummary(uid: string, summaryId: string) {
   return defineDocument("unreadSummaries", summaryId, `users/${uid}`);
 }

@@ -1,6 +1,6 @@
-import type { MembershipRole } from "@commonkeep/domain/organizations/documents";
+import { getMembershipId, type MembershipRole } from "@commonkeep/domain/organizations/documents";
 import { getMemberSearchTokens } from "@commonkeep/domain/organizations/memberships";
-import { defineQuery } from "./queries";
+import { defineDocument, defineQuery } from "./queries";
 import { selectProperties } from "./session";
 
 interface MemberFilter {
@@ -22,6 +22,10 @@ export function selectMembers(orgId: string, { propertyId, search = "" }: Member
     ],
     orderBy: [...(propertyId ? [] : [["propertyId", "asc"] as const]), ["sortKey", "asc"]],
   });
+}
+
+export function selectMembership(orgId: string, userId: string) {
+  return defineDocument("memberships", getMembershipId(orgId, userId));
 }
 
 /** Enough to find the first property and to tell whether it is the only one. */

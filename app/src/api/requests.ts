@@ -1,5 +1,5 @@
 import type { Urgency } from "@commonkeep/domain/common/trades";
-import { getMembershipId, type Membership } from "@commonkeep/domain/organizations/documents";
+import type { Membership } from "@commonkeep/domain/organizations/documents";
 import type { PendingAction, RequestStatus } from "@commonkeep/domain/requests/documents";
 import { defineDocument, defineQuery } from "./queries";
 
@@ -89,8 +89,4 @@ export function selectRequestNotes(requestId: string) {
     orderBy: [NEWEST_FIRST],
     pageSize: SHORT_PAGE_SIZE,
   });
-}
-
-export function selectResident(orgId: string, residentId: string) {
-  return defineDocument("memberships", getMembershipId(orgId, residentId));
 }

@@ -63,6 +63,18 @@ export function formatDayAndTime(instant: Date, timeZone?: string, now = new Dat
   });
 }
 
+/** "10:00 – 11:00 AM", or "11:00 AM – 12:00 PM" across noon. */
+export function formatTimeRange(
+  { startsAt, endsAt }: { startsAt: Date; endsAt: Date },
+  timeZone: string,
+): string {
+  const start = formatInstant(startsAt, "time", timeZone);
+  const end = formatInstant(endsAt, "time", timeZone);
+  const [startClock = start, startPeriod] = start.split(" ");
+  const hasOnePeriod = startPeriod === end.split(" ")[1];
+  return i18n.t("time.range", { start: hasOnePeriod ? startClock : start, end });
+}
+
 /** "Now", "4m", "2h", "3d", and after a week the date. With `isPhrase`: "Just now", "2h ago". */
 export function formatAge(instant: Date, now = new Date(), isPhrase = false): string {
   const minuteCount = Math.floor((now.getTime() - instant.getTime()) / MINUTE_MS);

@@ -40,7 +40,6 @@ const PARAMETER_VALUES: Record<string, unknown[][]> = {
   selectAudience: [ID, [null, "id"]],
   selectEventRevisions: [ID],
   selectEvents: [ID, ["upcoming", "past"], [new Date()], [3]],
-  selectFirstProperty: [ID],
   selectLatestAnnouncements: [MEMBERSHIPS, [true], [3]],
   selectRsvps: [ID, ["yes"]],
   selectBookableAmenities: [ID, ID],

@@ -3,10 +3,10 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { AmenityFormControl } from "../../hooks/amenities/useAmenityForm";
 import { ChoiceChips } from "../ui/ChoiceChips";
+import { FormDateTimeField } from "../ui/DateTimeField";
 import { Row } from "../ui/Layout";
 import { AmenityNumberField } from "./AmenityNumberField";
 import { formatSlotLength } from "./bookingFormatters";
-import { FormDateTimeField } from "./FormDateTimeField";
 
 const PRESET_SLOT_MINUTES = [30, 60, 90, 120, 240];
 const CUSTOM_OPTION = "custom";

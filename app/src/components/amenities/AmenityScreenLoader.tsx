@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { useAmenityById, type LocatedAmenity } from "../../hooks/amenities/useLocatedAmenity";
-import { StackHeader } from "../ui/Headers";
-import { QueryFallback } from "../ui/QueryView";
-import { Screen } from "../ui/Screen";
+import { QueryFallbackScreen } from "../ui/QueryFallbackScreen";
 
 interface AmenityScreenLoaderProps {
   amenityId: string;
@@ -16,9 +14,5 @@ interface AmenityScreenLoaderProps {
 export function AmenityScreenLoader({ amenityId, title, children }: AmenityScreenLoaderProps) {
   const amenity = useAmenityById(amenityId);
   if (amenity.data) return children(amenity.data);
-  return (
-    <Screen header={<StackHeader title={title} />}>
-      <QueryFallback query={amenity} skeleton="detail" />
-    </Screen>
-  );
+  return <QueryFallbackScreen title={title} query={amenity} skeleton="detail" />;
 }

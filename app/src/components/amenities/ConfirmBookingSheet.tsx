@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { getErrorReason } from "../../api/errors";
 import { useOperation } from "../../hooks/useOperation";
-import { formatDay, formatInstant } from "../../i18n/formatters";
+import { formatDay, formatInstant, formatTimeRange } from "../../i18n/formatters";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { showDialog, showToast } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
@@ -15,7 +15,6 @@ import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 import { AmenityCover } from "./AmenityCover";
-import { formatTimeRange } from "./bookingFormatters";
 
 /** Whom a manager books for: a member, or a unit without one. */
 export interface Beneficiary {

@@ -2,11 +2,12 @@ import { addDays } from "@commonkeep/domain/amenities/slots";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions } from "react-native";
+import { useWindowDimensions, type ScrollView } from "react-native";
 import { formatDate } from "../../i18n/formatters";
 import { useServices } from "../../services/useServices";
 import { MAX_FONT_SCALE, radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
+import { ScrollingRow } from "../ui/ScrollingRow";
 import { SectionHeader } from "../ui/SectionHeader";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -59,16 +60,7 @@ export function DayStrip(props: DayStripProps) {
         title={formatDate(date, "month")}
         action={{ label: t("days.pick"), onPress: () => setIsPickerOpen(true) }}
       />
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        role="radiogroup"
-        aria-label={t("days.label")}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollingRow ref={scrollRef} role="radiogroup" aria-label={t("days.label")}>
         {days.map((day) => (
           <Touchable
             key={day}
@@ -86,7 +78,7 @@ export function DayStrip(props: DayStripProps) {
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </ScrollingRow>
       {isPickerOpen ? (
         <DateTimePicker
           title={t("days.pick")}
@@ -106,8 +98,6 @@ export function DayStrip(props: DayStripProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   day: {
     alignItems: "center",
     paddingVertical: 9,

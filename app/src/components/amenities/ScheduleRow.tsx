@@ -2,12 +2,13 @@ import type { Booking } from "@commonkeep/domain/amenities/documents";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { formatTimeRange } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { Chip } from "../ui/Chip";
 import { Column, Row } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
-import { formatBookingParty, formatCancellation, formatTimeRange } from "./bookingFormatters";
+import { formatBookingParty, formatCancellation } from "./bookingFormatters";
 
 interface ScheduleRowProps {
   booking: Booking;

@@ -2,11 +2,11 @@ import type { Booking } from "@commonkeep/domain/amenities/documents";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatInstant } from "../../i18n/formatters";
+import { formatInstant, formatTimeRange } from "../../i18n/formatters";
 import { Chip } from "../ui/Chip";
 import { DateBadge } from "../ui/DateBadge";
 import { ListRow } from "../ui/ListRow";
-import { formatDayAndTimeRange, formatTimeRange } from "./bookingFormatters";
+import { formatDayAndTimeRange } from "./bookingFormatters";
 
 /** A `ListGroup` row that opens My bookings. */
 export const UpcomingBookingRow = memo(function UpcomingBookingRow({

@@ -10,21 +10,13 @@ import {
   formatDayAndTime,
   formatInstant,
   formatTimeOfDay,
+  formatTimeRange,
   formatUnit,
   joinDetails,
 } from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
 
 const MINUTES_PER_HOUR = 60;
-
-/** "10:00 – 11:00 AM", or "11:00 AM – 12:00 PM" across noon. */
-export function formatTimeRange({ startsAt, endsAt }: Interval, timeZone: string): string {
-  const start = formatInstant(startsAt, "time", timeZone);
-  const end = formatInstant(endsAt, "time", timeZone);
-  const [startClock = start, startPeriod] = start.split(" ");
-  const hasOnePeriod = startPeriod === end.split(" ")[1];
-  return i18n.t("amenities:range", { start: hasOnePeriod ? startClock : start, end });
-}
 
 /** "Tomorrow · 10:00 – 11:00 AM". */
 export function formatDayAndTimeRange(interval: Interval, timeZone: string): string {
@@ -44,7 +36,7 @@ export function formatClosurePeriod(closure: Interval, timeZone: string): string
       ? joinDetails(firstDay, i18n.t("amenities:closure.allDay"))
       : formatDayAndTimeRange(closure, timeZone);
   }
-  return i18n.t("amenities:range", {
+  return i18n.t("time.range", {
     start: isAllDay ? firstDay : formatDayAndTime(startsAt, timeZone),
     end: isAllDay ? lastDay : formatDayAndTime(endsAt, timeZone),
   });
@@ -52,7 +44,7 @@ export function formatClosurePeriod(closure: Interval, timeZone: string): string
 
 export function formatOpeningHours({ openTime, closeTime }: Amenity): string {
   if (openTime === MIDNIGHT && closeTime === MIDNIGHT) return i18n.t("amenities:alwaysOpen");
-  return i18n.t("amenities:range", {
+  return i18n.t("time.range", {
     start: formatTimeOfDay(openTime),
     end: closeTime === MIDNIGHT ? i18n.t("amenities:midnight") : formatTimeOfDay(closeTime),
   });

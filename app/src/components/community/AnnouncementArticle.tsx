@@ -5,8 +5,8 @@ import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { Column, Divider, Row } from "../ui/Layout";
+import { LinkedText } from "../ui/LinkedText";
 import { Text } from "../ui/Text";
-import { LinkedText } from "./LinkedText";
 
 export function AnnouncementArticle({ announcement }: { announcement: Announcement }) {
   const { t } = useTranslation("community");
@@ -37,7 +37,7 @@ export function AnnouncementArticle({ announcement }: { announcement: Announceme
         </Column>
       </Row>
       <Divider />
-      <LinkedText text={body} />
+      <LinkedText selectable text={body} />
     </Card>
   );
 }

@@ -14,7 +14,7 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useCommunity } from "../../hooks/useSession";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { showToast } from "../../stores/overlayStore";
-import { PropertyChoices } from "../requests/PropertyChoices";
+import { PropertyChoices } from "../organizations/PropertyChoices";
 import { FieldFrame } from "../ui/FieldFrame";
 import { StackHeader } from "../ui/Headers";
 import { ListGroup } from "../ui/ListRow";

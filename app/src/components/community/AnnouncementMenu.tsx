@@ -1,11 +1,9 @@
 import { getAudiencePropertyId, type Announcement } from "@commonkeep/domain/community/documents";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOperation } from "../../hooks/useOperation";
 import { showDialog, showToast } from "../../stores/overlayStore";
-import { ActionSheet } from "../ui/ActionSheet";
-import { IconButton } from "../ui/IconButton";
+import { MenuButton } from "../ui/MenuButton";
 
 /** A manager's header button: edit, pin or unpin, and delete. */
 export function AnnouncementMenu({ announcement }: { announcement: Announcement }) {
@@ -13,7 +11,6 @@ export function AnnouncementMenu({ announcement }: { announcement: Announcement 
   const navigation = useNavigation();
   const saveAnnouncement = useOperation("saveAnnouncement");
   const deleteAnnouncement = useOperation("deleteAnnouncement");
-  const [isOpen, setIsOpen] = useState(false);
   const { id: announcementId, orgId, title, body, pinned } = announcement;
 
   async function togglePin() {
@@ -37,39 +34,29 @@ export function AnnouncementMenu({ announcement }: { announcement: Announcement 
   }
 
   return (
-    <>
-      <IconButton
-        label={t("common:moreActions")}
-        icon="ellipsis-horizontal"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen ? (
-        <ActionSheet
-          title={title}
-          onClose={() => setIsOpen(false)}
-          actions={[
-            {
-              label: t("common:edit"),
-              icon: "create-outline",
-              requiresNetwork: true,
-              onPress: () => navigation.navigate("AnnouncementEditor", { announcementId }),
-            },
-            {
-              label: t(pinned ? "announcement.unpin" : "announcement.pin"),
-              icon: "pin-outline",
-              requiresNetwork: true,
-              onPress: togglePin,
-            },
-            {
-              label: t("announcement.delete"),
-              icon: "trash-outline",
-              isDestructive: true,
-              requiresNetwork: true,
-              onPress: confirmDeletion,
-            },
-          ]}
-        />
-      ) : null}
-    </>
+    <MenuButton
+      title={title}
+      actions={[
+        {
+          label: t("common:edit"),
+          icon: "create-outline",
+          requiresNetwork: true,
+          onPress: () => navigation.navigate("AnnouncementEditor", { announcementId }),
+        },
+        {
+          label: t(pinned ? "announcement.unpin" : "announcement.pin"),
+          icon: "pin-outline",
+          requiresNetwork: true,
+          onPress: togglePin,
+        },
+        {
+          label: t("announcement.delete"),
+          icon: "trash-outline",
+          isDestructive: true,
+          requiresNetwork: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
   );
 }

@@ -10,12 +10,12 @@ import { selectEventRevisions } from "../../api/community";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { formatDayAndTime } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
-import { Button } from "../ui/Button";
 import { IconBox } from "../ui/IconBox";
 import { Column, Row } from "../ui/Layout";
 import { ListGroup } from "../ui/ListRow";
 import { QueryView } from "../ui/QueryView";
 import { SectionHeader } from "../ui/SectionHeader";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 import { Text } from "../ui/Text";
 import { formatDateAndHours } from "./eventFormatters";
 
@@ -82,7 +82,7 @@ export function EventHistory({ event }: { event: CommunityEvent }) {
               <RevisionRow key={revision.id} revision={revision} timeZone={event.timeZone} />
             ))}
             {query.hasMore && revisions.length < event.revisionCount ? (
-              <Button variant="link" label={t("showMore")} onPress={query.loadMore} />
+              <ShowMoreButton onPress={query.loadMore} />
             ) : null}
           </ListGroup>
         )}

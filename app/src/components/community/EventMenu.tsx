@@ -4,19 +4,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
-import { ActionSheet } from "../ui/ActionSheet";
-import { IconButton } from "../ui/IconButton";
+import { MenuButton } from "../ui/MenuButton";
 import { ReasonSheet } from "../ui/ReasonSheet";
 
 const CANCEL_REASONS = ["weather", "attendance", "postponed"] as const;
 
 /** A manager's header button: edit or cancel. */
 export function EventMenu({ event }: { event: CommunityEvent }) {
-  const { t } = useTranslation(["community", "common"]);
+  const { t } = useTranslation("community");
   const navigation = useNavigation();
   const cancelEvent = useOperation("cancelEvent");
-  const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isCancelling, setIsCancelling] = useState(false);
 
   async function submitCancellation(reason: string) {
     await cancelEvent({ orgId: event.orgId, eventId: event.id, reason });
@@ -25,33 +23,25 @@ export function EventMenu({ event }: { event: CommunityEvent }) {
 
   return (
     <>
-      <IconButton
-        label={t("common:moreActions")}
-        icon="ellipsis-horizontal"
-        onPress={() => setOpenSheet("menu")}
+      <MenuButton
+        title={event.title}
+        actions={[
+          {
+            label: t("event.edit"),
+            icon: "create-outline",
+            requiresNetwork: true,
+            onPress: () => navigation.navigate("EventEditor", { eventId: event.id }),
+          },
+          event.endsAt > new Date() && {
+            label: t("event.cancel"),
+            icon: "close-circle-outline",
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: () => setIsCancelling(true),
+          },
+        ]}
       />
-      {openSheet === "menu" ? (
-        <ActionSheet
-          title={event.title}
-          onClose={closeSheet}
-          actions={[
-            {
-              label: t("event.edit"),
-              icon: "create-outline",
-              requiresNetwork: true,
-              onPress: () => navigation.navigate("EventEditor", { eventId: event.id }),
-            },
-            event.endsAt > new Date() && {
-              label: t("event.cancel"),
-              icon: "close-circle-outline",
-              isDestructive: true,
-              requiresNetwork: true,
-              onPress: () => setOpenSheet("cancel"),
-            },
-          ]}
-        />
-      ) : null}
-      {openSheet === "cancel" ? (
+      {isCancelling ? (
         <ReasonSheet
           title={t("event.cancel")}
           subtitle={t("event.cancelSubtitle")}
@@ -59,7 +49,7 @@ export function EventMenu({ event }: { event: CommunityEvent }) {
           isOptional
           suggestions={CANCEL_REASONS.map((reason) => t(`event.cancelReasons.${reason}`))}
           onSubmit={submitCancellation}
-          onClose={closeSheet}
+          onClose={() => setIsCancelling(false)}
         />
       ) : null}
     </>

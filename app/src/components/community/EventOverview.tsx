@@ -8,11 +8,11 @@ import { showErrorToast } from "../../stores/overlayStore";
 import { Card } from "../ui/Card";
 import { Icon, type IconName } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
+import { LinkedText } from "../ui/LinkedText";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { formatEventHours } from "./eventFormatters";
-import { LinkedText } from "./LinkedText";
 import { PlanChangeNotice } from "./PlanChangeNotice";
 
 function HeroDetail({ icon, text, isOpen }: { icon: IconName; text: string; isOpen: boolean }) {
@@ -80,7 +80,7 @@ export function EventOverview({ event, isOpen }: EventOverviewProps) {
           <Text role="heading" variant="subheading">
             {t("event.about")}
           </Text>
-          <LinkedText text={description} />
+          <LinkedText selectable text={description} />
         </Card>
       ) : null}
       <ListGroup>

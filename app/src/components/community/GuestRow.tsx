@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { selectMembership } from "../../api/community";
+import { selectMembership } from "../../api/organizations";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 import { formatUnit } from "../../i18n/formatters";

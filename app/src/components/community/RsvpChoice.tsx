@@ -7,9 +7,9 @@ import { useSession } from "../../hooks/useSession";
 import { useServices } from "../../services/useServices";
 import { showErrorToast } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
+import { AnswerChoice } from "../ui/AnswerChoice";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { AnswerChoice } from "./AnswerChoice";
 
 export function RsvpChoice({ eventId }: { eventId: string }) {
   const { t } = useTranslation("community");

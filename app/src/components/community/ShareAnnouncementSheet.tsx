@@ -9,7 +9,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 import { formatInstant, joinDetails } from "../../i18n/formatters";
 import { useServices } from "../../services/useServices";
-import { PropertyChoices } from "../requests/PropertyChoices";
+import { PropertyChoices } from "../organizations/PropertyChoices";
 import { FieldFrame } from "../ui/FieldFrame";
 import { QueryView } from "../ui/QueryView";
 import { Sheet } from "../ui/Sheet";

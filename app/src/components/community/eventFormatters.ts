@@ -1,7 +1,11 @@
 import type { EventChange, TimeRange } from "@commonkeep/domain/community/documents";
-import { formatDayAndTime, formatInstant, joinDetails } from "../../i18n/formatters";
+import {
+  formatDayAndTime,
+  formatInstant,
+  formatTimeRange,
+  joinDetails,
+} from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
-import { formatTimeRange } from "../amenities/bookingFormatters";
 
 function isSameDay(first: Date, second: Date, timeZone: string): boolean {
   return formatInstant(first, "full", timeZone) === formatInstant(second, "full", timeZone);
@@ -10,7 +14,7 @@ function isSameDay(first: Date, second: Date, timeZone: string): boolean {
 /** "6:30 – 8:00 PM", or across days "6:30 PM – Sat, Jan 23 at 1:00 AM". */
 export function formatEventHours(range: TimeRange, timeZone: string): string {
   if (isSameDay(range.startsAt, range.endsAt, timeZone)) return formatTimeRange(range, timeZone);
-  return i18n.t("community:event.range", {
+  return i18n.t("time.range", {
     start: formatInstant(range.startsAt, "time", timeZone),
     end: formatDayAndTime(range.endsAt, timeZone),
   });

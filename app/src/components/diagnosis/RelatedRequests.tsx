@@ -8,10 +8,10 @@ import { StyleSheet, View } from "react-native";
 import { selectDuplicateCandidates, selectEarlierRequests } from "../../api/diagnosis";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { spacing } from "../../theme/scales";
-import { Button } from "../ui/Button";
 import { ListGroup } from "../ui/ListRow";
 import { QueryFallback } from "../ui/QueryView";
 import { SectionHeader } from "../ui/SectionHeader";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 import { CloseAsDuplicateButton } from "./CloseAsDuplicateButton";
 import { RelatedRequestRow } from "./RelatedRequestRow";
 
@@ -66,9 +66,7 @@ export function RelatedRequests({ request }: { request: MaintenanceRequest }) {
             {earlierRequests.map((earlier) => (
               <RelatedRequestRow key={earlier.id} request={earlier} relation="earlier" />
             ))}
-            {history.hasMore ? (
-              <Button variant="link" label={t("related.showMore")} onPress={history.loadMore} />
-            ) : null}
+            {history.hasMore ? <ShowMoreButton onPress={history.loadMore} /> : null}
           </ListGroup>
         </>
       ) : null}

@@ -1,11 +1,11 @@
 import { formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { Share } from "react-native";
-import { useOperationResult } from "../../hooks/dispatch/useOperationResult";
 import { useOperation } from "../../hooks/useOperation";
+import { useOperationResult } from "../../hooks/useOperationResult";
 import { useCommunity } from "../../hooks/useSession";
-import { showDialog, showToast } from "../../stores/overlayStore";
+import { copyText } from "../../services/copyText";
+import { showDialog } from "../../stores/overlayStore";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
 import { ActionRow } from "../ui/ActionRow";
@@ -25,11 +25,6 @@ export function TechnicianInviteCard() {
   const getInviteCode = useOperation("getTechnicianInviteCode");
   if (!invite.data) return <QueryFallback query={invite} skeleton="card" compact />;
   const code = formatInviteCode(invite.data.code);
-
-  async function copyCode() {
-    await setStringAsync(code);
-    showToast(t("ownTechnicians.copied"));
-  }
 
   async function replaceCode() {
     const isConfirmed = await showDialog({
@@ -74,7 +69,7 @@ export function TechnicianInviteCard() {
             variant="secondary"
             icon="copy-outline"
             label={t("ownTechnicians.copy")}
-            onPress={copyCode}
+            onPress={() => copyText(code, t("ownTechnicians.copied"))}
           />
           <Button
             fill

@@ -3,12 +3,11 @@ import { BLANK_LINE, buildLineValues, isBlankLine } from "@commonkeep/domain/inv
 import { MAX_LINE_COUNT } from "@commonkeep/domain/invoices/schemas";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { useNumberSeparators } from "../../hooks/invoices/useAmountParser";
 import type { InvoiceFormState } from "../../hooks/invoices/useInvoiceForm";
-import { spacing } from "../../theme/scales";
 import { Button } from "../ui/Button";
 import { ChoiceChip } from "../ui/ChoiceChips";
+import { ScrollingRow } from "../ui/ScrollingRow";
 import { Text } from "../ui/Text";
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -50,13 +49,7 @@ export function AddLineChips({ form: { control, lines }, recentLines }: AddLineC
     );
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow>
       <Button
         compact
         variant="tinted"
@@ -71,11 +64,6 @@ export function AddLineChips({ form: { control, lines }, recentLines }: AddLineC
           onPress={() => addRecentLine(line)}
         />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

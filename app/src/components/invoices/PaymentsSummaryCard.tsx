@@ -2,8 +2,8 @@ import { getMonth, getPeriodRange } from "@commonkeep/domain/invoices/paymentPer
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { usePaymentSummary } from "../../hooks/invoices/usePaymentSummary";
-import { useToday } from "../../hooks/invoices/useToday";
 import { useCommunity } from "../../hooks/useSession";
+import { useToday } from "../../hooks/useToday";
 import { PressableCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";

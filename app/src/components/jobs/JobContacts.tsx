@@ -3,49 +3,12 @@ import { hasJobReached, isJobTerminated } from "@commonkeep/domain/jobs/jobState
 import type { JobContact } from "@commonkeep/domain/jobs/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
-import { useOperationResult } from "../../hooks/dispatch/useOperationResult";
+import { useOperationResult } from "../../hooks/useOperationResult";
 import { joinDetails } from "../../i18n/formatters";
-import { callPhoneNumber } from "../../services/callPhoneNumber";
 import { useIsOffline } from "../../stores/sessionStore";
-import { useTheme } from "../../theme/useTheme";
-import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
-import { IconButton } from "../ui/IconButton";
+import { ContactRow } from "../ui/ContactRow";
 import { ListGroup, ListRow } from "../ui/ListRow";
-
-interface ContactRowProps {
-  name: string;
-  detail: string;
-  phone?: string;
-  isPhoneLoading?: boolean;
-}
-
-function ContactRow({ name, detail, phone, isPhoneLoading }: ContactRowProps) {
-  const { t } = useTranslation(["jobs", "common"]);
-  const { colors } = useTheme();
-  const spinner = isPhoneLoading ? (
-    <ActivityIndicator aria-label={t("common:states.loading")} color={colors.textSecondary} />
-  ) : null;
-  return (
-    <ListRow
-      leading={<Avatar name={name} size={40} />}
-      title={name}
-      subtitle={detail}
-      trailing={
-        phone ? (
-          <IconButton
-            label={t("contacts.call", { name })}
-            icon="call-outline"
-            onPress={() => callPhoneNumber(phone)}
-          />
-        ) : (
-          spinner
-        )
-      }
-    />
-  );
-}
 
 interface JobContactsProps {
   job: Job;

@@ -8,8 +8,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useOperation } from "../../hooks/useOperation";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
 import { CloseWithoutPaymentSheet } from "../invoices/CloseWithoutPaymentSheet";
-import { ActionSheet } from "../ui/ActionSheet";
-import { IconButton } from "../ui/IconButton";
+import { MenuButton } from "../ui/MenuButton";
 import { ReasonSheet } from "../ui/ReasonSheet";
 
 const CANCEL_REASONS = {
@@ -19,49 +18,41 @@ const CANCEL_REASONS = {
 
 /** The header button for the less common actions on a job. */
 export function JobMenuButton({ job, side }: { job: Job; side: JobSide }) {
-  const { t } = useTranslation(["jobs", "common"]);
+  const { t } = useTranslation("jobs");
   const navigation = useStackNavigation();
   const cancelJob = useOperation("cancelJob");
   const [relation] = useLiveQuery(selectProviderRelation(job.orgId, job.providerId)).data;
   const blockAction = useBlockAction(job, relation);
-  const [openSheet, setOpenSheet] = useState<"menu" | "cancel" | "void" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"cancel" | "void" | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
-      <IconButton
-        label={t("common:moreActions")}
-        icon="ellipsis-horizontal"
-        onPress={() => setOpenSheet("menu")}
+      <MenuButton
+        title={job.title}
+        actions={[
+          side === "manager" && {
+            label: t("detail.openRequest"),
+            icon: "document-text-outline",
+            onPress: () =>
+              navigation.navigate("RequestDetail", { requestId: job.requestId }, { pop: true }),
+          },
+          canCancelJob(job, side) && {
+            label: t("actions.cancel"),
+            icon: "close-circle-outline",
+            isDestructive: true,
+            requiresNetwork: true,
+            onPress: () => setOpenSheet("cancel"),
+          },
+          canCloseWithoutPayment(job) && {
+            label: t("actions.void"),
+            icon: "archive-outline",
+            requiresNetwork: true,
+            onPress: () => setOpenSheet("void"),
+          },
+          blockAction,
+        ]}
       />
-      {openSheet === "menu" ? (
-        <ActionSheet
-          title={job.title}
-          onClose={closeSheet}
-          actions={[
-            side === "manager" && {
-              label: t("detail.openRequest"),
-              icon: "document-text-outline",
-              onPress: () =>
-                navigation.navigate("RequestDetail", { requestId: job.requestId }, { pop: true }),
-            },
-            canCancelJob(job, side) && {
-              label: t("actions.cancel"),
-              icon: "close-circle-outline",
-              isDestructive: true,
-              requiresNetwork: true,
-              onPress: () => setOpenSheet("cancel"),
-            },
-            canCloseWithoutPayment(job) && {
-              label: t("actions.void"),
-              icon: "archive-outline",
-              requiresNetwork: true,
-              onPress: () => setOpenSheet("void"),
-            },
-            blockAction,
-          ]}
-        />
-      ) : null}
       {openSheet === "cancel" ? (
         <ReasonSheet
           title={t("cancel.title")}

@@ -9,7 +9,7 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { formatInstant } from "../../i18n/formatters";
 import { showToast } from "../../stores/overlayStore";
 import { ChoiceChip } from "../ui/ChoiceChips";
-import { DateTimeField } from "../ui/DateTimeField";
+import { FormDateTimeField } from "../ui/DateTimeField";
 import { Row } from "../ui/Layout";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
@@ -29,8 +29,7 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
     createVisitTimeSchema(timeZone, () => new Date()),
     job.visitAt ? splitVisitTime(job.visitAt, timeZone) : { date: today, time: "" },
   );
-  const date = useController({ control, name: "date" });
-  const time = useController({ control, name: "time" });
+  const { field: dateField } = useController({ control, name: "date" });
   const submitVisitTime = handleSubmit(async ({ visitAt }) => {
     await scheduleJob({ jobId: job.id, visitAt: visitAt.toISOString() });
     showToast(t("schedule.saved"));
@@ -53,25 +52,26 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
         <ChoiceChip
           role="radio"
           label={t("common:time.today")}
-          selected={date.field.value === today}
-          onPress={() => date.field.onChange(today)}
+          selected={dateField.value === today}
+          onPress={() => dateField.onChange(today)}
         />
         <ChoiceChip
           role="radio"
           label={t("common:time.tomorrow")}
-          selected={date.field.value === tomorrow}
-          onPress={() => date.field.onChange(tomorrow)}
+          selected={dateField.value === tomorrow}
+          onPress={() => dateField.onChange(tomorrow)}
         />
       </Row>
-      <DateTimeField
+      <FormDateTimeField
+        control={control}
+        name="date"
         mode="date"
         label={t("schedule.date")}
         minimumDate={today}
-        value={date.field.value}
-        onChange={date.field.onChange}
-        error={date.fieldState.error?.message}
       />
-      <DateTimeField
+      <FormDateTimeField
+        control={control}
+        name="time"
         mode="time"
         label={t("schedule.time")}
         hint={
@@ -79,9 +79,6 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
             ? t("schedule.zoneHint", { time: formatInstant(now, "time", timeZone) })
             : undefined
         }
-        value={time.field.value}
-        onChange={time.field.onChange}
-        error={time.fieldState.error?.message}
       />
     </Sheet>
   );

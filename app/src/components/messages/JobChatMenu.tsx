@@ -1,47 +1,21 @@
 import type { Job } from "@commonkeep/domain/jobs/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { selectProviderRelation } from "../../api/messages";
+import { selectProviderRelation } from "../../api/dispatch";
+import { useBlockAction } from "../../hooks/dispatch/useBlockAction";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useOperation } from "../../hooks/useOperation";
-import { useSession } from "../../hooks/useSession";
-import { showDialog, showToast } from "../../stores/overlayStore";
-import { ActionSheet } from "../ui/ActionSheet";
+import { MenuButton } from "../ui/MenuButton";
 
-/** The options of a job's thread: its job, its invoice, and blocking the other side. */
-export function JobChatMenu({ job, onClose }: { job: Job; onClose(): void }) {
+/** The header menu of a job's thread: its job, its invoice, and blocking the other side. */
+export function JobChatMenu({ job }: { job: Job }) {
   const { t } = useTranslation("messages");
   const navigation = useNavigation();
-  const setProviderBlocked = useOperation("setProviderBlocked");
-  const { orgId, providerId } = job;
-  const isProvider = useSession().uid === providerId;
-  const relations = useLiveQuery(selectProviderRelation(orgId, providerId));
-  const [relation] = relations.data;
-  const isBlocked = isProvider ? relation?.isBlockedByProvider : relation?.isBlockedByOrganization;
-  const name = isProvider ? job.orgName : job.businessName;
-
-  async function blockOtherSide() {
-    const isConfirmed = await showDialog({
-      title: t("block.title", { name }),
-      message: t(isProvider ? "block.providerMessage" : "block.managerMessage"),
-      icon: "ban",
-      tone: "danger",
-      confirmLabel: t("block.confirm"),
-    });
-    if (!isConfirmed) return;
-    await setProviderBlocked({ orgId, providerId, isBlocked: true });
-    showToast(t("block.blocked", { name }));
-  }
-
-  async function unblockOtherSide() {
-    await setProviderBlocked({ orgId, providerId, isBlocked: false });
-    showToast(t("block.unblocked", { name }));
-  }
+  const relations = useLiveQuery(selectProviderRelation(job.orgId, job.providerId));
+  const blockAction = useBlockAction(job, relations.data[0]);
 
   return (
-    <ActionSheet
+    <MenuButton
       title={job.title}
-      onClose={onClose}
       actions={[
         {
           label: t("actions.viewJob"),
@@ -53,13 +27,7 @@ export function JobChatMenu({ job, onClose }: { job: Job; onClose(): void }) {
           icon: "receipt-outline",
           onPress: () => navigation.navigate("InvoiceDetail", { invoiceId: job.id }),
         },
-        relations.status === "ready" && {
-          label: t(isBlocked ? "block.undoAction" : "block.action", { name }),
-          icon: "ban",
-          isDestructive: !isBlocked,
-          requiresNetwork: true,
-          onPress: isBlocked ? unblockOtherSide : blockOtherSide,
-        },
+        relations.status === "ready" && blockAction,
       ]}
     />
   );

@@ -1,12 +1,11 @@
 import type { ChatRow } from "@commonkeep/domain/messages/chatRows";
 import type { Thread } from "@commonkeep/domain/messages/documents";
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { useCreateRequestFromChat } from "../../hooks/messages/useCreateRequestFromChat";
-import { showToast } from "../../stores/overlayStore";
+import { copyText } from "../../services/copyText";
+import { openLink } from "../../services/openLink";
 import { ActionSheet, type SheetAction } from "../ui/ActionSheet";
-import { openLink } from "./openLink";
-import { splitLinks } from "./splitLinks";
+import { splitLinks } from "../ui/splitLinks";
 
 const MAX_LINK_ACTION_COUNT = 3;
 
@@ -22,11 +21,6 @@ export function MessageActionsSheet({ row, thread, ...handlers }: MessageActions
   const { t } = useTranslation("messages");
   const createRequest = useCreateRequestFromChat(thread);
   const { message, deliveryStatus } = row;
-
-  async function copyText() {
-    await setStringAsync(message.text);
-    showToast(t("actions.copied"));
-  }
 
   // A screen reader cannot reach a link inside a bubble, so each is repeated here.
   const linkActions = splitLinks(message.text).flatMap(({ text, url }): SheetAction[] => {
@@ -51,7 +45,7 @@ export function MessageActionsSheet({ row, thread, ...handlers }: MessageActions
         message.text !== "" && {
           label: t("actions.copy"),
           icon: "copy-outline",
-          onPress: copyText,
+          onPress: () => copyText(message.text, t("actions.copied")),
         },
         ...linkActions.slice(0, MAX_LINK_ACTION_COUNT),
         deliveryStatus === null && {

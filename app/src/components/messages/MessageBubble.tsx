@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { Text as NativeText } from "react-native";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
-import { Text } from "../ui/Text";
+import { LinkedText } from "../ui/LinkedText";
 import { Touchable } from "../ui/Touchable";
-import { openLink } from "./openLink";
-import { splitLinks } from "./splitLinks";
 
 interface MessageBubbleProps {
   text: string;
@@ -31,22 +28,11 @@ export function MessageBubble({ text, isOwn, hasTail, ...touchableProps }: Messa
         hasTail && (isOwn ? styles.ownTail : styles.otherTail),
       ]}
     >
-      <Text color={isOwn ? "onBrandSurface" : "text"}>
-        {splitLinks(text).map(({ text: segmentText, url }, index) =>
-          url ? (
-            <NativeText
-              key={index}
-              role="link"
-              onPress={() => void openLink(url)}
-              style={[styles.link, !isOwn && styles.otherLink]}
-            >
-              {segmentText}
-            </NativeText>
-          ) : (
-            segmentText
-          ),
-        )}
-      </Text>
+      <LinkedText
+        text={text}
+        color={isOwn ? "onBrandSurface" : "text"}
+        linkColor={isOwn ? "onBrandSurface" : "primary"}
+      />
     </Touchable>
   );
 }
@@ -63,6 +49,4 @@ const useStyles = createStyles((colors) => ({
   other: { borderColor: colors.border, backgroundColor: colors.surface },
   ownTail: { borderBottomRightRadius: 6 },
   otherTail: { borderBottomLeftRadius: 6 },
-  link: { textDecorationLine: "underline" },
-  otherLink: { color: colors.primary },
 }));

@@ -1,8 +1,9 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "../../theme/scales";
 import { ChoiceChip } from "../ui/ChoiceChips";
+import { ScrollingRow } from "../ui/ScrollingRow";
 
 const REPLY_NAMES = ["onMyWay", "runningLate", "arrived", "needAccess"] as const;
 /** A second tap on the same reply within this time is a slip. */
@@ -21,22 +22,13 @@ export function QuickReplies({ onSend }: { onSend(text: string): void }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow style={styles.row}>
       {REPLY_NAMES.map((name) => {
         const text = t(`quickReplies.${name}`);
         return <ChoiceChip key={name} label={text} onPress={() => sendReply(text)} />;
       })}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
+const styles = StyleSheet.create({ row: { marginBottom: spacing.sm } });

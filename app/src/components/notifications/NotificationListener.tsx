@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { useArrivingNotification } from "../../hooks/notifications/useArrivingNotification";
 import { useAttachPushToken } from "../../hooks/notifications/useAttachPushToken";
-import { useIsAppActive } from "../../hooks/notifications/useIsAppActive";
 import { useNotificationRouting } from "../../hooks/notifications/useNotificationRouting";
+import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { useSession } from "../../hooks/useSession";
 import { openNotification } from "../../stores/notificationStore";
 import { useIsOffline } from "../../stores/sessionStore";

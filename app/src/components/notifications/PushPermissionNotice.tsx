@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useAttachPushToken } from "../../hooks/notifications/useAttachPushToken";
-import { useIsAppActive } from "../../hooks/notifications/useIsAppActive";
+import { useIsAppActive } from "../../hooks/useIsAppActive";
 import { useServices } from "../../services/useServices";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";

@@ -1,35 +1,29 @@
 import type { InviteCode } from "@commonkeep/domain/organizations/documents";
 import { buildJoinLink, formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
 import { renderQrCode } from "@commonkeep/domain/organizations/renderQrCode";
-import { setStringAsync } from "expo-clipboard";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { useOperation } from "../../hooks/useOperation";
 import { useCommunity } from "../../hooks/useSession";
 import { formatInstant } from "../../i18n/formatters";
+import { copyText } from "../../services/copyText";
 import { showDialog, showToast } from "../../stores/overlayStore";
 import { radius } from "../../theme/scales";
-import { ActionSheet } from "../ui/ActionSheet";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
-import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
+import { MenuButton } from "../ui/MenuButton";
 import { Text } from "../ui/Text";
 
 const QR_CODE_SIZE = 184;
 
-function CodeOptionsSheet({ inviteCode, onClose }: { inviteCode: InviteCode; onClose(): void }) {
+function CodeMenuButton({ inviteCode }: { inviteCode: InviteCode }) {
   const { t } = useTranslation("organizations");
   const createInviteCode = useOperation("createInviteCode");
   const revokeInviteCode = useOperation("revokeInviteCode");
   const { id: code, orgId, role, propertyId } = inviteCode;
-
-  async function copyText(text: string, confirmation: string) {
-    await setStringAsync(text);
-    showToast(confirmation);
-  }
 
   async function confirmRevocation(intent: "revoke" | "replace") {
     const isConfirmed = await showDialog({
@@ -46,9 +40,9 @@ function CodeOptionsSheet({ inviteCode, onClose }: { inviteCode: InviteCode; onC
   }
 
   return (
-    <ActionSheet
+    <MenuButton
+      label={t("invites.options")}
       title={formatInviteCode(code)}
-      onClose={onClose}
       actions={[
         {
           label: t("invites.copyCode"),
@@ -85,7 +79,6 @@ export const InviteCodeCard = memo(function InviteCodeCard({
 }) {
   const { t } = useTranslation("organizations");
   const { name } = useCommunity().organization;
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const { id, role, expiresAt } = inviteCode;
   const code = formatInviteCode(id);
   const link = buildJoinLink(id);
@@ -121,15 +114,8 @@ export const InviteCodeCard = memo(function InviteCodeCard({
             Share.share({ message: t(`invites.${role}ShareText`, { name, code, link }) })
           }
         />
-        <IconButton
-          label={t("invites.options")}
-          icon="ellipsis-horizontal"
-          onPress={() => setAreOptionsOpen(true)}
-        />
+        <CodeMenuButton inviteCode={inviteCode} />
       </Row>
-      {areOptionsOpen ? (
-        <CodeOptionsSheet inviteCode={inviteCode} onClose={() => setAreOptionsOpen(false)} />
-      ) : null}
     </Card>
   );
 });

@@ -1,11 +1,11 @@
 import type { Membership } from "@commonkeep/domain/organizations/documents";
 import { useTranslation } from "react-i18next";
 import { useMemberSearch } from "../../hooks/organizations/useMemberSearch";
-import { Button } from "../ui/Button";
 import { Column } from "../ui/Layout";
 import { QueryView } from "../ui/QueryView";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 import { MemberRow } from "./MemberRow";
 
 interface MemberPickerSheetProps {
@@ -36,14 +36,17 @@ function ResidentList({ propertyId, onSelect }: Omit<MemberPickerSheetProps, "on
         {(residents) => (
           <Column gap="none">
             {residents.map((membership) => (
-              <MemberRow key={membership.id} membership={membership} showsProperty={!propertyId} onPress={onSelect} />
+              <MemberRow
+                key={membership.id}
+                membership={membership}
+                showsProperty={!propertyId}
+                onPress={onSelect}
+              />
             ))}
           </Column>
         )}
       </QueryView>
-      {members.hasMore ? (
-        <Button variant="link" label={t("showMore")} onPress={members.loadMore} />
-      ) : null}
+      {members.hasMore ? <ShowMoreButton onPress={members.loadMore} /> : null}
     </>
   );
 }

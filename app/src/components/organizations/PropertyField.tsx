@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { selectProperties, selectProperty } from "../../api/session";
 import { useLiveDocument, useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
-import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";
 import { PickerField } from "../ui/PickerField";
 import { QueryView } from "../ui/QueryView";
 import { Sheet } from "../ui/Sheet";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 
 interface PropertyFieldProps {
   propertyId: string | undefined;
@@ -20,7 +20,6 @@ interface PropertyFieldProps {
 }
 
 function PropertyOptions({ propertyId, onChange, allLabel }: PropertyFieldProps) {
-  const { t } = useTranslation("organizations");
   const properties = useLiveQuery(selectProperties(useCommunity().orgId));
   const allOption = allLabel ? [{ id: undefined, name: allLabel, address: undefined }] : [];
   return (
@@ -37,9 +36,7 @@ function PropertyOptions({ propertyId, onChange, allLabel }: PropertyFieldProps)
               onPress={() => onChange(id)}
             />
           ))}
-          {properties.hasMore ? (
-            <Button variant="link" label={t("showMore")} onPress={properties.loadMore} />
-          ) : null}
+          {properties.hasMore ? <ShowMoreButton onPress={properties.loadMore} /> : null}
         </Column>
       )}
     </QueryView>

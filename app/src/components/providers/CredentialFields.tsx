@@ -1,14 +1,15 @@
-import { DateTime } from "luxon";
-import { useController } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ProviderForm } from "../../hooks/providers/useProviderForm";
-import { DateTimeField } from "../ui/DateTimeField";
+import { useToday } from "../../hooks/useToday";
+import { FormDateTimeField } from "../ui/DateTimeField";
 import { FormTextField } from "../ui/TextField";
 
 export function CredentialFields({ form: { control } }: { form: ProviderForm }) {
   const { t } = useTranslation("providers");
-  const { field: expiry, fieldState } = useController({ control, name: "insuranceExpiry" });
-  const hasExpired = expiry.value !== "" && expiry.value < DateTime.now().toISODate();
+  const expiry = useWatch({ control, name: "insuranceExpiry" });
+  const today = useToday();
+  const hasExpired = expiry !== "" && expiry < today;
   return (
     <>
       <FormTextField
@@ -19,13 +20,12 @@ export function CredentialFields({ form: { control } }: { form: ProviderForm }) 
         autoCorrect={false}
         returnKeyType="done"
       />
-      <DateTimeField
+      <FormDateTimeField
+        control={control}
+        name="insuranceExpiry"
         mode="date"
         label={t("fields.insuranceExpiry")}
         hint={t(hasExpired ? "fields.insurancePastHint" : "fields.insuranceHint")}
-        value={expiry.value}
-        onChange={expiry.onChange}
-        error={fieldState.error?.message}
       />
     </>
   );

@@ -5,32 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useOpenChat } from "../../hooks/messages/useOpenChat";
 import { useCommunity } from "../../hooks/useSession";
 import { joinDetails } from "../../i18n/formatters";
-import { callPhoneNumber } from "../../services/callPhoneNumber";
 import { useIsOffline } from "../../stores/sessionStore";
 import { Avatar } from "../ui/Avatar";
+import { ContactRow } from "../ui/ContactRow";
 import { IconButton } from "../ui/IconButton";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { formatRequestLocation } from "./requestLabels";
-
-function ContactRow({ name, phone }: { name: string; phone: string | undefined }) {
-  const { t } = useTranslation("requests");
-  return (
-    <ListRow
-      leading={<Avatar name={name} size={40} />}
-      title={name}
-      subtitle={joinDetails(phone, t("detail.contact"))}
-      trailing={
-        phone ? (
-          <IconButton
-            label={t("detail.call", { name })}
-            icon="call-outline"
-            onPress={() => callPhoneNumber(phone)}
-          />
-        ) : null
-      }
-    />
-  );
-}
 
 function ResidentRow({ request, name }: { request: MaintenanceRequest; name: string }) {
   const { t } = useTranslation("requests");
@@ -70,7 +50,12 @@ export function RequestFacts({ request }: { request: MaintenanceRequest }) {
 
   const rows = [
     isManager && contactName && (
-      <ContactRow key="contact" name={contactName} phone={request.contactPhone} />
+      <ContactRow
+        key="contact"
+        name={contactName}
+        detail={joinDetails(request.contactPhone, t("detail.contact"))}
+        phone={request.contactPhone}
+      />
     ),
     isManager && !contactName && residentName && (
       <ResidentRow key="resident" request={request} name={residentName} />

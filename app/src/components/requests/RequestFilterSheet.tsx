@@ -1,11 +1,11 @@
 import { URGENCIES } from "@commonkeep/domain/common/trades";
 import { useTranslation } from "react-i18next";
 import type { RequestFilters } from "../../api/requests";
+import { PropertyChoices } from "../organizations/PropertyChoices";
 import { Button } from "../ui/Button";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { FieldFrame } from "../ui/FieldFrame";
 import { Sheet } from "../ui/Sheet";
-import { PropertyChoices } from "./PropertyChoices";
 
 interface RequestFilterSheetProps {
   filters: RequestFilters;

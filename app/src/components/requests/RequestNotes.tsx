@@ -14,12 +14,12 @@ import { useCommunity } from "../../hooks/useSession";
 import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { showDialog } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
-import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { QueryFallback } from "../ui/QueryView";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 import { FormTextField } from "../ui/TextField";
@@ -105,9 +105,7 @@ export function RequestNotes({ requestId }: { requestId: string }) {
       {query.data.map((note) => (
         <NoteRow key={note.id} requestId={requestId} note={note} />
       ))}
-      {query.hasMore ? (
-        <Button variant="link" label={t("showMore")} onPress={query.loadMore} />
-      ) : null}
+      {query.hasMore ? <ShowMoreButton onPress={query.loadMore} /> : null}
       {isWriting ? (
         <NoteForm requestId={requestId} onSaved={() => setIsWriting(false)} />
       ) : (

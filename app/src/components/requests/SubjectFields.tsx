@@ -1,17 +1,18 @@
 import { MAX_UNIT_LENGTH } from "@commonkeep/domain/common/units";
 import type { Membership } from "@commonkeep/domain/organizations/documents";
 import { SUBJECTS, type RequestSubject } from "@commonkeep/domain/requests/requestForm";
-import { useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useEffect, useState } from "react";
+import { useController, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useFirstProperty } from "../../hooks/organizations/useFirstProperty";
 import type { RequestFormApi } from "../../hooks/requests/useRequestForm";
 import { useCommunity } from "../../hooks/useSession";
 import { formatUnit, joinDetails } from "../../i18n/formatters";
 import { MemberPickerSheet } from "../organizations/MemberPickerSheet";
+import { PropertyField } from "../organizations/PropertyField";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { PickerField } from "../ui/PickerField";
 import { FormTextField } from "../ui/TextField";
-import { PropertyField } from "./PropertyField";
 
 interface SubjectFieldsProps {
   form: RequestFormApi;
@@ -41,6 +42,19 @@ function ContactFields({ form }: { form: RequestFormApi }) {
       />
     </>
   );
+}
+
+/** An organization's only property is selected without asking. */
+function RequestPropertyField({ form }: { form: RequestFormApi }) {
+  const { field, fieldState } = useController({ control: form.control, name: "propertyId" });
+  const { value, onChange } = field;
+  const firstProperty = useFirstProperty();
+  const defaultId = value || firstProperty.hasSeveral ? undefined : firstProperty.data?.id;
+  useEffect(() => {
+    if (defaultId) onChange(defaultId);
+  }, [defaultId, onChange]);
+
+  return <PropertyField propertyId={value} onChange={onChange} error={fieldState.error?.message} />;
 }
 
 /** Where a manager says whom the request is for. */
@@ -97,7 +111,7 @@ export function SubjectFields({ form, resident }: SubjectFieldsProps) {
       {subject === "contact" ? <ContactFields form={form} /> : null}
       {subject === "property" || subject === "contact" ? (
         <>
-          <PropertyField form={form} />
+          <RequestPropertyField form={form} />
           <FormTextField
             control={control}
             name="unit"

@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
 import { useState } from "react";
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { formatDate, formatTimeOfDay } from "../../i18n/formatters";
@@ -60,5 +61,35 @@ export function DateTimeField({
         />
       ) : null}
     </>
+  );
+}
+
+interface FormDateTimeFieldProps<Values extends FieldValues, Output> extends Omit<
+  DateTimeFieldProps,
+  "value" | "onChange" | "error"
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  onChange?(value: string): void;
+}
+
+/** A `DateTimeField` bound to a react-hook-form field. */
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChange,
+  ...props
+}: FormDateTimeFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeField
+      {...props}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={(value) => {
+        field.onChange(value);
+        onChange?.(value);
+      }}
+    />
   );
 }

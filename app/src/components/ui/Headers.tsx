@@ -18,21 +18,26 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+function HeaderSubtitle({ text }: { text: string | undefined }) {
+  if (!text) return null;
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
 /** The large header of a tab, with `subtitle` above the title. */
 export function TabHeader({ title, subtitle, actions }: HeaderProps) {
   return (
     <Row gap="sm" style={styles.header}>
       <Column gap="none" fill>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        <HeaderSubtitle text={subtitle} />
         <Text
           role="heading"
           variant="title"
@@ -74,16 +79,7 @@ export function StackHeader({
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        <HeaderSubtitle text={subtitle} />
       </Column>
       {actions ? <Row gap="sm">{actions}</Row> : null}
     </Row>

@@ -1,5 +1,5 @@
 import type { Inspection } from "@commonkeep/domain/inspections/documents";
-import { selectMembership } from "../../api/community";
+import { selectMembership } from "../../api/organizations";
 import type { RequestPrefill } from "../requests/requestDraft";
 import { useLiveDocument } from "../useLiveQuery";
 import { useCommunity } from "../useSession";

@@ -2,7 +2,7 @@ import { getCalendarRange, getPeriodRange } from "@commonkeep/domain/invoices/pa
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatMonth } from "../../components/invoices/invoiceFormatters";
-import { useToday } from "./useToday";
+import { useToday } from "../useToday";
 
 /**
  * The periods that totals can be shown for, identified by their labels: the last 12 months (the

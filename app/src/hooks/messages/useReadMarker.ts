@@ -5,7 +5,7 @@ import { markThreadRead } from "../../api/messages";
 import { useServices } from "../../services/useServices";
 import { useNotificationStore } from "../../stores/notificationStore";
 import { useIsOffline } from "../../stores/sessionStore";
-import { useIsAppActive } from "../notifications/useIsAppActive";
+import { useIsAppActive } from "../useIsAppActive";
 import type { LiveResult } from "../useLiveQuery";
 import { useSession } from "../useSession";
 

@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { updateContactDetails } from "../../api/accounts";
-import { selectResident } from "../../api/requests";
+import { selectMembership } from "../../api/organizations";
 import { createRequest } from "../../api/requestWrites";
 import { useServices } from "../../services/useServices";
 import { showToast } from "../../stores/overlayStore";
@@ -39,7 +39,7 @@ export function useRequestForm({ initialDraft, onDraftChange, onSent }: RequestF
   const isSentRef = useRef(false);
 
   const residentId = useWatch({ control: form.control, name: "residentId" });
-  const resident = useLiveDocument(residentId ? selectResident(orgId, residentId) : null).data;
+  const resident = useLiveDocument(residentId ? selectMembership(orgId, residentId) : null).data;
 
   function saveDraft(): void {
     if (isSentRef.current) return;

@@ -2,7 +2,6 @@ import type { CancellationCause, CoverArt } from "@commonkeep/domain/amenities/d
 import type { AmenityRefusalReason } from "@commonkeep/domain/amenities/operations";
 
 export const amenityStrings = {
-  range: "{{start}} – {{end}}",
   midnight: "Midnight",
   alwaysOpen: "Open 24 hours",
   minutes: "{{count}} min",

@@ -1,7 +1,6 @@
 export const communityStrings = {
   title: "Community",
   memberTitle: "News and events",
-  showMore: "Show more",
   create: {
     button: "Post to the community",
     announcement: "New announcement",
@@ -86,7 +85,6 @@ export const communityStrings = {
   },
   event: {
     title: "Event",
-    range: "{{start}} – {{end}}",
     going: "{{count}} going",
     notGoing: "{{count}} not going",
     noAnswers: "No answers yet",

@@ -199,7 +199,6 @@ export const diagnosisStrings = {
     similarTitle: "May be the same problem",
     earlierInUnit: "Earlier in this unit",
     earlierInCommonArea: "Earlier in the common areas",
-    showMore: "Show more",
     closeAsDuplicate: "Close as duplicate",
     closeAsDuplicateOf: "Close as duplicate of {{original}}",
     confirmTitle: "Close this as a duplicate?",

@@ -118,7 +118,6 @@ export const jobStrings = {
     rated: "Rated {{rating}} of 5",
   },
   contacts: {
-    call: "Call {{name}}",
     manager: "Manager",
     office: "Office",
     resident: "Resident",

@@ -60,7 +60,6 @@ export const messageStrings = {
   messageActions: "Message options",
   photoLabel: "Photo {{number}} of {{count}}, sent by {{name}}",
   delivery: { sending: "Sending…", sent: "Sent", read: "Read", failed: "Not sent, tap to retry" },
-  cannotOpenLink: "This phone has no app that opens this link.",
   loadEarlier: "Load earlier messages",
   jumpToLatest: "Jump to latest",
   actions: {
@@ -81,18 +80,6 @@ export const messageStrings = {
     confirm: "Send report",
     sent: "Report sent. Thank you.",
     reasons: { abusive: "Rude or abusive", spam: "Spam or scam", photo: "Inappropriate photo" },
-  },
-  block: {
-    action: "Block {{name}}",
-    undoAction: "Unblock {{name}}",
-    title: "Block {{name}}?",
-    managerMessage:
-      "They won't appear in your matches, and chat ends on finished jobs. Open jobs and invoices carry on.",
-    providerMessage:
-      "You won't get their offers, and chat ends on finished jobs. Open jobs and invoices carry on.",
-    confirm: "Block",
-    blocked: "{{name}} is blocked",
-    unblocked: "{{name}} is unblocked",
   },
   eventByActor: "{{event}} by {{name}}",
   events: {

@@ -2,7 +2,6 @@ import type { OrganizationRefusalReason } from "@commonkeep/domain/organizations
 
 export const organizationStrings = {
   checking: "Checking",
-  showMore: "Show more",
   roles: { manager: "Manager", member: "Resident" },
   types: { association: "Association", landlord: "Landlord company" },
   residentCount_zero: "No residents yet",
@@ -39,7 +38,8 @@ export const organizationStrings = {
     edit: "Edit and resubmit",
     submitted: "Submitted",
     approvedTitle: "Your organization is approved",
-    approvedMessage: "Next, go to More and invite your residents, so they can report issues and get your news.",
+    approvedMessage:
+      "Next, go to More and invite your residents, so they can report issues and get your news.",
     approvedChip: "Approved",
     open: "Get started",
     withdraw: "Withdraw application",
@@ -240,7 +240,8 @@ const refusals: Record<OrganizationRefusalReason, string> = {
   address_not_found: "Address not found",
   address_ambiguous: "Address not found. Add the city or ZIP code.",
   invalid_invite_code: "This code doesn't work. Check it, or ask your manager for a new one.",
-  last_manager: "Every organization needs a manager. Invite another one first, or ask support to close it.",
+  last_manager:
+    "Every organization needs a manager. Invite another one first, or ask support to close it.",
   currency_locked: "The currency can't change once you have offers, jobs or invoices in it.",
 };
 

@@ -8,7 +8,6 @@ export const requestStrings = {
   newRequest: "New request",
   number: "#{{number}}",
   overdue: "Overdue",
-  showMore: "Show more",
   similarReports_one: "1 similar report",
   similarReports_other: "{{count}} similar reports",
   stages: {
@@ -77,7 +76,6 @@ export const requestStrings = {
     emptyMessage: "When something needs fixing, report it here and follow the repair.",
   },
   managerList: {
-    allProperties: "All properties",
     segments: { needsYou: "Needs you", active: "Active", closed: "Closed" },
     groups: { review: "To review", dispatch: "To dispatch", confirm: "To confirm", pay: "To pay" },
     groupCount: "{{label}}: {{count}}",
@@ -117,7 +115,6 @@ export const requestStrings = {
       contact: "Someone without the app",
       self: "My home",
     } satisfies Record<RequestSubject, string>,
-    property: "Property",
     chooseProperty: "Choose a property",
     unit: "Unit",
     unitHint: "Leave it empty for a common area.",
@@ -172,7 +169,6 @@ export const requestStrings = {
     resident: "Resident",
     manager: "Manager",
     contact: "Doesn't use the app",
-    call: "Call {{name}}",
     entryPermitted: "OK to enter if nobody is home",
     entryNotPermitted: "Enter only when someone is home",
     access: "Access",

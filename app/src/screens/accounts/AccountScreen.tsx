@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { ProfileCard } from "../../components/accounts/ProfileCard";
 import { OrganizationList } from "../../components/organizations/OrganizationList";
 import { LeaveOrganizationButton } from "../../components/organizations/LeaveOrganizationButton";
@@ -15,15 +14,12 @@ import { useSignOut } from "../../hooks/accounts/useSignOut";
 import { useDetachPushToken } from "../../hooks/notifications/useDetachPushToken";
 import { useSession } from "../../hooks/useSession";
 import { getAccountRoute } from "../../navigation/getAccountRoute";
+import { openLink } from "../../services/openLink";
 import { useServices } from "../../services/useServices";
-import { showDialog, showErrorToast } from "../../stores/overlayStore";
+import { showDialog } from "../../stores/overlayStore";
 import { setThemePreference, usePreferencesStore } from "../../stores/preferencesStore";
 
 const THEMES = ["system", "light", "dark"] as const;
-
-function openPage(url: string): void {
-  Linking.openURL(url).catch(showErrorToast);
-}
 
 function SignOutButton() {
   const { t } = useTranslation("accounts");
@@ -106,12 +102,12 @@ export function AccountScreen() {
         <ListRow
           icon="help-buoy-outline"
           title={t("account.support")}
-          onPress={() => openPage(links.supportUrl)}
+          onPress={() => void openLink(links.supportUrl)}
         />
         <ListRow
           icon="shield-checkmark-outline"
           title={t("account.privacy")}
-          onPress={() => openPage(links.privacyPolicyUrl)}
+          onPress={() => void openLink(links.privacyPolicyUrl)}
         />
       </ListGroup>
       <SignOutButton />

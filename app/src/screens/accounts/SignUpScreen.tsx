@@ -1,7 +1,6 @@
 import { MIN_PASSWORD_LENGTH, signUpSchema } from "@commonkeep/domain/accounts/credentials";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { signUp } from "../../api/accounts";
 import { AttemptButton } from "../../components/accounts/AttemptButton";
 import { AuthScreen } from "../../components/accounts/AuthScreen";
@@ -14,6 +13,7 @@ import { StepProgress } from "../../components/ui/ProgressBar";
 import { useFormAttempt } from "../../hooks/accounts/useFormAttempt";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRouteParams } from "../../navigation/useRouteParams";
+import { openLink } from "../../services/openLink";
 import { useServices } from "../../services/useServices";
 import { setPendingInviteCode } from "../../stores/pendingInviteStore";
 import { spacing } from "../../theme/scales";
@@ -59,7 +59,7 @@ export function SignUpScreen() {
       <Button
         variant="link"
         label={t("account.privacy")}
-        onPress={() => Linking.openURL(links.privacyPolicyUrl)}
+        onPress={() => openLink(links.privacyPolicyUrl)}
       />
     </AuthScreen>
   );

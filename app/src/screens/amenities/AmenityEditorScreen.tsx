@@ -9,7 +9,7 @@ import { AmenityScreenLoader } from "../../components/amenities/AmenityScreenLoa
 import { PropertyField } from "../../components/organizations/PropertyField";
 import { StackHeader } from "../../components/ui/Headers";
 import { Row } from "../../components/ui/Layout";
-import { QueryFallback } from "../../components/ui/QueryView";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { Screen } from "../../components/ui/Screen";
 import { SectionHeader } from "../../components/ui/SectionHeader";
 import { SubmitButton } from "../../components/ui/SubmitButton";
@@ -93,9 +93,7 @@ function NewAmenityForm() {
   if (firstProperty.data)
     return <AmenityForm property={firstProperty.hasSeveral ? undefined : firstProperty.data} />;
   return (
-    <Screen header={<StackHeader title={t("editor.createTitle")} />}>
-      <QueryFallback query={firstProperty} skeleton="detail" />
-    </Screen>
+    <QueryFallbackScreen title={t("editor.createTitle")} query={firstProperty} skeleton="detail" />
   );
 }
 

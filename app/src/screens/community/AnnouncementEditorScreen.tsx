@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { selectAnnouncement } from "../../api/community";
 import { AnnouncementForm } from "../../components/community/AnnouncementForm";
-import { StackHeader } from "../../components/ui/Headers";
-import { QueryFallback } from "../../components/ui/QueryView";
-import { Screen } from "../../components/ui/Screen";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useRouteParams } from "../../navigation/useRouteParams";
 
@@ -13,8 +11,6 @@ export function AnnouncementEditorScreen() {
   const query = useLiveDocument(announcementId ? selectAnnouncement(announcementId) : null);
   if (!announcementId || query.data) return <AnnouncementForm existing={query.data} />;
   return (
-    <Screen header={<StackHeader title={t("announcementEditor.editTitle")} />}>
-      <QueryFallback query={query} skeleton="card" />
-    </Screen>
+    <QueryFallbackScreen title={t("announcementEditor.editTitle")} query={query} skeleton="card" />
   );
 }

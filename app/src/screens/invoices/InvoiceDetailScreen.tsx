@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { selectInvoice } from "../../api/invoices";
 import { InvoiceView } from "../../components/invoices/InvoiceView";
-import { StackHeader } from "../../components/ui/Headers";
-import { QueryFallback } from "../../components/ui/QueryView";
-import { Screen } from "../../components/ui/Screen";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useSession } from "../../hooks/useSession";
 import { useRouteParams } from "../../navigation/useRouteParams";
@@ -17,9 +15,7 @@ export function InvoiceDetailScreen() {
 
   if (!invoice) {
     return (
-      <Screen header={<StackHeader title={t("detail.fallbackTitle")} />}>
-        <QueryFallback query={result} skeleton="detail" />
-      </Screen>
+      <QueryFallbackScreen title={t("detail.fallbackTitle")} query={result} skeleton="detail" />
     );
   }
   return (

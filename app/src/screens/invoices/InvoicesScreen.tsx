@@ -6,9 +6,7 @@ import { EarningsCard } from "../../components/invoices/EarningsCard";
 import { InvoiceRow } from "../../components/invoices/InvoiceRow";
 import { JobsToInvoice } from "../../components/invoices/JobsToInvoice";
 import { PayoutAccountCard } from "../../components/invoices/PayoutAccountCard";
-import { NotificationBell } from "../../components/notifications/NotificationBell";
-import { AccountButton } from "../../components/ui/AccountButton";
-import { TabHeader } from "../../components/ui/Headers";
+import { ProviderTabHeader } from "../../components/providers/ProviderTabHeader";
 import { QueryList } from "../../components/ui/QueryList";
 import { Screen } from "../../components/ui/Screen";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
@@ -30,21 +28,7 @@ export function InvoicesScreen() {
   const invoices = useLiveQuery(selectProviderInvoices(uid, filter));
 
   return (
-    <Screen
-      scroll={false}
-      header={
-        <TabHeader
-          title={t("list.title")}
-          subtitle={providerProfile?.businessName}
-          actions={
-            <>
-              <NotificationBell />
-              <AccountButton />
-            </>
-          }
-        />
-      }
-    >
+    <Screen scroll={false} header={<ProviderTabHeader title={t("list.title")} />}>
       <QueryList
         grouped
         query={invoices}

@@ -2,9 +2,7 @@ import { useTranslation } from "react-i18next";
 import { selectJob } from "../../api/jobs";
 import { ManagerJobView } from "../../components/jobs/ManagerJobView";
 import { ProviderJobView } from "../../components/jobs/ProviderJobView";
-import { StackHeader } from "../../components/ui/Headers";
-import { QueryFallback } from "../../components/ui/QueryView";
-import { Screen } from "../../components/ui/Screen";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useCompletionDraft } from "../../hooks/jobs/useCompletionForm";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useSession } from "../../hooks/useSession";
@@ -20,9 +18,11 @@ export function JobDetailScreen() {
 
   if (!job || !draft.isLoaded) {
     return (
-      <Screen header={<StackHeader title={t("detail.title")} />}>
-        <QueryFallback query={job ? { ...query, status: "loading" } : query} skeleton="detail" />
-      </Screen>
+      <QueryFallbackScreen
+        title={t("detail.title")}
+        query={job ? { ...query, status: "loading" } : query}
+        skeleton="detail"
+      />
     );
   }
   if (job.providerId !== uid) return <ManagerJobView key={job.id} job={job} query={query} />;

@@ -1,5 +1,4 @@
 import type { Thread } from "@commonkeep/domain/messages/documents";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { selectJob } from "../../api/jobs";
 import { selectThread } from "../../api/messages";
@@ -11,27 +10,20 @@ import { PinnedJob } from "../../components/messages/PinnedJob";
 import { Avatar } from "../../components/ui/Avatar";
 import { StackHeader } from "../../components/ui/Headers";
 import { IconButton } from "../../components/ui/IconButton";
-import { QueryFallback } from "../../components/ui/QueryView";
-import { Screen } from "../../components/ui/Screen";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useCreateRequestFromChat } from "../../hooks/messages/useCreateRequestFromChat";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useSession } from "../../hooks/useSession";
 import { useRouteParams } from "../../navigation/useRouteParams";
 
 function ThreadChat({ thread }: { thread: Thread }) {
-  const { t } = useTranslation(["messages", "common"]);
+  const { t } = useTranslation("messages");
   const { name, affiliation } = describeThread(thread, useSession().uid);
   const { data: job } = useLiveDocument(thread.jobId ? selectJob(thread.jobId) : null);
   const createRequest = useCreateRequestFromChat(thread);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function renderHeaderAction() {
-    if (job) {
-      const openMenu = () => setIsMenuOpen(true);
-      return (
-        <IconButton label={t("common:moreActions")} icon="ellipsis-horizontal" onPress={openMenu} />
-      );
-    }
+    if (job) return <JobChatMenu job={job} />;
     if (!createRequest) return <Avatar name={name} />;
     return (
       <IconButton
@@ -48,7 +40,6 @@ function ThreadChat({ thread }: { thread: Thread }) {
       pinned={job ? <PinnedJob job={job} /> : null}
     >
       <Conversation threadId={thread.id} thread={thread} job={job} />
-      {job && isMenuOpen ? <JobChatMenu job={job} onClose={() => setIsMenuOpen(false)} /> : null}
     </ChatFrame>
   );
 }
@@ -58,9 +49,5 @@ export function ChatScreen() {
   const { threadId } = useRouteParams<"Chat">();
   const thread = useLiveDocument(selectThread(threadId));
   if (thread.data) return <ThreadChat key={threadId} thread={thread.data} />;
-  return (
-    <Screen header={<StackHeader title={t("title")} />}>
-      <QueryFallback query={thread} />
-    </Screen>
-  );
+  return <QueryFallbackScreen title={t("title")} query={thread} />;
 }

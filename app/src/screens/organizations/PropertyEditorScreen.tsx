@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { selectProperty } from "../../api/session";
 import { PropertyForm } from "../../components/organizations/PropertyForm";
-import { StackHeader } from "../../components/ui/Headers";
-import { QueryFallback } from "../../components/ui/QueryView";
-import { Screen } from "../../components/ui/Screen";
+import { QueryFallbackScreen } from "../../components/ui/QueryFallbackScreen";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useRouteParams } from "../../navigation/useRouteParams";
 
@@ -12,11 +10,7 @@ export function PropertyEditorScreen() {
   const propertyId = useRouteParams<"PropertyEditor">()?.propertyId;
   const property = useLiveDocument(propertyId ? selectProperty(propertyId) : null);
   if (propertyId && !property.data) {
-    return (
-      <Screen header={<StackHeader title={t("properties.edit")} />}>
-        <QueryFallback query={property} skeleton="detail" />
-      </Screen>
-    );
+    return <QueryFallbackScreen title={t("properties.edit")} query={property} skeleton="detail" />;
   }
   return <PropertyForm key={propertyId} property={property.data} />;
 }

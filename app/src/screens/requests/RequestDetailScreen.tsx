@@ -12,13 +12,9 @@ import {
   formatRequestLocation,
   formatRequestNumber,
 } from "../../components/requests/requestLabels";
-import {
-  hasRequestMenu,
-  RequestSheets,
-  type RequestSheetName,
-} from "../../components/requests/RequestSheets";
+import { RequestMenuButton } from "../../components/requests/RequestMenuButton";
+import { RequestSheets, type RequestSheetName } from "../../components/requests/RequestSheets";
 import { StackHeader } from "../../components/ui/Headers";
-import { IconButton } from "../../components/ui/IconButton";
 import { QueryView } from "../../components/ui/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { SubmitButton } from "../../components/ui/SubmitButton";
@@ -30,26 +26,17 @@ import { useRouteParams } from "../../navigation/useRouteParams";
 
 interface DetailHeaderProps {
   request: MaintenanceRequest | undefined;
-  onOpenMenu(): void;
+  onOpenSheet(sheetName: RequestSheetName): void;
 }
 
-function DetailHeader({ request, onOpenMenu }: DetailHeaderProps) {
-  const { t } = useTranslation(["requests", "common"]);
-  const { isManager } = useCommunity();
+function DetailHeader({ request, onOpenSheet }: DetailHeaderProps) {
+  const { t } = useTranslation("requests");
   if (!request) return <StackHeader title={t("detail.title")} />;
   return (
     <StackHeader
       title={getRequestTitle(request)}
       subtitle={joinDetails(formatRequestNumber(request), formatRequestLocation(request))}
-      actions={
-        hasRequestMenu(request, isManager) ? (
-          <IconButton
-            label={t("common:moreActions")}
-            icon="ellipsis-horizontal"
-            onPress={onOpenMenu}
-          />
-        ) : null
-      }
+      actions={<RequestMenuButton request={request} onOpenSheet={onOpenSheet} />}
     />
   );
 }
@@ -84,14 +71,14 @@ export function RequestDetailScreen() {
 
   return (
     <Screen
-      header={<DetailHeader request={request} onOpenMenu={() => setSheetName("menu")} />}
+      header={<DetailHeader request={request} onOpenSheet={setSheetName} />}
       footer={renderFooter()}
     >
       <QueryView query={{ ...query, data: request }} skeleton="detail">
         {(loadedRequest) => <RequestContent key={loadedRequest.id} request={loadedRequest} />}
       </QueryView>
       {request && sheetName ? (
-        <RequestSheets request={request} sheetName={sheetName} onChange={setSheetName} />
+        <RequestSheets request={request} sheetName={sheetName} onClose={() => setSheetName(null)} />
       ) : null}
     </Screen>
   );

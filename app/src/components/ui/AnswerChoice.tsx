@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import { TONES, type Tone } from "../../theme/colors";
 import { radius, sizes, spacing } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
-import { Icon, type IconName } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 interface AnswerOption<Value> {
   value: Value;

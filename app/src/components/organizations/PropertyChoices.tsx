@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { selectProperties } from "../../api/session";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
-import { Button } from "../ui/Button";
 import { ChoiceChip } from "../ui/ChoiceChips";
 import { Row } from "../ui/Layout";
 import { QueryView } from "../ui/QueryView";
+import { ShowMoreButton } from "../ui/ShowMoreButton";
 
 interface PropertyChoicesProps {
   selectedId: string | null;
@@ -17,7 +17,7 @@ interface PropertyChoicesProps {
 
 /** The organization's properties as a single choice, page by page. */
 export function PropertyChoices({ selectedId, onSelect, onSelectAll }: PropertyChoicesProps) {
-  const { t } = useTranslation("requests");
+  const { t } = useTranslation("organizations");
   const query = useLiveQuery(selectProperties(useCommunity().orgId));
   return (
     <QueryView compact skeleton="row" query={query}>
@@ -26,7 +26,7 @@ export function PropertyChoices({ selectedId, onSelect, onSelectAll }: PropertyC
           {onSelectAll ? (
             <ChoiceChip
               role="radio"
-              label={t("managerList.allProperties")}
+              label={t("people.allProperties")}
               selected={selectedId === null}
               onPress={onSelectAll}
             />
@@ -40,9 +40,7 @@ export function PropertyChoices({ selectedId, onSelect, onSelectAll }: PropertyC
               onPress={() => onSelect(property)}
             />
           ))}
-          {query.hasMore ? (
-            <Button variant="link" label={t("showMore")} onPress={query.loadMore} />
-          ) : null}
+          {query.hasMore ? <ShowMoreButton onPress={query.loadMore} /> : null}
         </Row>
       )}
     </QueryView>

@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { useNow } from "../useNow";
+import { useNow } from "./useNow";
 
 /** Returns the phone's date as `yyyy-mm-dd`. */
 export function useToday(): string {

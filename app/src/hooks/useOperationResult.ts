@@ -1,9 +1,9 @@
 import type { OperationInput, OperationName, OperationOutput } from "@commonkeep/domain/operations";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
-import { getErrorReason } from "../../api/errors";
-import { useIsOffline } from "../../stores/sessionStore";
-import type { LiveResult } from "../useLiveQuery";
-import { useOperation } from "../useOperation";
+import { getErrorReason } from "../api/errors";
+import { useIsOffline } from "../stores/sessionStore";
+import type { LiveResult } from "./useLiveQuery";
+import { useOperation } from "./useOperation";
 
 interface ResultState<Output> extends Pick<LiveResult<Output | undefined>, "status" | "data"> {
   inputKey: string;
