@@ -8,8 +8,13 @@ import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
 
+interface PushPermissionNoticeProps {
+  /** Renders nothing once the system prompt can no longer be shown. */
+  hideAfterRefusal?: boolean;
+}
+
 /** Explains that pushes are off and offers to turn them on. Renders nothing while they are permitted. */
-export function PushPermissionNotice() {
+export function PushPermissionNotice({ hideAfterRefusal }: PushPermissionNoticeProps) {
   const { t } = useTranslation(["notifications", "common"]);
   const { permission } = useServices().pushRegistrar;
   const attachPushToken = useAttachPushToken();
@@ -26,7 +31,7 @@ export function PushPermissionNotice() {
     await attachPushToken();
   }
 
-  if (state.granted) return null;
+  if (state.granted || (hideAfterRefusal && !state.canAskAgain)) return null;
   return (
     <Notice
       tone="warning"

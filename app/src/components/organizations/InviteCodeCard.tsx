@@ -5,6 +5,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
+import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
 import { useOperation } from "../../hooks/useOperation";
 import { useCommunity } from "../../hooks/useSession";
 import { formatInstant } from "../../i18n/formatters";
@@ -79,9 +80,15 @@ export const InviteCodeCard = memo(function InviteCodeCard({
 }) {
   const { t } = useTranslation("organizations");
   const { name } = useCommunity().organization;
+  const promptForPush = usePushPrompt();
   const { id, role, expiresAt } = inviteCode;
   const code = formatInviteCode(id);
   const link = buildJoinLink(id);
+
+  async function shareInvite() {
+    await Share.share({ message: t(`invites.${role}ShareText`, { name, code, link }) });
+    promptForPush();
+  }
 
   return (
     <Card gap="lg">
@@ -110,9 +117,7 @@ export const InviteCodeCard = memo(function InviteCodeCard({
           compact
           icon="share-outline"
           label={t("invites.share")}
-          onPress={() =>
-            Share.share({ message: t(`invites.${role}ShareText`, { name, code, link }) })
-          }
+          onPress={shareInvite}
         />
         <CodeMenuButton inviteCode={inviteCode} />
       </Row>

@@ -3,6 +3,7 @@ import { isHandledExternally } from "@commonkeep/domain/requests/requestFields";
 import { getRequestState } from "@commonkeep/domain/requests/requestState";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
 import { ActionRow } from "../ui/ActionRow";
@@ -24,12 +25,14 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
   const { t } = useTranslation("requests");
   const navigation = useNavigation();
   const approveRequest = useOperation("approveRequest");
+  const promptForPush = usePushPrompt();
   const requestId = request.id;
   const isClassified = request.status === "diagnosed";
 
   async function handleApproval() {
     await approveRequest({ requestId });
     showToast(t("detail.approved"));
+    promptForPush();
   }
 
   return (

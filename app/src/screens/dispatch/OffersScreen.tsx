@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { selectEarlierOffers, selectOpenOffers } from "../../api/dispatch";
 import { OfferRow } from "../../components/dispatch/OfferRow";
+import { PushPermissionNotice } from "../../components/notifications/PushPermissionNotice";
 import { ProviderReadinessNotice } from "../../components/providers/ProviderReadinessNotice";
 import { ProviderTabHeader } from "../../components/providers/ProviderTabHeader";
 import type { EmptyStateProps } from "../../components/ui/EmptyState";
@@ -54,6 +55,7 @@ export function OffersScreen() {
         header={
           <>
             <ProviderReadinessNotice />
+            <PushPermissionNotice hideAfterRefusal />
             <SegmentedControl<Segment>
               options={SEGMENTS.map((value) => ({ value, label: t(`offers.${value}`) }))}
               value={segment}
