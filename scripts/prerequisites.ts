@@ -8,7 +8,13 @@ const PREREQUISITES = {
   },
   chromium: {
     label: "Chromium (or set CHROMIUM_PATH)",
-    commands: [process.env.CHROMIUM_PATH, "chromium", "chromium-browser", "google-chrome"],
+    commands: [
+      process.env.CHROMIUM_PATH,
+      "chromium-headless-shell",
+      "chromium",
+      "chromium-browser",
+      "google-chrome",
+    ],
   },
 };
 

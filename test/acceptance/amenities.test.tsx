@@ -6,7 +6,7 @@ import {
   pickBookingDay,
 } from "../screens/amenities/bookingActions";
 import { renderApp, server } from "../support/renderApp";
-import { expectText, openTab, press } from "../support/userActions";
+import { expectText, openTab, pressControl } from "../support/userActions";
 
 it('9. Double booking: of two members who book one slot, one is confirmed and the other sees "Slot just taken"', async () => {
   const community = await createCommunity(server);
@@ -15,13 +15,13 @@ it('9. Double booking: of two members who book one slot, one is confirmed and th
   await renderApp(community.member);
   await openTab("Book");
   await pickBookingDay(amenity);
-  await press("10:00 AM, Free");
+  await pressControl("10:00 AM, Free");
 
   await bookSlot(server, neighbor, amenity, { time: "10:00" });
-  await press(/^Book .* at 10:00 AM$/);
+  await pressControl(/^Book .* at 10:00 AM$/);
 
   await expectText("Slot just taken");
-  await press("Choose another time");
+  await pressControl("Choose another time");
   expect(await findSlot("10:00 AM, Taken")).toBeDisabled();
   expect(await listConfirmedBookings(amenity)).toMatchObject([{ userId: neighbor.id }]);
 });

@@ -3,13 +3,13 @@ import { createCommunity, type Community } from "../factories/people";
 import { FAKE_DIAGNOSIS, MODEL_MARKERS } from "../fakes/fakeDiagnosisModel";
 import { createFakePhotoPicker } from "../fakes/fakePhotoPicker";
 import { renderApp, server } from "../support/renderApp";
-import { enterText, expectText, press } from "../support/userActions";
+import { enterText, expectText, pressControl } from "../support/userActions";
 
 async function fillRequestForm({ member }: Community, description: string) {
   const photoPicker = createFakePhotoPicker({ libraryPhotoCount: 2 });
   photoPicker.libraryPermission.getState.mockResolvedValue({ granted: true, canAskAgain: true });
   await renderApp(member, { path: "new-request", services: { photoPicker } });
-  await press("Kitchen", "radio");
+  await pressControl("Kitchen", "radio");
   await enterText("What is wrong?", description);
 }
 
@@ -22,10 +22,10 @@ async function readOnlyRequest({ organization }: Community) {
 it("3. Request with AI diagnosis: a member's request with 2 photos is submitted, then a diagnosis card appears", async () => {
   const community = await createCommunity(server);
   await fillRequestForm(community, "Water drips under the sink whenever it drains.");
-  await press("Choose photos");
+  await pressControl("Choose photos");
   await expectText("2 of 8");
 
-  await press("Send request");
+  await pressControl("Send request");
 
   await expectText("AI diagnosis");
   await expectText(FAKE_DIAGNOSIS.likelyCause);
@@ -47,7 +47,7 @@ it("3. Request with AI diagnosis: a member's request with 2 photos is submitted,
 it('4. Diagnosis timeout: "Diagnosis unavailable" is shown and the manager classifies the request by hand', async () => {
   const community = await createCommunity(server);
   await fillRequestForm(community, `The bedroom door scrapes the floor. ${MODEL_MARKERS.hang}`);
-  await press("Send request");
+  await pressControl("Send request");
   await expectText("Analyzing the request");
   await waitFor(
     async () => expect((await readOnlyRequest(community)).diagnosisFailure).toBe("timeout"),
@@ -59,10 +59,10 @@ it('4. Diagnosis timeout: "Diagnosis unavailable" is shown and the manager class
 
   await renderApp(community.manager, { path: `requests/${request.id}` });
   await expectText("Diagnosis unavailable");
-  await press("Classify");
-  await press("Category");
-  await press("Doors and windows", "radio");
-  await press("Save");
+  await pressControl("Classify");
+  await pressControl("Category");
+  await pressControl("Doors and windows", "radio");
+  await pressControl("Save");
 
   await expectText("Classified by Dana Whitfield");
   expect(await readOnlyRequest(community)).toMatchObject({

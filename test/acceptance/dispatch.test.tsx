@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createOffers } from "../factories/dispatch";
 import { createCommunity, createProvider } from "../factories/people";
 import { renderApp, server } from "../support/renderApp";
-import { expectText, press } from "../support/userActions";
+import { expectText, pressControl } from "../support/userActions";
 
 it("6. Offer acceptance: provider A accepts, a job is created and provider B's offer shows as withdrawn", async () => {
   const community = await createCommunity(server);
@@ -13,8 +13,8 @@ it("6. Offer acceptance: provider A accepts, a job is created and provider B's o
   const { requestId } = await createOffers(server, community, [providerA, providerB]);
 
   await renderApp(providerA);
-  await press(/^Kitchen sink leak/);
-  await press("Accept job");
+  await pressControl(/^Kitchen sink leak/);
+  await pressControl("Accept job");
 
   await screen.findByRole("button", { name: "Schedule visit" });
   const { activeJobId } = await server.read("requests", requestId);
@@ -25,6 +25,6 @@ it("6. Offer acceptance: provider A accepts, a job is created and provider B's o
 
   await renderApp(providerB);
   await expectText("No open offers");
-  await press("Earlier", "radio");
+  await pressControl("Earlier", "radio");
   await expectText("Withdrawn");
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { listInspections } from "../factories/inspections";
 import { addMember, createCommunity, createProperty } from "../factories/people";
 import { renderApp, server } from "../support/renderApp";
-import { expectText, openTab, press } from "../support/userActions";
+import { expectText, openTab, pressControl } from "../support/userActions";
 
 it("12. Inspection tabs: a toggle changes only its property, and the bottom tabs stay visible", async () => {
   const { organization, property, manager } = await createCommunity(server, { type: "landlord" });
@@ -10,11 +10,11 @@ it("12. Inspection tabs: a toggle changes only its property, and the bottom tabs
   await addMember(server, otherProperty, { unit: "2" });
   await renderApp(manager);
   await openTab("More");
-  await press(/^Inspections/);
+  await pressControl(/^Inspections/);
 
-  await press("Self-inspections at Maple Court", "switch");
-  await press("90 days", "radio");
-  await press("Turn on");
+  await pressControl("Self-inspections at Maple Court", "switch");
+  await pressControl("90 days", "radio");
+  await pressControl("Turn on");
 
   await expectText("0 of 1 submitted");
   await waitFor(() =>

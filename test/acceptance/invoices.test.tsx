@@ -2,20 +2,20 @@ import { screen } from "@testing-library/react-native";
 import { listPayouts, setGatewayMode } from "../fakes/fakePaymentGateway";
 import { enterLine, expectLabel, openEditor, openInvoice } from "../screens/invoices/support";
 import { server } from "../support/renderApp";
-import { enterText, expectText, press } from "../support/userActions";
+import { enterText, expectText, pressControl } from "../support/userActions";
 
 it("7. Invoice totals: 2 × 45.50 and 1 × 10.00 at 10% tax give 101.00, 10.10 and 111.10", async () => {
   const { job } = await openEditor();
 
   await enterLine(1, "Labor", "2", "45.50");
-  await press("Add line");
+  await pressControl("Add line");
   await enterLine(2, "Trap washer kit", "1", "10.00");
   await enterText("Tax rate", "10");
 
   await expectLabel("Subtotal, $101.00");
   await expectLabel("Tax 10%, $10.10");
   await expectLabel("Total, $111.10");
-  await press("Submit invoice");
+  await pressControl("Submit invoice");
   await expectText("Waiting for approval");
   expect(await server.read("invoices", job.id)).toMatchObject({
     subtotal: "101.00",
@@ -28,8 +28,8 @@ it("8. Payment failure: a refused payment fails the invoice, offers a retry and 
   const { invoice, orgId } = await openInvoice("manager", { status: "approved" });
   await setGatewayMode(server.firestore, orgId, "reject");
 
-  await press("Pay $111.10");
-  await press("Pay $111.10 now");
+  await pressControl("Pay $111.10");
+  await pressControl("Pay $111.10 now");
 
   expect(await screen.findByRole("button", { name: "Retry payment" })).toBeEnabled();
   await expectText(/doesn't have enough money/);

@@ -4,7 +4,7 @@ import { addManager, createCommunity } from "../factories/people";
 import { createMemberChat, expectMessagesBadge, sendText } from "../screens/messages/support";
 import { renderApp, server } from "../support/renderApp";
 import type { Caller } from "../support/testServer";
-import { expectText, openTab, press } from "../support/userActions";
+import { expectText, openTab, pressControl } from "../support/userActions";
 
 const TEXT = "The hallway light is out.";
 
@@ -59,7 +59,7 @@ it("11. Chat routing: a new contact gets the thread with its history", async () 
 
   await setContact(property.id, contact);
 
-  await press(/^Maya Chen, /);
+  await pressControl(/^Maya Chen, /);
   await expectText(/^Sam Rivera took over this chat/);
   await expectText(TEXT);
 });

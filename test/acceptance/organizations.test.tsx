@@ -11,7 +11,7 @@ import { createUser } from "../factories/people";
 import { UNKNOWN_ADDRESS } from "../fakes/fakeGeocoder";
 import { createEmail, signIn, submitCredentials, submitProfile } from "../screens/accounts/support";
 import { renderApp, server } from "../support/renderApp";
-import { enterText, expectText, openTab, pickDateTime, press } from "../support/userActions";
+import { enterText, expectText, openTab, pickDateTime, pressControl } from "../support/userActions";
 
 async function readApplication(applicantId: string) {
   const { applicationOrgId } = await server.read("users", applicantId);
@@ -28,7 +28,7 @@ it("1. New organisation setup: only an address that can be geocoded creates a pe
   expect(screen.getByRole("button", { name: "Submit application" })).toBeDisabled();
 
   await enterText("First property address", APPLICATION.address);
-  await press("Submit application");
+  await pressControl("Submit application");
 
   await expectText("Pending");
   expect(await readApplication(applicant.id)).toMatchObject({ ...APPLICATION, status: "pending" });
@@ -41,9 +41,9 @@ it("2. Declined resubmission: editing and resubmitting makes the application pen
   await declineApplication(server, orgId);
   await expectText(DECLINE_REASON);
 
-  await press("Edit and resubmit");
+  await pressControl("Edit and resubmit");
   await enterText("First property address", "14 Juniper Lane, Austin");
-  await press("Resubmit application");
+  await pressControl("Resubmit application");
 
   await expectText("Pending");
   expect(screen.queryByRole("alert")).toBeNull();
@@ -59,7 +59,7 @@ describe("from an empty database", () => {
   async function signUp(name: string, role: "Resident" | "Manager" | "Technician") {
     const email = createEmail();
     const { services } = await renderApp(null);
-    await press("Create an account");
+    await pressControl("Create an account");
     await submitCredentials(email);
     await submitProfile(name, role);
     return { id: services.firebase.auth.currentUser.uid, email };
@@ -73,50 +73,50 @@ describe("from an empty database", () => {
   async function applyAndGetApproved(managerId: string, city: string) {
     await enterText("Organization name", "Juniper Ridge HOA");
     await enterText("First property address", `2600 Juniper Ridge, ${city}`);
-    await press("Submit application");
+    await pressControl("Submit application");
     await expectText("Pending");
     await approveApplication(server, (await readApplication(managerId)).id);
     await expectText("Your organization is approved");
-    await press("Get started");
+    await pressControl("Get started");
   }
 
   async function createResidentCode(): Promise<string> {
     await openTab("More");
-    await press("Invite people");
-    await press("Create invite code");
+    await pressControl("Invite people");
+    await pressControl("Create invite code");
     return (await screen.findByText(/^\w{5}-\w{5}$/)).props.children;
   }
 
   async function joinAndReportLeak(code: string) {
     await enterText("Invite code", code);
     await enterText("Your unit", "4B");
-    await press("Join community");
-    await press("Report an issue");
-    await press("Kitchen", "radio");
+    await pressControl("Join community");
+    await pressControl("Report an issue");
+    await pressControl("Kitchen", "radio");
     await enterText("What is wrong?", "Water drips under the kitchen sink whenever it drains.");
-    await press("Send request");
+    await pressControl("Send request");
     await expectText("Waiting for review");
   }
 
   async function setUpPlumber(city: string) {
     await enterText("Business name", "Ortega Plumbing");
-    await press("Plumber", "checkbox");
-    await press("Continue");
+    await pressControl("Plumber", "checkbox");
+    await pressControl("Continue");
     await enterText("Base address", `88 Pecan Street, ${city}`);
-    await press("Continue");
+    await pressControl("Continue");
     await enterText("License number", "M-40218");
     await pickDateTime("Insurance expiration date", "2099-06-30");
-    await press("Save and continue");
-    await press("Set up payouts");
+    await pressControl("Save and continue");
+    await pressControl("Set up payouts");
     await expectText("No open offers");
   }
 
   async function approveAndSendOffer() {
-    await press(/Unit 4B/);
-    await press("Approve");
-    await press(/^Match/);
+    await pressControl(/Unit 4B/);
+    await pressControl("Approve");
+    await pressControl(/^Match/);
     await screen.findByRole("checkbox", { name: /Ortega Plumbing/ });
-    await press("Send 1 offer");
+    await pressControl("Send 1 offer");
     await expectText("Offer sent");
   }
 
@@ -135,7 +135,7 @@ describe("from an empty database", () => {
     await approveAndSendOffer();
 
     await restartAs(provider);
-    await press(/Juniper Ridge/);
+    await pressControl(/Juniper Ridge/);
     expect(await screen.findByRole("button", { name: "Accept job" })).toBeEnabled();
   }, 400_000);
 });

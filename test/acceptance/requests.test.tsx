@@ -5,7 +5,7 @@ import { createRequest } from "../factories/maintenance";
 import { createCommunity } from "../factories/people";
 import { createPhoto } from "../factories/photos";
 import { renderApp, server } from "../support/renderApp";
-import { expectNoText, expectText, press } from "../support/userActions";
+import { expectNoText, expectText, pressControl } from "../support/userActions";
 
 const SWIPE_DISTANCE = 300;
 
@@ -14,7 +14,7 @@ async function openFirstOfThreePhotos() {
   const photoKeys = await Promise.all([1, 2, 3].map(() => createPhoto(server, community.member)));
   const request = await createRequest(server, community, { photoKeys });
   await renderApp(community.member, { path: `requests/${request.id}` });
-  await press("Photo 1 of 3");
+  await pressControl("Photo 1 of 3");
   await expectText("1 of 3");
   return photoKeys;
 }
@@ -46,7 +46,7 @@ it("5. Dispatch only after approval: Match is disabled until the manager approve
   await renderApp(community.manager, { path: `requests/${request.id}` });
   expect(await screen.findByRole("button", { name: "Match" })).toBeDisabled();
 
-  await press("Approve");
+  await pressControl("Approve");
 
   expect(await screen.findByRole("button", { name: "Match", disabled: false })).toBeEnabled();
 });
@@ -69,7 +69,7 @@ describe("the photo viewer", () => {
 
     await pinchOpen();
     await swipeLeft();
-    await press("Next photo");
+    await pressControl("Next photo");
 
     await expectText("2 of 3");
   });
@@ -77,7 +77,7 @@ describe("the photo viewer", () => {
   it("closes", async () => {
     await openFirstOfThreePhotos();
 
-    await press("Close photo");
+    await pressControl("Close photo");
 
     await expectNoText("1 of 3");
   });

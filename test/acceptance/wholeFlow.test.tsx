@@ -4,74 +4,74 @@ import { listPayouts } from "../fakes/fakePaymentGateway";
 import { enterLine } from "../screens/invoices/support";
 import { renderApp, server } from "../support/renderApp";
 import type { Caller } from "../support/testServer";
-import { enterText, expectText, openTab, press } from "../support/userActions";
+import { enterText, expectText, openTab, pressControl } from "../support/userActions";
 
 const FLOW_TIMEOUT_MS = 300_000;
 
 /** Opens the only request, offer or job of a list. */
 function openRepair() {
-  return press(/^Kitchen sink leak/);
+  return pressControl(/^Kitchen sink leak/);
 }
 
 async function reportIssue(member: Caller) {
   await renderApp(member);
-  await press(/^Report an issue/);
-  await press("Kitchen", "radio");
+  await pressControl(/^Report an issue/);
+  await pressControl("Kitchen", "radio");
   await enterText("What is wrong?", "The sink leaks into the cabinet whenever it drains.");
-  await press("Take photo");
-  await press("Send request");
+  await pressControl("Take photo");
+  await pressControl("Send request");
   await expectText("AI diagnosis");
 }
 
 async function approveAndSendOffer(manager: Caller) {
   await renderApp(manager);
   await openRepair();
-  await press("Approve");
-  await press("Match");
+  await pressControl("Approve");
+  await pressControl("Match");
   await enterText("Not to exceed", "150");
-  await press("Send 1 offer");
+  await pressControl("Send 1 offer");
   await expectText("Offer sent");
 }
 
 async function acceptAndCompleteJob(provider: Caller) {
   await renderApp(provider);
   await openRepair();
-  await press("Accept job");
-  await press("Schedule visit");
-  await press("Right now");
-  await press("Save visit time");
-  await press("Start work");
+  await pressControl("Accept job");
+  await pressControl("Schedule visit");
+  await pressControl("Right now");
+  await pressControl("Save visit time");
+  await pressControl("Start work");
   await enterText("What did you do?", "Replaced the trap washer.");
-  await press("Mark complete");
+  await pressControl("Mark complete");
   await expectText("Work completed");
 }
 
 async function confirmWork(manager: Caller) {
   await renderApp(manager);
   await openRepair();
-  await press("Review the work");
-  await press("Confirm work");
-  await press("5 stars", "radio");
-  await press("Confirm");
+  await pressControl("Review the work");
+  await pressControl("Confirm work");
+  await pressControl("5 stars", "radio");
+  await pressControl("Confirm");
   await expectText("Work confirmed");
 }
 
 async function submitInvoice(provider: Caller) {
   await renderApp(provider);
   await openTab("Invoices");
-  await press(/^Create invoice for/);
+  await pressControl(/^Create invoice for/);
   await enterLine(1, "Labor", "2", "45.50");
   await enterText("Tax rate", "10");
-  await press("Submit invoice");
+  await pressControl("Submit invoice");
   await expectText("Waiting for approval");
 }
 
 async function payInvoice(manager: Caller) {
   await renderApp(manager);
   await openRepair();
-  await press("Review the invoice");
-  await press("Approve and pay $100.10");
-  await press("Pay $100.10 now");
+  await pressControl("Review the invoice");
+  await pressControl("Approve and pay $100.10");
+  await pressControl("Pay $100.10 now");
   await expectText(/^Paid on /);
 }
 

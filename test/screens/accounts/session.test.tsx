@@ -11,7 +11,13 @@ import { createInviteCode } from "../../factories/organizations";
 import { addMember, createCommunity } from "../../factories/people";
 import { connectClient, createAuthAccount, TEST_PASSWORD } from "../../support/connectClient";
 import { closeApp, renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 import { createEmail, expectTab, signIn, submitCredentials, submitProfile } from "./support";
 
 const cleanupSteps: (() => unknown)[] = [];
@@ -44,10 +50,10 @@ async function renderWithAuthServer(handleRequest: RequestListener) {
 }
 
 async function signOut() {
-  await press("Account and settings");
-  await press("Sign out");
+  await pressControl("Account and settings");
+  await pressControl("Sign out");
   await expectText("Sign out?");
-  await press("Sign out");
+  await pressControl("Sign out");
   await expectText("Forgot password?");
 }
 
@@ -123,8 +129,8 @@ describe("sign-in", () => {
     await renderApp(null);
     await enterText("Email", member.email);
 
-    await press("Forgot password?");
-    await press("Send reset link");
+    await pressControl("Forgot password?");
+    await pressControl("Send reset link");
 
     await expectText("Check your email");
     const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
@@ -160,7 +166,7 @@ describe("sign-up", () => {
     await submitProfile("Sam Okafor", "Resident");
 
     await enterText("Your unit", "7C");
-    await press("Join community");
+    await pressControl("Join community");
 
     await expectTab("Home");
   });
@@ -195,10 +201,10 @@ describe("account", () => {
     const { member } = await createCommunity(server);
     await renderApp(member, { path: "account" });
 
-    await press("Edit name and phone");
+    await pressControl("Edit name and phone");
     await enterText("Your name", "Maya <b>Lopez</b>");
     await enterText("Phone", "(512) 555-0142");
-    await press("Save details");
+    await pressControl("Save details");
 
     await expectText("Details saved");
     expect(await server.read("users", member.id)).toMatchObject({
@@ -211,9 +217,9 @@ describe("account", () => {
     const { member } = await createCommunity(server);
     await renderApp(member, { path: "account" });
 
-    await press("Delete account");
+    await pressControl("Delete account");
     await enterText("Password", TEST_PASSWORD);
-    await press("Delete my account");
+    await pressControl("Delete my account");
 
     await expectText("Forgot password?");
     expect((await getAuth(server.app).getUsers([{ uid: member.id }])).users).toEqual([]);
@@ -224,7 +230,7 @@ describe("account", () => {
     await renderApp(member, { path: "account/delete" });
 
     await enterText("Password", "wrong password");
-    await press("Delete my account");
+    await pressControl("Delete my account");
 
     await expectText("That password isn't right.");
     expect(await server.read("users", member.id)).toBeDefined();
@@ -234,7 +240,7 @@ describe("account", () => {
     await renderApp((await createCommunity(server)).manager, { path: "account/delete" });
 
     await enterText("Password", TEST_PASSWORD);
-    await press("Delete my account");
+    await pressControl("Delete my account");
 
     await expectText(/Every organization needs a manager/);
   });

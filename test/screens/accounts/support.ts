@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { TEST_PASSWORD } from "../../support/connectClient";
-import { enterText, press } from "../../support/userActions";
+import { enterText, pressControl } from "../../support/userActions";
 
 export function createEmail() {
   return `${randomUUID()}@example.com`;
@@ -10,7 +10,7 @@ export function createEmail() {
 export async function signIn(email: string, password = TEST_PASSWORD) {
   await enterText("Email", email);
   await enterText("Password", password);
-  await press("Sign in");
+  await pressControl("Sign in");
 }
 
 /** Fills in the first step of sign-up, which must be on screen. */
@@ -18,13 +18,13 @@ export async function submitCredentials(email: string) {
   await screen.findByText("Step 1 of 3");
   await enterText("Email", email);
   await enterText("Password", TEST_PASSWORD);
-  await press("Create account");
+  await pressControl("Create account");
 }
 
 export async function submitProfile(name: string, role: "Resident" | "Manager" | "Technician") {
   await enterText("Your name", name);
-  await press(role, "radio");
-  await press("Continue");
+  await pressControl(role, "radio");
+  await pressControl("Continue");
 }
 
 export async function expectTab(label: string) {

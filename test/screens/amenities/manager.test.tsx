@@ -8,7 +8,7 @@ import {
   expectNoText,
   expectText,
   pickDateTime,
-  press,
+  pressControl,
 } from "../../support/userActions";
 import { bookPastSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
 
@@ -22,7 +22,7 @@ function listAmenities({ organization }: Community) {
 
 async function openNewAmenityForm({ manager }: Community) {
   await renderApp(manager, { path: "amenities" });
-  await press("Add an amenity");
+  await pressControl("Add an amenity");
   await enterText("Name", "Lap pool");
 }
 
@@ -32,28 +32,28 @@ async function openBookedSchedule() {
   const amenity = await createAmenity(server, community);
   await bookSlot(server, community.member, amenity);
   await renderApp(community.manager, { path: "amenities" });
-  await press(/^Tennis court/);
+  await pressControl(/^Tennis court/);
   await pickBookingDay(amenity);
   await expectText("Maya Chen · Unit 4B");
   return { ...community, amenity };
 }
 
 async function chooseAction(label: string) {
-  await press("More actions");
-  await press(label);
+  await pressControl("More actions");
+  await pressControl(label);
 }
 
 it("a manager adds an amenity with its hours, rules and photo", async () => {
   const community = await createCommunity(server);
   await openNewAmenityForm(community);
 
-  await press("Choose photos");
+  await pressControl("Choose photos");
   await expectText("1 of 1");
   await pickDateTime("Closes", "00:00");
-  await press("90 min", "radio");
+  await pressControl("90 min", "radio");
   await enterText("Capacity", " 04 ");
   await enterText("House rules", "No glass");
-  await press("Add amenity");
+  await pressControl("Add amenity");
 
   await expectText("8:00 AM – Midnight");
   expect(await listAmenities(community)).toMatchObject([
@@ -73,9 +73,9 @@ it("a manager of several properties chooses where the amenity is", async () => {
   const property = await createProperty(server, community.organization.id, { name: "Cedar Row" });
   await openNewAmenityForm(community);
 
-  await press("Property");
-  await press(/^Cedar Row/);
-  await press("Add amenity");
+  await pressControl("Property");
+  await pressControl(/^Cedar Row/);
+  await pressControl("Add amenity");
 
   await expectText("No bookings today");
   expect(await listAmenities(community)).toMatchObject([{ propertyId: property.id }]);
@@ -86,7 +86,7 @@ it("a manager is told that hours cannot cross midnight", async () => {
   await openNewAmenityForm(community);
 
   await pickDateTime("Closes", "01:30");
-  await press("Add amenity");
+  await pressControl("Add amenity");
 
   await expectText(/^Hours can't run past midnight/);
   expect(await listAmenities(community)).toEqual([]);
@@ -105,9 +105,9 @@ it("a manager sees the number of today's bookings on each amenity", async () => 
 it("a manager cancels a resident's booking with a reason", async () => {
   const { amenity } = await openBookedSchedule();
 
-  await press(/^Cancel Maya Chen/);
+  await pressControl(/^Cancel Maya Chen/);
   await enterText("Reason", "The net is torn");
-  await press("Cancel booking");
+  await pressControl("Cancel booking");
 
   await expectText("Cancelled by the office: The net is torn");
   expect(await listConfirmedBookings(amenity)).toEqual([]);
@@ -116,11 +116,11 @@ it("a manager cancels a resident's booking with a reason", async () => {
 it("a manager books on behalf of a resident", async () => {
   const { member, amenity } = await openBookedSchedule();
 
-  await press("Book for a unit");
-  await press("Resident");
-  await press(/^Maya Chen/);
-  await press("2:00 PM, Free");
-  await press(/^Book .* at 2:00 PM$/);
+  await pressControl("Book for a unit");
+  await pressControl("Resident");
+  await pressControl(/^Maya Chen/);
+  await pressControl("2:00 PM, Free");
+  await pressControl(/^Book .* at 2:00 PM$/);
 
   await expectText("Booked by the office");
   expect(await listConfirmedBookings(amenity)).toMatchObject([
@@ -132,11 +132,11 @@ it("a manager books on behalf of a resident", async () => {
 it("a manager books on behalf of a unit that is not on the app", async () => {
   const { amenity } = await openBookedSchedule();
 
-  await press("Book for a unit");
-  await press("Not on the app", "radio");
+  await pressControl("Book for a unit");
+  await pressControl("Not on the app", "radio");
   await enterText("Unit", "6D");
-  await press("2:00 PM, Free");
-  await press(/^Book .* at 2:00 PM$/);
+  await pressControl("2:00 PM, Free");
+  await pressControl(/^Book .* at 2:00 PM$/);
 
   await expectText("Booked by the office");
   expect(await listConfirmedBookings(amenity)).toContainEqual(
@@ -149,22 +149,22 @@ it("a manager who shortens the hours sees the affected booking before it is canc
   await chooseAction("Edit details");
   await pickDateTime("Opens", "12:00");
 
-  await press("Save changes");
+  await pressControl("Save changes");
 
   await expectText("This cancels 1 booking");
   expect(screen.getByText("Maya Chen · Unit 4B")).toBeOnTheScreen();
   expect(await listConfirmedBookings(amenity)).toHaveLength(1);
-  await press(CONFIRM_CHANGE);
+  await pressControl(CONFIRM_CHANGE);
   await expectText("The opening hours changed");
 });
 
 it("a manager closes a day, and the resident who had booked is told", async () => {
   const { member } = await openBookedSchedule();
   await chooseAction("Close for a period");
-  await press("Private event");
+  await pressControl("Private event");
 
-  await press("Close for this period");
-  await press(CONFIRM_CHANGE);
+  await pressControl("Close for this period");
+  await pressControl(CONFIRM_CHANGE);
 
   await expectText("Closed by the office: Private event");
   expect(await server.listNotifications(member)).toMatchObject([
@@ -177,8 +177,8 @@ it("a manager reopens a closed period", async () => {
   const period = buildClosurePeriod(amenity.getDate(5));
   await server.call(manager, "closeAmenity", { amenityId: amenity.id, closureId: "paint", period });
 
-  await press(/^Reopen .*All day$/);
-  await press("Reopen");
+  await pressControl(/^Reopen .*All day$/);
+  await pressControl("Reopen");
 
   await expectText("Open for bookings again");
   await expectNoText("Resurfacing");
@@ -187,11 +187,11 @@ it("a manager reopens a closed period", async () => {
 it("a manager archives an amenity and restores it", async () => {
   const { amenity } = await openBookedSchedule();
   await chooseAction("Archive");
-  await press("Archive");
-  await press(CONFIRM_CHANGE);
+  await pressControl("Archive");
+  await pressControl(CONFIRM_CHANGE);
   await expectText("This amenity is archived");
 
-  await press("Restore");
+  await pressControl("Restore");
 
   await expectText("Tennis court can be booked again");
   expect((await server.read("amenities", amenity.id))?.isArchived).toBe(false);

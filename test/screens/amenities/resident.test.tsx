@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { bookSlot, buildClosurePeriod, createAmenity } from "../../factories/amenities";
 import { addMember, createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { expectNoText, expectText, pickDateTime, press } from "../../support/userActions";
+import { expectNoText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 import { bookPastSlot, findSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
 
 const CONFIRM_BUTTON = /^Book .* at 10:00 AM$/;
@@ -18,7 +18,7 @@ it("a member books a slot with the house rules in view, and three quick taps mak
   await renderApp(member, { path: "book" });
   await pickBookingDay(amenity);
 
-  await press("10:00 AM, Free");
+  await pressControl("10:00 AM, Free");
   await expectText("No <b>black</b> soles");
   const confirmButton = await screen.findByRole("button", { name: CONFIRM_BUTTON });
   for (let tapIndex = 0; tapIndex < 3; tapIndex++) fireEvent.press(confirmButton);
@@ -72,7 +72,7 @@ it("a member cannot confirm a booking while offline", async () => {
   const { member, amenity } = await setUpAmenity();
   const app = await renderApp(member, { path: "book" });
   await pickBookingDay(amenity);
-  await press("10:00 AM, Free");
+  await pressControl("10:00 AM, Free");
 
   await app.setOffline(true);
 
@@ -84,10 +84,10 @@ it("a member cancels a booking in My bookings", async () => {
   const { member, amenity } = await setUpAmenity();
   await bookSlot(server, member, amenity);
   await renderApp(member, { path: "book" });
-  await press("My bookings");
+  await pressControl("My bookings");
 
-  await press(/^Cancel Tennis court/);
-  await press("Cancel booking");
+  await pressControl(/^Cancel Tennis court/);
+  await pressControl("Cancel booking");
 
   await expectText("Cancelled");
   expect(await listConfirmedBookings(amenity)).toEqual([]);
@@ -110,7 +110,7 @@ it("a member finds a finished booking under Past, where it cannot be cancelled",
   await renderApp(member, { path: "my-bookings" });
   await expectText("No upcoming bookings");
 
-  await press("Past", "radio");
+  await pressControl("Past", "radio");
 
   await expectText("Tennis court");
   await expectNoText("Cancel booking");
@@ -124,8 +124,8 @@ it("a manager who lives in the community books for their own unit", async () => 
   await renderApp(manager, { path: "my-home/book" });
   await pickBookingDay(amenity);
 
-  await press("10:00 AM, Free");
-  await press(CONFIRM_BUTTON);
+  await pressControl("10:00 AM, Free");
+  await pressControl(CONFIRM_BUTTON);
 
   await expectText(/^Booked for /);
   expect(await listConfirmedBookings(amenity)).toMatchObject([{ userId: manager.id, unit: "9C" }]);

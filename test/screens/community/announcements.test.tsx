@@ -3,7 +3,13 @@ import { Linking } from "react-native";
 import { postAnnouncement } from "../../factories/community";
 import { addMember, createCommunity, createProperty } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 
 async function countBroadcasts(orgId: string) {
   return (await server.firestore.collection("broadcasts").where("orgId", "==", orgId).get()).size;
@@ -15,15 +21,15 @@ describe("a manager", () => {
     await addMember(server, property, { unit: "1C" });
     await renderApp(manager);
     await openTab("Community");
-    await press("Post to the community");
-    await press("New announcement");
+    await pressControl("Post to the community");
+    await pressControl("New announcement");
     await enterText("Title", "Pool closed Monday");
     await enterText("Message", "We are retiling the steps.");
-    await press("Pin to the top", "switch");
+    await pressControl("Pin to the top", "switch");
 
-    await press("Preview");
+    await pressControl("Preview");
     await expectText("Goes to 2 people");
-    await press("Post announcement");
+    await pressControl("Post announcement");
 
     await expectText("Sent to 2 people");
     await screen.findByRole("button", { name: /^Pool closed Monday · Pinned/ });
@@ -39,8 +45,8 @@ describe("a manager", () => {
     await enterText("Title", "Elevator service");
     await enterText("Message", "Out until noon.");
 
-    await press("Annex", "radio");
-    await press("Preview");
+    await pressControl("Annex", "radio");
+    await pressControl("Preview");
 
     await expectText("Goes to 1 person");
   });
@@ -49,11 +55,11 @@ describe("a manager", () => {
     const community = await createCommunity(server);
     const { announcementId, orgId } = await postAnnouncement(server, community, { pushed: true });
     await renderApp(community.manager, { path: `announcements/${announcementId}` });
-    await press("More actions");
-    await press("Edit");
+    await pressControl("More actions");
+    await pressControl("Edit");
 
     await enterText("Title", "Water off Friday");
-    await press("Save changes");
+    await pressControl("Save changes");
 
     await screen.findByRole("heading", { name: "Water off Friday" });
     expect(await countBroadcasts(orgId)).toBe(1);
@@ -64,8 +70,8 @@ describe("a manager", () => {
     const { announcementId } = await postAnnouncement(server, community, { pinned: true });
     await renderApp(community.manager, { path: `announcements/${announcementId}` });
 
-    await press("More actions");
-    await press("Unpin");
+    await pressControl("More actions");
+    await pressControl("Unpin");
 
     await expectNoText("Pinned");
     expect((await server.read("announcements", announcementId)).pinned).toBe(false);
@@ -75,12 +81,12 @@ describe("a manager", () => {
     const community = await createCommunity(server);
     await postAnnouncement(server, community);
     await renderApp(community.manager, { path: "community" });
-    await press(/^Water off Thursday/);
+    await pressControl(/^Water off Thursday/);
 
-    await press("More actions");
-    await press("Delete");
+    await pressControl("More actions");
+    await pressControl("Delete");
     await expectText("Delete this announcement?");
-    await press("Delete");
+    await pressControl("Delete");
 
     await expectText("Nothing posted yet");
   });
@@ -92,8 +98,8 @@ describe("a manager", () => {
       path: `announcements/${announcementId}`,
     });
 
-    await press("Share or print");
-    await press("Print");
+    await pressControl("Share or print");
+    await pressControl("Print");
 
     await waitFor(() =>
       expect(services.documentSharing.printHtml).toHaveBeenCalledWith(
@@ -111,7 +117,7 @@ describe("a member's Home", () => {
     await postAnnouncement(server, community, { propertyId: community.property.id });
     await renderApp(community.member);
 
-    await press("See all announcements");
+    await pressControl("See all announcements");
 
     await expectText("Water off Thursday");
     await expectNoText("Annex only");
@@ -122,9 +128,9 @@ describe("a member's Home", () => {
     await postAnnouncement(server, community, { body: "Minutes: https://example.com/minutes" });
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await renderApp(community.member);
-    await press(/^Water off Thursday/);
+    await pressControl(/^Water off Thursday/);
 
-    await press("https://example.com/minutes", "link");
+    await pressControl("https://example.com/minutes", "link");
 
     expect(openUrl).toHaveBeenCalledWith("https://example.com/minutes");
   });
@@ -133,7 +139,7 @@ describe("a member's Home", () => {
     await renderApp((await createCommunity(server)).member);
     await expectText("Welcome to Maple Court");
 
-    await press("Report an issue");
+    await pressControl("Report an issue");
 
     expect(await screen.findByRole("button", { name: "Send request" })).toBeOnTheScreen();
   });
@@ -143,7 +149,7 @@ describe("a member's Home", () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await renderApp(member);
 
-    await press(/^Call the office/);
+    await pressControl(/^Call the office/);
 
     expect(openUrl).toHaveBeenCalledWith("tel:5125550100");
   });

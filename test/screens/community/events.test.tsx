@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createEvent, createRsvp } from "../../factories/community";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectText, pickDateTime, press } from "../../support/userActions";
+import { enterText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 
 async function setUpEvent() {
   const community = await createCommunity(server);
@@ -23,7 +23,7 @@ describe("a manager", () => {
     await renderApp(manager, { path: "event-editor" });
     await fillNewEvent();
 
-    await press("Create event");
+    await pressControl("Create event");
 
     await expectText("Dana Whitfield created the event");
     const events = server.firestore.collection("events").where("orgId", "==", organization.id);
@@ -36,7 +36,7 @@ describe("a manager", () => {
     await fillNewEvent();
     await pickDateTime("Ends", "08:00");
 
-    await press("Create event");
+    await pressControl("Create event");
 
     await expectText("The end must be after the start.");
   });
@@ -44,10 +44,10 @@ describe("a manager", () => {
   it("changes the time, and a member reads the change in the edit history", async () => {
     const { manager, member, path } = await setUpEvent();
     await renderApp(manager, { path });
-    await press("More actions");
-    await press("Edit event");
+    await pressControl("More actions");
+    await pressControl("Edit event");
     await pickDateTime("Starts", "18:30");
-    await press("Save changes");
+    await pressControl("Save changes");
     await expectText("Changes saved");
 
     await renderApp(member, { path });
@@ -62,7 +62,7 @@ describe("a manager", () => {
     await createRsvp(server, eventId, member, "yes");
     await renderApp(manager, { path });
 
-    await press(/^Who's coming/);
+    await pressControl(/^Who's coming/);
 
     await expectText("Maya Chen");
   });
@@ -70,11 +70,11 @@ describe("a manager", () => {
   it("cancels an event, which ends its RSVPs", async () => {
     const { manager, path } = await setUpEvent();
     await renderApp(manager, { path });
-    await press("More actions");
-    await press("Cancel event");
-    await press("Bad weather");
+    await pressControl("More actions");
+    await pressControl("Cancel event");
+    await pressControl("Bad weather");
 
-    await press("Cancel event");
+    await pressControl("Cancel event");
 
     await expectText("This event was canceled");
     expect(screen.queryByRole("radio", { name: "Going" })).toBeNull();
@@ -84,11 +84,11 @@ describe("a manager", () => {
 describe("a member", () => {
   it("answers yes from Home, then changes the answer", async () => {
     await renderApp((await setUpEvent()).member);
-    await press(/^Board meeting.*RSVP$/);
+    await pressControl(/^Board meeting.*RSVP$/);
 
-    await press("Going", "radio");
+    await pressControl("Going", "radio");
     await expectText("1 going · 0 not going");
-    await press("Not going", "radio");
+    await pressControl("Not going", "radio");
 
     await expectText("0 going · 1 not going");
     expect(screen.getByRole("radio", { name: "Not going" })).toBeChecked();
@@ -108,7 +108,7 @@ describe("a member", () => {
     const { member, path } = await setUpEvent();
     const { services } = await renderApp(member, { path });
 
-    await press("Add to calendar");
+    await pressControl("Add to calendar");
 
     expect(services.calendar.openEventEditor).toHaveBeenCalledWith(
       expect.objectContaining({

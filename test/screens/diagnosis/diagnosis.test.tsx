@@ -6,7 +6,7 @@ import { createRequest } from "../../factories/maintenance";
 import { createCommunity } from "../../factories/people";
 import { FAKE_DIAGNOSIS, MODEL_MARKERS } from "../../fakes/fakeDiagnosisModel";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import { enterText, expectNoText, expectText, pressControl } from "../../support/userActions";
 
 const GAS_TITLE = "If you smell gas, leave now";
 const GAS_REQUEST = {
@@ -33,8 +33,8 @@ describe("safety steps while typing", () => {
 
     await enterText("What is wrong?", "roten egg smell behind the stove");
     await expectText(GAS_TITLE);
-    await press("Call 911");
-    await press("Call after-hours line");
+    await pressControl("Call 911");
+    await pressControl("Call after-hours line");
 
     expect(openUrl.mock.calls.slice(-2)).toEqual([["tel:911"], ["tel:5125550199"]]);
   });
@@ -77,11 +77,11 @@ describe("a manager's diagnosis card", () => {
 
   it("shows who changed what, and the AI's original answer, after a correction", async () => {
     await openRequest("manager");
-    await press("Edit diagnosis");
-    await press("Low", "radio");
-    await press("Save");
+    await pressControl("Edit diagnosis");
+    await pressControl("Low", "radio");
+    await pressControl("Save");
 
-    await press("Show changes");
+    await pressControl("Show changes");
 
     await expectText(/^Dana Whitfield · Today/);
     await expectText("Urgency: High → Low");
@@ -91,18 +91,18 @@ describe("a manager's diagnosis card", () => {
   it("warns before the urgency of a hazard is lowered", async () => {
     await openRequest("manager", GAS_REQUEST);
     await expectText("Possible gas leak");
-    await press("Edit diagnosis");
+    await pressControl("Edit diagnosis");
 
-    await press("Normal", "radio");
+    await pressControl("Normal", "radio");
 
     await expectText("The description sounds dangerous");
   });
 
   it("names the missing category when classifying by hand", async () => {
     await openRequest("manager", {}, createUndiagnosedRequest);
-    await press("Classify");
+    await pressControl("Classify");
 
-    await press("Save");
+    await pressControl("Save");
 
     await expectText("Choose a category.");
   });
@@ -110,7 +110,7 @@ describe("a manager's diagnosis card", () => {
   it("gets a diagnosis on another try", async () => {
     await openRequest("manager", {}, createUndiagnosedRequest);
 
-    await press("Try again");
+    await pressControl("Try again");
 
     await expectText(FAKE_DIAGNOSIS.likelyCause);
   });
@@ -122,7 +122,7 @@ describe("a manager's diagnosis card", () => {
       createUndiagnosedRequest,
     );
 
-    await press("Try again");
+    await pressControl("Try again");
 
     await expectText(/still isn't answering/);
   });
@@ -154,8 +154,8 @@ describe("context for the manager", () => {
     });
     await renderApp(community.manager, { path: `requests/${duplicate.id}` });
 
-    await press("Close as duplicate of #1040");
-    await press("Close as duplicate");
+    await pressControl("Close as duplicate of #1040");
+    await pressControl("Close as duplicate");
 
     await expectText("Closed as a duplicate");
     expect(await server.read("requests", duplicate.id)).toMatchObject({

@@ -4,7 +4,7 @@ import { createRequest } from "../../factories/maintenance";
 import { createCommunity, createProvider, type Community } from "../../factories/people";
 import { createPhoto } from "../../factories/photos";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import { enterText, expectNoText, expectText, pressControl } from "../../support/userActions";
 
 const BUSINESS_NAMES = ["Alpha Pipes", "Brightwater Drains", "Cedar Plumbing", "Delta Drains"];
 
@@ -42,10 +42,10 @@ describe("a manager", () => {
     const providers = await createRankedProviders(community);
     const request = await openMatch(community);
 
-    await press("Add a note");
+    await pressControl("Add a note");
     await enterText("Note to the technician", "Park behind the gate");
     await enterText("Not to exceed", "$1,234.50");
-    await press("Send 3 offers");
+    await pressControl("Send 3 offers");
 
     await screen.findByRole("button", { name: "Withdraw offers" });
     const { activeOfferIds } = await server.read("requests", request.id);
@@ -71,7 +71,7 @@ describe("a manager", () => {
     await expectText("Our technician");
     expect(listSelectedNames()).toEqual(["Alpha Pipes", "Brightwater Drains", "Delta Drains"]);
 
-    await press("Only our own (1)", "checkbox");
+    await pressControl("Only our own (1)", "checkbox");
     await screen.findByRole("button", { name: "Send 1 offer" });
     expect(listSelectedNames()).toEqual(["Delta Drains"]);
   });
@@ -97,8 +97,8 @@ describe("a manager", () => {
     const { manager, requestId, offerId } = await setUpOffer();
     await renderApp(manager, { path: `requests/${requestId}` });
 
-    await press("Withdraw offers");
-    await press("Withdraw");
+    await pressControl("Withdraw offers");
+    await pressControl("Withdraw");
 
     await expectNoText("Withdraw offers");
     expect((await server.read("offers", offerId)).status).toBe("withdrawn");
@@ -111,7 +111,7 @@ describe("a manager", () => {
 
     await expectText("No technician accepted");
     await expectText("“Fully booked”");
-    await press(/^Match/);
+    await pressControl(/^Match/);
 
     await expectText("Declined earlier");
   });
@@ -123,9 +123,9 @@ describe("a manager", () => {
     const code = (await screen.findByLabelText(/^Invite code /)).props.children;
 
     await renderApp(provider);
-    await press("Enter a client's code");
+    await pressControl("Enter a client's code");
     await enterText("Invite code", ` ${code.toLowerCase()} `);
-    await press("Join");
+    await pressControl("Join");
     await expectText("You are one of their own technicians");
 
     await renderApp(manager, { path: "technicians" });
@@ -145,7 +145,7 @@ describe("a technician", () => {
 
     await screen.findByRole("button", { name: "Photo 2 of 2" });
     await expectText("Park behind the gate");
-    await press("Accept job");
+    await pressControl("Accept job");
 
     await screen.findByRole("button", { name: "Schedule visit" });
     expect(screen.getByRole("button", { name: "Photo 2 of 2" })).toBeOnTheScreen();
@@ -156,9 +156,9 @@ describe("a technician", () => {
     const { provider, offerId } = await setUpOffer();
     await renderApp(provider, { path: `offers/${offerId}` });
 
-    await press("Decline");
-    await press("Too far away");
-    await press("Decline offer");
+    await pressControl("Decline");
+    await pressControl("Too far away");
+    await pressControl("Decline offer");
 
     await expectText("No open offers");
     expect(await server.read("offers", offerId)).toMatchObject({
@@ -183,7 +183,7 @@ describe("a technician", () => {
       .update({ insuranceExpiry: "2020-01-01" });
     await renderApp(provider, { path: `offers/${offerId}` });
 
-    await press("Accept job");
+    await pressControl("Accept job");
 
     expect(await screen.findByRole("button", { name: "Open my profile" })).toBeOnTheScreen();
   });
@@ -202,8 +202,8 @@ describe("a technician", () => {
     const { provider, offerId } = await setUpOffer();
     await renderApp(provider, { path: `offers/${offerId}` });
 
-    await press("Block Maple Court HOA");
-    await press("Block");
+    await pressControl("Block Maple Court HOA");
+    await pressControl("Block");
     await screen.findByRole("button", { name: "Unblock Maple Court HOA" });
 
     await renderApp(provider, { path: "clients" });

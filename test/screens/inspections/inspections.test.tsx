@@ -6,20 +6,26 @@ import {
 } from "../../factories/inspections";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 
 function createLandlord() {
   return createCommunity(server, { type: "landlord", name: "Oakline Rentals" });
 }
 
 async function markFine(...itemTitles: string[]) {
-  for (const title of itemTitles) await press(`${title}: Fine`, "radio");
+  for (const title of itemTitles) await pressControl(`${title}: Fine`, "radio");
 }
 
 async function completeSafetyRoom() {
   await markFine("Smoke alarms", "Carbon monoxide alarms");
-  await press("Fire extinguisher: Not applicable", "radio");
-  await press("Next");
+  await pressControl("Fire extinguisher: Not applicable", "radio");
+  await pressControl("Next");
 }
 
 it("an inspection goes from due to reviewed to a request for the tenant", async () => {
@@ -27,30 +33,30 @@ it("an inspection goes from due to reviewed to a request for the tenant", async 
   const { id: inspectionId } = await createDueInspection(server, community);
 
   await renderApp(community.member);
-  await press(/^Your home inspection is due/);
+  await pressControl(/^Your home inspection is due/);
   await completeSafetyRoom();
-  await press("Sink and faucet: Issue", "radio");
+  await pressControl("Sink and faucet: Issue", "radio");
   await enterText("Note for Sink and faucet", "The pipe drips");
-  await press("Take photo");
+  await pressControl("Take photo");
   await screen.findByText("1 of 4");
   await markFine("Stove and oven", "Refrigerator");
-  await press("Next");
+  await pressControl("Next");
   await markFine("Toilet", "Shower, tub and sink", "Fan and moisture");
-  await press("Next");
+  await pressControl("Next");
   await markFine("Walls, ceilings and floors", "Windows and doors", "Outlets and lights");
-  await press("Next");
+  await pressControl("Next");
   await markFine("Heating and cooling", "Hot water", "Pests");
-  await press("Send inspection");
+  await pressControl("Send inspection");
   await expectText("Waiting for review");
 
   await renderApp(community.manager, { path: "inspections" });
-  await press(/^Unit 4B · 1 issue/);
+  await pressControl(/^Unit 4B · 1 issue/);
   await expectText("The pipe drips");
-  await press("Mark as reviewed");
+  await pressControl("Mark as reviewed");
   await expectText(/^Dana Whitfield · /);
-  await press("Create a request for Sink and faucet");
+  await pressControl("Create a request for Sink and faucet");
   await screen.findByDisplayValue("Sink and faucet: The pipe drips");
-  await press("Send request");
+  await pressControl("Send request");
 
   const inspection = await server.read("inspections", inspectionId);
   expect(inspection).toMatchObject({ status: "reviewed", photoKeys: [expect.any(String)] });
@@ -72,7 +78,7 @@ it("a tenant's draft survives a restart", async () => {
   const path = `inspections/${(await createDueInspection(server, community)).id}`;
   await renderApp(community.member, { path });
   await completeSafetyRoom();
-  await press("Stove and oven: Issue", "radio");
+  await pressControl("Stove and oven: Issue", "radio");
   await enterText("Note for Stove and oven", "One burner stays cold");
 
   await renderApp(community.member, { path });
@@ -86,9 +92,9 @@ it("a tenant cannot leave a room with an issue that has no note or photo", async
   const path = `inspections/${(await createDueInspection(server, community)).id}`;
   await renderApp(community.member, { path });
   await markFine("Carbon monoxide alarms", "Fire extinguisher");
-  await press("Smoke alarms: Issue", "radio");
+  await pressControl("Smoke alarms: Issue", "radio");
 
-  await press("Next");
+  await pressControl("Next");
 
   await expectText("Add a note or a photo, so we know what to fix.");
   await expectText(/^Step 1 of 5/);
@@ -99,8 +105,8 @@ it("a tenant finds a past inspection from Home", async () => {
   await createSubmittedInspection(server, community);
   await renderApp(community.member);
 
-  await press(/^Your inspections/);
-  await press(/^Unit 4B · All good/);
+  await pressControl(/^Your inspections/);
+  await pressControl(/^Unit 4B · All good/);
 
   await expectText("No issues found");
 });
@@ -111,7 +117,7 @@ it("a manager reminds the tenant of an overdue unit", async () => {
   await server.firestore.doc(`inspections/${id}`).update({ dueAt: "2020-01-08" });
   await renderApp(community.manager, { path: "inspections" });
 
-  await press("Remind Unit 4B");
+  await pressControl("Remind Unit 4B");
 
   await expectText("Reminded");
   expect(await server.listNotifications(community.member)).toContainEqual(
@@ -124,8 +130,8 @@ it("a manager who turns inspections off withdraws the due one", async () => {
   await createDueInspection(server, community);
   await renderApp(community.manager, { path: "inspections" });
 
-  await press("Self-inspections at Maple Court", "switch");
-  await press("Turn off");
+  await pressControl("Self-inspections at Maple Court", "switch");
+  await pressControl("Turn off");
 
   await expectText("Self-inspections off");
   await waitFor(async () => expect(await listInspections(server, community.property)).toEqual([]));

@@ -9,7 +9,7 @@ import {
   expectNoText,
   expectText,
   pickDateTime,
-  press,
+  pressControl,
 } from "../../support/userActions";
 import { expectLabel, openInvoice } from "./support";
 
@@ -19,10 +19,10 @@ describe("invoice review", () => {
   it("confirms the payee and the funding account, and then shows the payment's reference", async () => {
     const { invoice } = await openInvoice("manager");
 
-    await press("Approve and pay $111.10");
+    await pressControl("Approve and pay $111.10");
     await expectText("To Ortega Plumbing");
     await expectText("Operating account");
-    await press("Pay $111.10 now");
+    await pressControl("Pay $111.10 now");
 
     await expectText(/^Paid on /);
     const [payout] = await listPayouts(server.firestore, invoice.id);
@@ -31,12 +31,12 @@ describe("invoice review", () => {
 
   it("lets a manager pay over the cap only after approving the extra amount", async () => {
     await openInvoice("manager", { job: { capAmount: "100.00" } });
-    await press("Approve and pay $111.10");
+    await pressControl("Approve and pay $111.10");
     await expectText("Operating account");
     expect(screen.getByRole("button", { name: "Pay $111.10 now" })).toBeDisabled();
 
-    await press(OVERRUN_SWITCH, "switch");
-    await press("Pay $111.10 now");
+    await pressControl(OVERRUN_SWITCH, "switch");
+    await pressControl("Pay $111.10 now");
 
     await expectText("Dana Whitfield approved the extra amount.");
   });
@@ -45,7 +45,7 @@ describe("invoice review", () => {
     const { invoice, manager, provider } = await openInvoice("manager", {
       job: { capAmount: "100.00" },
     });
-    await press(OVERRUN_SWITCH, "switch");
+    await pressControl(OVERRUN_SWITCH, "switch");
 
     const dispute = { invoiceId: invoice.id, revision: 1, reason: "The tax is wrong" };
     await server.call(manager, "disputeInvoice", dispute);
@@ -59,9 +59,9 @@ describe("invoice review", () => {
   it("sends a manager's dispute with its reason", async () => {
     const { invoice } = await openInvoice("manager");
 
-    await press("Dispute");
+    await pressControl("Dispute");
     await enterText("Reason", "We agreed on one hour.");
-    await press("Send dispute");
+    await pressControl("Send dispute");
 
     await expectText("Waiting for Ortega Plumbing to send a revised invoice.");
     expect(await server.read("invoices", invoice.id)).toMatchObject({
@@ -72,9 +72,9 @@ describe("invoice review", () => {
   it("lets a manager close a disputed invoice without payment", async () => {
     await openInvoice("manager", { status: "disputed" });
 
-    await press("Close job without payment");
-    await press("We couldn't agree on the amount");
-    await press("Close the job");
+    await pressControl("Close job without payment");
+    await pressControl("We couldn't agree on the amount");
+    await pressControl("Close the job");
 
     await expectText("Closed without payment by Dana Whitfield");
   });
@@ -82,7 +82,7 @@ describe("invoice review", () => {
   it("pays a failed invoice when a manager retries", async () => {
     await openInvoice("manager", { status: "failed" });
 
-    await press("Retry payment");
+    await pressControl("Retry payment");
 
     await expectText(/^Paid on /);
   });
@@ -91,7 +91,7 @@ describe("invoice review", () => {
     await openInvoice("manager", { status: "paying" });
     await expectText("Waiting for the bank to confirm");
 
-    await press("Check payment status");
+    await pressControl("Check payment status");
 
     await expectText(/^Paid on /);
   });
@@ -108,7 +108,7 @@ describe("invoice review", () => {
   it("shares a paid invoice as a PDF that is marked paid", async () => {
     const { app } = await openInvoice("manager", { status: "paid" });
 
-    await press("Share as PDF");
+    await pressControl("Share as PDF");
 
     expect(app.services.documentSharing.sharePdf).toHaveBeenCalledWith(
       "Invoice 0001 Ortega Plumbing.pdf",
@@ -119,7 +119,7 @@ describe("invoice review", () => {
   it("opens the job's chat", async () => {
     await openInvoice("manager");
 
-    await press(/^Message Luis Ortega/);
+    await pressControl(/^Message Luis Ortega/);
 
     expect(await screen.findByRole("button", { name: "Add a photo" })).toBeOnTheScreen();
   });
@@ -134,7 +134,7 @@ describe("Payments", () => {
     const addListener = jest.spyOn(AppState, "addEventListener");
     addListener.mockClear();
 
-    await press("Set up funding account");
+    await pressControl("Set up funding account");
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(FAKE_ONBOARDING_URL));
     await expectText("Your funding account isn't ready yet");
     await setGatewayMode(server.firestore, organization.id, "ok");
@@ -170,11 +170,11 @@ describe("Payments", () => {
     await createInvoice(server, { ...community, property }, otherProvider, { status: "paid", job });
     await renderApp(manager, { path: "payments" });
 
-    await press(/^Paid in .*\$333\.30/);
+    await pressControl(/^Paid in .*\$333\.30/);
 
-    await press("Property", "radio");
+    await pressControl("Property", "radio");
     await expectLabel("Maple Court, $222.20, 2 invoices");
-    await press("Technician", "radio");
+    await pressControl("Technician", "radio");
     await expectLabel("Ortega Plumbing, $111.10, 1 invoice");
   });
 
@@ -184,7 +184,7 @@ describe("Payments", () => {
     await createInvoice(server, community, provider, { status: "paid", job });
     await renderApp(manager, { path: "payments/totals" });
 
-    await press(/^\w+ \d{4}, \$111\.10, 1 invoice$/);
+    await pressControl(/^\w+ \d{4}, \$111\.10, 1 invoice$/);
 
     await expectLabel("Maple Court, $111.10, 1 invoice");
   });
@@ -194,10 +194,10 @@ describe("Payments", () => {
     const { paidDate } = await createInvoice(server, community, provider, { status: "paid" });
     const { services } = await renderApp(manager, { path: "payments" });
 
-    await press("Export payments");
+    await pressControl("Export payments");
     await pickDateTime("From", paidDate);
     await pickDateTime("Through", paidDate);
-    await press("Share CSV");
+    await pressControl("Share CSV");
 
     await waitFor(() =>
       expect(services.documentSharing.shareCsv).toHaveBeenCalledWith(
@@ -210,8 +210,8 @@ describe("Payments", () => {
   it("says so instead of sharing an empty CSV", async () => {
     await renderApp((await createCommunity(server)).manager, { path: "payments" });
 
-    await press("Export payments");
-    await press("Share CSV");
+    await pressControl("Export payments");
+    await pressControl("Share CSV");
 
     await expectText("Nothing was paid on these dates");
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createInvoice, createInvoiceParties, DISPUTE_REASON } from "../../factories/invoices";
 import { createJob } from "../../factories/maintenance";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import { enterText, expectNoText, expectText, pressControl } from "../../support/userActions";
 import { enterLine, expectLabel, openEditor, openInvoice } from "./support";
 
 describe("the editor", () => {
@@ -19,7 +19,7 @@ describe("the editor", () => {
     const { job } = await openEditor();
     await enterLine(1, "Labor", "1", "4.555");
 
-    await press("Submit invoice");
+    await pressControl("Submit invoice");
 
     await expectText("Check the fields marked in red.");
     await expectText("Use at most 2 decimal places.");
@@ -51,7 +51,7 @@ describe("the editor", () => {
     await renderApp(provider, { path: "invoices" });
     await expectText("Ready to invoice");
     const app = await renderApp(provider, { path: "invoices", isOffline: true });
-    await press("Create invoice for Kitchen sink leak");
+    await pressControl("Create invoice for Kitchen sink leak");
     await enterLine(1, "Labor", "2", "45.50");
 
     await app.setOffline(false);
@@ -63,9 +63,9 @@ describe("the editor", () => {
   it("keeps a removed line out of the draft", async () => {
     const { provider, path } = await openEditor();
     await enterLine(1, "Labor", "2", "45.50");
-    await press("Add line");
+    await pressControl("Add line");
     await enterLine(2, "Washer", "1", "10");
-    await press("Remove line 1");
+    await pressControl("Remove line 1");
     await expectLabel("Total, $10.00");
 
     await renderApp(provider, { path });
@@ -76,9 +76,9 @@ describe("the editor", () => {
   it("drops a line that a provider added and left blank", async () => {
     const { job } = await openEditor();
     await enterLine(1, "Labor", "2", "45.50");
-    await press("Add line");
+    await pressControl("Add line");
 
-    await press("Submit invoice");
+    await pressControl("Submit invoice");
 
     await expectText("Waiting for approval");
     expect((await server.read("invoices", job.id)).lines).toHaveLength(1);
@@ -98,10 +98,10 @@ describe("the editor", () => {
   it("submits the receipt that a provider attached", async () => {
     const { job } = await openEditor();
     await enterLine(1, "Valve", "1", "45.50");
-    await press("Take photo");
+    await pressControl("Take photo");
     await expectText("1 of 8");
 
-    await press("Submit invoice");
+    await pressControl("Submit invoice");
 
     await expectText("Waiting for approval");
     expect((await server.read("invoices", job.id)).receiptPhotoKeys).toHaveLength(1);
@@ -110,9 +110,9 @@ describe("the editor", () => {
   it("lets a provider close free work without payment", async () => {
     const { job } = await openEditor();
 
-    await press("Close job without payment");
-    await press("Covered by warranty");
-    await press("Close the job");
+    await pressControl("Close job without payment");
+    await pressControl("Covered by warranty");
+    await pressControl("Close the job");
 
     await expectText("This job is closed");
     expect(await server.read("requests", job.requestId)).toMatchObject({ status: "closed" });
@@ -125,8 +125,8 @@ it("a provider invoices a ready job with a recent line and the last tax rate", a
   await createJob(server, community, provider, { status: "confirmed", title: "Shower drain" });
   await renderApp(provider, { path: "invoices" });
 
-  await press("Create invoice for Shower drain");
-  await press("Trap washer kit");
+  await pressControl("Create invoice for Shower drain");
+  await pressControl("Trap washer kit");
 
   await expectLabel("Total, $11.00");
 });
@@ -152,7 +152,7 @@ it("a provider's Open filter leaves out paid invoices", async () => {
   await renderApp(provider, { path: "invoices" });
   await expectText("Old leak");
 
-  await press("Open", "radio");
+  await pressControl("Open", "radio");
 
   await expectText("New leak");
   await expectNoText("Old leak");
@@ -162,9 +162,9 @@ it("a provider revises a disputed invoice and sees the earlier total beside the 
   await openInvoice("provider", { status: "disputed" });
   await expectText(DISPUTE_REASON);
 
-  await press("Revise invoice");
+  await pressControl("Revise invoice");
   await enterText("Quantity, line 1", "1");
-  await press("Submit revised invoice");
+  await pressControl("Submit revised invoice");
 
   await expectText("Waiting for approval");
   await expectText("Earlier total $111.10");

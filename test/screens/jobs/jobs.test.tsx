@@ -10,7 +10,7 @@ import {
   expectNoText,
   expectText,
   pickDateTime,
-  press,
+  pressControl,
 } from "../../support/userActions";
 
 async function setUpJob(overrides: Partial<Job> = {}) {
@@ -34,7 +34,7 @@ function setPhone(user: { id: string }, phone: string) {
 
 async function expectCall(buttonName: string, url: string) {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
-  await press(buttonName);
+  await pressControl(buttonName);
   await waitFor(() => expect(openUrl).toHaveBeenLastCalledWith(url));
 }
 
@@ -56,9 +56,9 @@ describe("a technician", () => {
     await renderApp(provider, { path: "jobs" });
 
     await waitFor(() => expect(listTitles()).toEqual(["Running toilet", "Second visit"]));
-    await press("To invoice", "radio");
+    await pressControl("To invoice", "radio");
     await waitFor(() => expect(listTitles()).toEqual(["New faucet"]));
-    await press("Done", "radio");
+    await pressControl("Done", "radio");
     await waitFor(() => expect(listTitles()).toEqual(["Garden spigot"]));
   });
 
@@ -67,10 +67,10 @@ describe("a technician", () => {
     const date = DateTime.now().plus({ days: 5 }).toISODate();
     await renderApp(provider, jobLink);
 
-    await press("Schedule visit");
+    await pressControl("Schedule visit");
     await pickDateTime("Date", date);
     await pickDateTime("Time", "09:30");
-    await press("Save visit time");
+    await pressControl("Save visit time");
 
     await expectText("Visit scheduled");
     expect((await readJob()).visitAt.toISOString()).toBe(`${date}T19:30:00.000Z`);
@@ -80,11 +80,11 @@ describe("a technician", () => {
     const { provider, jobLink, readJob } = await setUpJob({ status: "scheduled" });
     await renderApp(provider, jobLink);
 
-    await press("Start work");
-    await press("Take photo");
+    await pressControl("Start work");
+    await pressControl("Take photo");
     await expectText("1 of 8");
     await enterText("What did you do?", "Replaced the trap washer.");
-    await press("Mark complete");
+    await pressControl("Mark complete");
 
     await screen.findByRole("button", { name: "Start an invoice draft" });
     expect(await readJob()).toMatchObject({
@@ -98,7 +98,7 @@ describe("a technician", () => {
     const { provider, jobLink, readJob } = await setUpJob({ status: "in_progress" });
     await renderApp(provider, jobLink);
 
-    await press("Mark complete");
+    await pressControl("Mark complete");
 
     await expectText("Complete without photos or notes?");
     expect((await readJob()).status).toBe("in_progress");
@@ -129,9 +129,9 @@ describe("a technician", () => {
     const { member, provider, jobLink, requestLink } = await setUpJob({ status: "scheduled" });
     await renderApp(provider, jobLink);
 
-    await press("No access");
-    await press("Nobody was home");
-    await press("Report no access");
+    await pressControl("No access");
+    await pressControl("Nobody was home");
+    await pressControl("Report no access");
     await expectText("Next: the manager decides on another visit");
 
     await renderApp(member, requestLink);
@@ -146,15 +146,15 @@ describe("a technician", () => {
     });
     await renderApp(provider, jobLink);
 
-    await press("Ask for a higher limit");
+    await pressControl("Ask for a higher limit");
     await enterText("New limit", "1450");
     await enterText("Why is more needed?", "It needs a new heater");
-    await press("Send request");
+    await pressControl("Send request");
     await expectText("You asked for a limit of $1,450.00");
 
     await renderApp(manager, jobLink);
     await expectText("It needs a new heater");
-    await press("Approve $1,450.00");
+    await pressControl("Approve $1,450.00");
     await expectText("Up to $1,450.00");
     await expectText("Dana Whitfield raised the limit to $1,450.00");
   });
@@ -163,9 +163,9 @@ describe("a technician", () => {
     const { provider, jobLink } = await setUpJob({ status: "in_progress", capAmount: "100.00" });
     await renderApp(provider, jobLink);
 
-    await press("Ask for a higher limit");
+    await pressControl("Ask for a higher limit");
     await enterText("New limit", "90");
-    await press("Send request");
+    await pressControl("Send request");
 
     await expectText("Enter an amount above the current limit.");
   });
@@ -192,16 +192,16 @@ describe("a resident", () => {
     });
     await renderApp(member, requestLink);
 
-    await press("Not yet");
+    await pressControl("Not yet");
     await enterText("Details (optional)", "It still leaks");
-    await press("Send answer");
+    await pressControl("Send answer");
     await expectText("You said it's not fixed");
 
     await renderApp(manager, jobLink);
     await expectText("It still leaks");
-    await press("Another visit");
-    await press("The problem is still there");
-    await press("Ask for another visit");
+    await pressControl("Another visit");
+    await pressControl("The problem is still there");
+    await pressControl("Ask for another visit");
 
     await expectText("Another visit needed");
     expect((await readJob()).status).toBe("completed");
@@ -213,9 +213,9 @@ describe("a manager", () => {
     const { manager, jobLink, readJob } = await setUpJob({ status: "completed" });
     await renderApp(manager, jobLink);
 
-    await press("Confirm work");
-    await press("4 stars", "radio");
-    await press("Confirm");
+    await pressControl("Confirm work");
+    await pressControl("4 stars", "radio");
+    await pressControl("Confirm");
 
     await expectText("Rated 4 of 5");
     expect((await readJob()).status).toBe("confirmed");
@@ -225,12 +225,12 @@ describe("a manager", () => {
     const { manager, jobLink } = await setUpJob({ status: "confirmed" });
     await renderApp(manager, jobLink);
 
-    await press("One of our technicians", "switch");
+    await pressControl("One of our technicians", "switch");
     await screen.findByRole("switch", { checked: true });
 
     await renderApp(manager, { path: "technicians" });
-    await press(/^Ortega Plumbing/);
-    await press("Remove from our technicians");
+    await pressControl(/^Ortega Plumbing/);
+    await pressControl("Remove from our technicians");
     await expectNoText("Ortega Plumbing");
   });
 
@@ -247,11 +247,11 @@ describe("a manager", () => {
     await createProvider(server, property, { businessName: "Brightwater Drains" });
     await renderApp(manager, jobLink);
 
-    await press("More actions");
-    await press("Cancel job");
-    await press("The technician didn't come");
-    await press("Cancel this job");
-    await press("Find another technician");
+    await pressControl("More actions");
+    await pressControl("Cancel job");
+    await pressControl("The technician didn't come");
+    await pressControl("Cancel this job");
+    await pressControl("Find another technician");
 
     expect(await screen.findByRole("checkbox", { name: /^Brightwater Drains/ })).toBeChecked();
   });

@@ -8,7 +8,7 @@ import { Linking } from "react-native";
 import { createMessage } from "../../factories/messages";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import { enterText, expectNoText, expectText, pressControl } from "../../support/userActions";
 import {
   createJobChat,
   createMemberChat,
@@ -81,11 +81,11 @@ describe("sending", () => {
     const { provider, threadId, path } = await createJobChat();
     await renderApp(provider, { path });
 
-    await press("Add a photo");
-    await press("Take photo");
-    await press("Send");
+    await pressControl("Add a photo");
+    await pressControl("Take photo");
+    await pressControl("Send");
     await expectText(/· Sent$/);
-    await press("Photo 1 of 1, sent by You");
+    await pressControl("Photo 1 of 1, sent by You");
 
     expect(await screen.findByRole("button", { name: /^Close/ })).toBeOnTheScreen();
     expect(await listMessages(threadId)).toMatchObject([
@@ -98,8 +98,8 @@ describe("sending", () => {
     await sendWithoutConnection(chat);
 
     await renderApp(chat.manager, { path: "messages" });
-    await press(/^Luis Ortega, .*, Not sent, /);
-    await press(NOT_SENT);
+    await pressControl(/^Luis Ortega, .*, Not sent, /);
+    await pressControl(NOT_SENT);
 
     await expectText(/· Sent$/);
     expect(await listTexts(chat.threadId)).toEqual(["Is the floor dry?"]);
@@ -127,7 +127,7 @@ describe("sending", () => {
     await findStoredEntry("/draft/message/");
 
     await renderApp(manager, { path: "messages" });
-    await press(/^Luis Ortega, .*, Draft, /);
+    await pressControl(/^Luis Ortega, .*, Draft, /);
 
     expect(await screen.findByDisplayValue("The gate code is")).toBeOnTheScreen();
   });
@@ -161,11 +161,11 @@ describe("reading", () => {
     await renderApp(manager, { path: "messages" });
     await expectMessagesBadge(1);
 
-    await press(/^Maya Chen, /);
+    await pressControl(/^Maya Chen, /);
     await expectText("Is anyone coming today?");
     await sendText("Yes, at two");
     await expectText(/· Sent$/);
-    await press("Back");
+    await pressControl("Back");
 
     await expectText("You: Yes, at two");
     await expectMessagesBadge(0);
@@ -198,7 +198,7 @@ describe("reading", () => {
     await expectText("Message 20");
     expect(screen.queryByText("Message 0")).toBeNull();
 
-    await press("Load earlier messages");
+    await pressControl("Load earlier messages");
 
     await expectNoText("Load earlier messages");
     expect(screen.UNSAFE_getByProps({ inverted: true }).props.data.at(-1).message.text).toBe(
@@ -226,8 +226,8 @@ describe("reading", () => {
     const setClipboard = jest.spyOn(Clipboard, "setStringAsync").mockResolvedValue(true);
     await renderApp(manager, { path });
 
-    await press(/: Model 4471-B$/);
-    await press("Copy text");
+    await pressControl(/: Model 4471-B$/);
+    await pressControl("Copy text");
 
     await expectText("Copied");
     expect(setClipboard).toHaveBeenCalledWith("Model 4471-B");

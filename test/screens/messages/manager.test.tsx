@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createMessage } from "../../factories/messages";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, press } from "../../support/userActions";
+import { enterText, expectNoText, expectText, pressControl } from "../../support/userActions";
 import { createJobChat, createMemberChat, listTexts, sendText } from "./support";
 
 describe("a manager", () => {
@@ -10,8 +10,8 @@ describe("a manager", () => {
     const { organization, manager, member } = await createCommunity(server);
     await renderApp(manager, { path: "messages" });
 
-    await press("New message");
-    await press(/^Maya Chen/);
+    await pressControl("New message");
+    await pressControl(/^Maya Chen/);
     await sendText("Your package is here");
 
     await expectText(/· Sent$/);
@@ -26,11 +26,11 @@ describe("a manager", () => {
     await renderApp(manager, { path: "messages" });
     await expectText("Luis Ortega");
 
-    await press("Residents", "radio");
+    await pressControl("Residents", "radio");
     await expectText("Maya Chen");
     await expectNoText("Luis Ortega");
 
-    await press("All", "radio");
+    await pressControl("All", "radio");
     await enterText("Search name, unit or job", "sink 104");
     await expectNoText("Maya Chen");
     await expectText("Luis Ortega");
@@ -41,8 +41,8 @@ describe("a manager", () => {
     await createMessage(server, threadId, member, { text: "The dishwasher won't drain" });
     await renderApp(manager, { path });
 
-    await press(/: The dishwasher won't drain$/);
-    await press("Create a request from this");
+    await pressControl(/: The dishwasher won't drain$/);
+    await pressControl("Create a request from this");
 
     expect(await screen.findByDisplayValue("The dishwasher won't drain")).toBeOnTheScreen();
   });
@@ -52,10 +52,10 @@ describe("a manager", () => {
     await createMessage(server, threadId, provider, { text: "Pay me in cash" });
     await renderApp(manager, { path });
 
-    await press(/: Pay me in cash$/);
-    await press("Report message");
-    await press("Spam or scam");
-    await press("Send report");
+    await pressControl(/: Pay me in cash$/);
+    await pressControl("Report message");
+    await pressControl("Spam or scam");
+    await pressControl("Send report");
 
     await expectText("Report sent. Thank you.");
     const reports = server.firestore.collection("messageReports").where("threadId", "==", threadId);
@@ -68,9 +68,9 @@ describe("a manager", () => {
     const { manager, path } = await createJobChat({ status: "paid" });
     await renderApp(manager, { path });
 
-    await press("More actions");
-    await press("Block Ortega Plumbing");
-    await press("Block");
+    await pressControl("More actions");
+    await pressControl("Block Ortega Plumbing");
+    await pressControl("Block");
 
     await expectText(/^This chat has ended/);
     expect(screen.queryByLabelText("Message")).toBeNull();

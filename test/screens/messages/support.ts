@@ -4,7 +4,7 @@ import { createJob } from "../../factories/maintenance";
 import { createMemberThread } from "../../factories/messages";
 import { createCommunity, createProvider } from "../../factories/people";
 import { server } from "../../support/renderApp";
-import { enterText, press } from "../../support/userActions";
+import { enterText, pressControl } from "../../support/userActions";
 
 export async function createMemberChat() {
   const community = await createCommunity(server);
@@ -21,7 +21,7 @@ export async function createJobChat(jobFields: Parameters<typeof createJob>[3] =
 
 export async function sendText(text: string) {
   await enterText("Message", text);
-  await press("Send");
+  await pressControl("Send");
 }
 
 /** Returns the stored messages of a thread, oldest first. */

@@ -2,7 +2,7 @@ import * as touchableModule from "@commonkeep/app/src/components/ui/Touchable";
 import { createRequest } from "../../factories/maintenance";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { expectText, press } from "../../support/userActions";
+import { expectText, pressControl } from "../../support/userActions";
 
 it("a change to one request renders its row and no other", async () => {
   const renderTouchable = jest.spyOn(touchableModule, "Touchable");
@@ -31,7 +31,7 @@ it("a screen that throws offers a way back to the start", async () => {
   await renderApp(community.manager, { path: `requests/${request.id}` });
   await expectText("Something went wrong");
 
-  await press("Back to the start");
+  await pressControl("Back to the start");
 
   await expectText("Needs you");
 });

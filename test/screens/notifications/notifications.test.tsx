@@ -9,7 +9,7 @@ import { createFakePushRegistrar } from "../../fakes/fakePushRegistrar";
 import { listPushes } from "../../fakes/fakePushSender";
 import { renderApp, server } from "../../support/renderApp";
 import type { Caller } from "../../support/testServer";
-import { expectNoText, expectText, openTab, press } from "../../support/userActions";
+import { expectNoText, expectText, openTab, pressControl } from "../../support/userActions";
 import {
   createJobChat,
   createMemberChat,
@@ -42,12 +42,12 @@ describe("the notification center", () => {
     });
     await renderApp(community.member, { path: "messages" });
 
-    await press("Notifications, 1 new");
+    await pressControl("Notifications, 1 new");
     await expectText("Yesterday");
-    await press(/^Unread, Request approved/);
+    await pressControl(/^Unread, Request approved/);
 
     await expectText(request.description);
-    await press("Back");
+    await pressControl("Back");
     await expectText("You're all caught up");
   });
 
@@ -57,8 +57,8 @@ describe("the notification center", () => {
       await createNotification(server, manager, { shouldPush: false });
     await renderApp(manager, { path: "messages" });
 
-    await press("Notifications, 6 new");
-    await press("Mark all as read");
+    await pressControl("Notifications, 6 new");
+    await pressControl("Mark all as read");
 
     await expectText("You're all caught up");
     await waitFor(async () => {
@@ -71,8 +71,8 @@ describe("the notification center", () => {
     const { manager } = await createCommunity(server);
     await renderApp(manager, { path: "notifications" });
 
-    await press("Notification settings");
-    await press("Messages", "switch");
+    await pressControl("Notification settings");
+    await pressControl("Messages", "switch");
 
     await expectUserFields(manager, { notificationSettings: { messages: false } });
     await expectText("Emergencies");
@@ -88,7 +88,7 @@ describe("an arriving notification", () => {
     await screen.findByRole("button", { name: "Notifications, 1 new" });
 
     await createMessage(server, threadId, member, { text: "I smell gas in the kitchen" });
-    await press("New notification: Possible emergency · Maya Chen");
+    await pressControl("New notification: Possible emergency · Maya Chen");
 
     expect(
       await screen.findByRole("button", { name: /^Maya Chen, .*: I smell gas in the kitchen$/ }),
@@ -139,7 +139,7 @@ describe("a tapped push", () => {
     services.pushRegistrar.tapPush(buildThreadTap(manager, orgId, threadId));
 
     await expectText(/^Dana Whitfield joined/);
-    await press("Back");
+    await pressControl("Back");
     await openTab("Messages");
     await expectText("Oakline Rentals");
   });
@@ -155,7 +155,7 @@ describe("push permission", () => {
     await sendText("Hello");
     await expectText(/^We'll tell you when a technician is coming/);
     expect(pushRegistrar.permission.request).not.toHaveBeenCalled();
-    await press("Continue");
+    await pressControl("Continue");
 
     await expectUserFields(member, { pushDevices: [device] });
   });
@@ -168,9 +168,9 @@ describe("push permission", () => {
     await renderApp(member, { path: "messages", services: { pushRegistrar } });
 
     await sendText("Hello");
-    await press("Continue");
+    await pressControl("Continue");
     await expectText("Notifications are off");
-    await press("Open Settings");
+    await pressControl("Open Settings");
     await openTab("Home");
     await expectText("Welcome to Maple Court");
     await createMessage(server, threadId, manager);
@@ -186,12 +186,12 @@ describe("push permission", () => {
     const pushRegistrar = createFakePushRegistrar({ promptAnswer: "allow" });
     await renderApp(member, { path: "messages", services: { pushRegistrar } });
     await sendText("Hello");
-    await press("Not now");
+    await pressControl("Not now");
 
     await sendText("Hello again");
     await expectText(/· Sent$/);
-    await press("Notifications");
-    await press("Turn on notifications");
+    await pressControl("Notifications");
+    await pressControl("Turn on notifications");
 
     await expectNoText("Notifications are off");
     expect(pushRegistrar.permission.request).toHaveBeenCalledTimes(1);
@@ -204,9 +204,9 @@ describe("push permission", () => {
     await renderApp(member, { path: "account", services: { pushRegistrar } });
     await expectUserFields(member, { pushDevices: [device] });
 
-    await press("Sign out");
+    await pressControl("Sign out");
     await expectText("Sign out?");
-    await press("Sign out");
+    await pressControl("Sign out");
 
     await expectUserFields(member, { pushDevices: [] });
   });

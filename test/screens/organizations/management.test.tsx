@@ -5,7 +5,13 @@ import { createRequest } from "../../factories/maintenance";
 import { createInviteCode } from "../../factories/organizations";
 import { addManager, addMember, createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 
 async function renderAsManager(path: string, organizationFields = {}) {
   const community = await createCommunity(server, organizationFields);
@@ -32,13 +38,13 @@ describe("properties", () => {
   it("a manager adds one", async () => {
     await renderAsManager("properties");
 
-    await press("Add property");
+    await pressControl("Add property");
     await enterText("Property name", "Cedar Row");
     await enterText("Address", "75 Cedar Row, Austin");
-    await press("Save property");
+    await pressControl("Save property");
 
     await expectText("No residents yet");
-    await press("Back");
+    await pressControl("Back");
     expect(await screen.findByRole("button", { name: /^Cedar Row/ })).toBeOnTheScreen();
   });
 
@@ -47,10 +53,10 @@ describe("properties", () => {
     const colleague = await addManager(server, organization.id);
     await renderApp(manager, { path: `properties/${property.id}` });
 
-    await press("Edit property");
-    await press("Maintenance contact");
-    await press("Sam Rivera", "radio");
-    await press("Save property");
+    await pressControl("Edit property");
+    await pressControl("Maintenance contact");
+    await pressControl("Sam Rivera", "radio");
+    await pressControl("Save property");
 
     await expectText("Property saved");
     expect((await server.read("properties", property.id)).maintenanceContactId).toBe(colleague.id);
@@ -61,7 +67,9 @@ describe("people", () => {
   it("a search finds someone beyond the first page", async () => {
     const { property, manager } = await createCommunity(server);
     await Promise.all(
-      Array.from({ length: 21 }, (_, index) => addMember(server, property, { unit: `${index + 1}` })),
+      Array.from({ length: 21 }, (_, index) =>
+        addMember(server, property, { unit: `${index + 1}` }),
+      ),
     );
     await addMember(server, property, { unit: "99", displayName: "Zoë Quinn" });
     await renderApp(manager, { path: "people" });
@@ -75,10 +83,10 @@ describe("people", () => {
   it("a manager corrects a unit", async () => {
     await renderAsManager("people");
 
-    await press(/^Maya Chen/);
-    await press("Change unit");
+    await pressControl(/^Maya Chen/);
+    await pressControl("Change unit");
     await enterText("Unit", "4D");
-    await press("Save unit");
+    await pressControl("Save unit");
 
     await expectText("Unit 4D");
   });
@@ -86,9 +94,9 @@ describe("people", () => {
   it("a manager removes someone who moved out", async () => {
     await renderAsManager("people");
 
-    await press(/^Maya Chen/);
-    await press("Remove from Maple Court HOA");
-    await press("Remove");
+    await pressControl(/^Maya Chen/);
+    await pressControl("Remove from Maple Court HOA");
+    await pressControl("Remove");
 
     await expectText("Maya Chen was removed");
     await expectNoText("Maya Chen");
@@ -97,8 +105,8 @@ describe("people", () => {
   it("a manager opens a chat with a resident", async () => {
     const { organization, member } = await renderAsManager("people");
 
-    await press(/^Maya Chen/);
-    await press("Send a message");
+    await pressControl(/^Maya Chen/);
+    await pressControl("Send a message");
 
     await expectNoText("People");
     const thread = await server.read("threads", `member_${organization.id}_${member.id}`);
@@ -113,10 +121,12 @@ describe("invites", () => {
     const code = await createInviteCode(server, community);
     await renderApp(community.manager, { path: "invites" });
 
-    await press("Share invite");
+    await pressControl("Share invite");
 
     expect(share).toHaveBeenCalledWith({
-      message: expect.stringContaining(`${formatInviteCode(code)}.\ncommonkeep://join?code=${code}`),
+      message: expect.stringContaining(
+        `${formatInviteCode(code)}.\ncommonkeep://join?code=${code}`,
+      ),
     });
   });
 
@@ -125,9 +135,9 @@ describe("invites", () => {
     const code = await createInviteCode(server, community);
     await renderApp(community.manager, { path: "invites" });
 
-    await press("Code options");
-    await press("Replace with a new code");
-    await press("Replace code");
+    await pressControl("Code options");
+    await pressControl("Replace with a new code");
+    await pressControl("Replace code");
 
     await expectText("Code replaced");
     await expectText(/^\w{5}-\w{5}$/);
@@ -137,8 +147,8 @@ describe("invites", () => {
   it("a manager creates a single-use code for another manager", async () => {
     await renderAsManager("invites");
 
-    await press("Managers", "radio");
-    await press("Create manager code");
+    await pressControl("Managers", "radio");
+    await pressControl("Create manager code");
 
     await expectText(/^Works once, until/);
   });
@@ -148,9 +158,9 @@ describe("settings", () => {
   it("a manager renames the organization", async () => {
     await renderAsManager("more");
 
-    await press("Organization settings");
+    await pressControl("Organization settings");
     await enterText("Organization name", "Maple Court Owners");
-    await press("Save settings");
+    await pressControl("Save settings");
 
     await expectText("Maple Court Owners");
   });
@@ -169,10 +179,10 @@ describe("a board member who lives in the community", () => {
     const code = await createInviteCode(server, community, "manager");
     await renderApp(community.member, { path: `join?code=${code}` });
 
-    await press("Join community");
+    await pressControl("Join community");
     await openTab("More");
-    await press("My home, Unit 4B");
-    await press("My requests");
+    await pressControl("My home, Unit 4B");
+    await pressControl("My requests");
 
     await expectText("Bedroom window is stuck");
   });
@@ -180,9 +190,9 @@ describe("a board member who lives in the community", () => {
   it("adds their own unit", async () => {
     await renderAsManager("my-home");
 
-    await press("Add my unit");
+    await pressControl("Add my unit");
     await enterText("Unit", "9C");
-    await press("Save unit");
+    await pressControl("Save unit");
 
     await expectText("Maple Court · Unit 9C");
   });

@@ -6,7 +6,13 @@ import { APPLICATION, createApplication, createInviteCode } from "../../factorie
 import { createCommunity, createUser } from "../../factories/people";
 import { AMBIGUOUS_ADDRESS, OUTAGE_ADDRESS } from "../../fakes/fakeGeocoder";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 import { expectTab } from "../accounts/support";
 
 async function enterApplicationAddress(address: string) {
@@ -46,7 +52,8 @@ describe("the application", () => {
 
   it("keeps the later answer when an earlier one arrives after it", async () => {
     const resolvers = new Map<string, (result: string) => void>();
-    const fetchResult = (query: string) => new Promise<string>((resolve) => resolvers.set(query, resolve));
+    const fetchResult = (query: string) =>
+      new Promise<string>((resolve) => resolvers.set(query, resolve));
     const { result, rerender } = renderHook((query: string) => useLookup(query, fetchResult, 0), {
       initialProps: "earlier",
     });
@@ -66,7 +73,9 @@ describe("the application", () => {
 
     await renderApp(applicant);
 
-    expect(await screen.findByLabelText("Organization name")).toHaveDisplayValue("Juniper Ridge HOA");
+    expect(await screen.findByLabelText("Organization name")).toHaveDisplayValue(
+      "Juniper Ridge HOA",
+    );
     expect(screen.getByLabelText("First property address")).toHaveDisplayValue("2600 Juniper");
   });
 
@@ -74,8 +83,8 @@ describe("the application", () => {
     const { applicant } = await createApplication(server);
     await renderApp(applicant);
 
-    await press("Withdraw application");
-    await press("Withdraw");
+    await pressControl("Withdraw application");
+    await pressControl("Withdraw");
 
     await expectText("Set up your organization");
   });
@@ -84,10 +93,10 @@ describe("the application", () => {
     const code = await createInviteCode(server, await createCommunity(server), "manager");
     await renderApp(await createUser(server, "manager"));
 
-    await press(/^I have an invite code/);
+    await pressControl(/^I have an invite code/);
     await enterText("Invite code", code);
     await expectText("You'll join as a manager");
-    await press("Join community");
+    await pressControl("Join community");
 
     await expectTab("More");
   });
@@ -116,23 +125,26 @@ describe("joining", () => {
     const code = await createInviteCode(server, await createCommunity(server));
     await renderApp(await createUser(server, "member"), { path: `join?code=${code}` });
 
-    await press("Join community");
+    await pressControl("Join community");
 
     await expectText("Enter the unit, such as 4B.");
   });
 
   it("lets a resident join a second community and switch back", async () => {
     const { member } = await createCommunity(server);
-    const code = await createInviteCode(server, await createCommunity(server, { name: "Oakline Rentals" }));
+    const code = await createInviteCode(
+      server,
+      await createCommunity(server, { name: "Oakline Rentals" }),
+    );
     await renderApp(member, { path: "account" });
-    await press("Join another community");
+    await pressControl("Join another community");
     await enterText("Invite code", code);
     await enterText("Your unit", "3A");
-    await press("Join community");
+    await pressControl("Join community");
     await expectText(/Unit 3A/);
 
-    await press("Account and settings");
-    await press(/^Maple Court HOA/);
+    await pressControl("Account and settings");
+    await pressControl(/^Maple Court HOA/);
 
     await expectTab("Home");
     await expectText(/Unit 4B/);

@@ -7,7 +7,7 @@ import {
   expectNoText,
   expectText,
   pickDateTime,
-  press,
+  pressControl,
 } from "../../support/userActions";
 
 /** Far from every test property, so that these providers never appear in another test's ranking. */
@@ -16,8 +16,8 @@ const ADDRESS = "910 Manor Road, Quinnville";
 
 async function completeBusinessStep() {
   await enterText("Business name", "Quinn Roofing");
-  await press("Roofer", "checkbox");
-  await press("Continue");
+  await pressControl("Roofer", "checkbox");
+  await pressControl("Continue");
 }
 
 describe("setup", () => {
@@ -27,12 +27,12 @@ describe("setup", () => {
 
     await completeBusinessStep();
     await enterText("Base address", ADDRESS);
-    await press("50 km", "radio");
-    await press("Continue");
+    await pressControl("50 km", "radio");
+    await pressControl("Continue");
     await enterText("License number", "RC-20417");
     await pickDateTime("Insurance expiration date", "2099-06-30");
-    await press("Save and continue");
-    await press("Set up payouts");
+    await pressControl("Save and continue");
+    await pressControl("Set up payouts");
 
     expect(await screen.findByRole("tab", { name: /^Offers/ })).toBeOnTheScreen();
     expect(await server.read("providerProfiles", user.id)).toMatchObject({
@@ -50,7 +50,7 @@ describe("setup", () => {
     await renderApp(await createUser(server, "provider"));
     await enterText("Business name", "Quinn Roofing");
 
-    await press("Continue");
+    await pressControl("Continue");
 
     await expectText("Choose at least one trade.");
   });
@@ -74,7 +74,7 @@ describe("setup", () => {
     await renderApp(user);
 
     expect(await screen.findByLabelText("Base address")).toHaveDisplayValue("910 Manor");
-    await press("Back");
+    await pressControl("Back");
     expect(await screen.findByLabelText("Business name")).toHaveDisplayValue("Quinn Roofing");
   });
 
@@ -89,7 +89,7 @@ describe("setup", () => {
   it("lets the provider reach Sign out", async () => {
     await renderApp(await createUser(server, "provider"));
 
-    await press("Account and settings");
+    await pressControl("Account and settings");
 
     expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
   });
@@ -100,9 +100,9 @@ describe("profile", () => {
     await renderApp(await createProvider(server, BASE, { insuranceExpiry: "2024-03-31" }));
     await expectText("No offers: your insurance has expired");
 
-    await press("Update insurance");
+    await pressControl("Update insurance");
     await pickDateTime("Insurance expiration date", "2099-06-30");
-    await press("Save");
+    await pressControl("Save");
 
     await expectText("Profile saved");
     await expectNoText("No offers: your insurance has expired");
@@ -120,9 +120,9 @@ describe("profile", () => {
   it("shows an added trade after saving", async () => {
     await renderApp(await createProvider(server, BASE), { path: "business-profile" });
 
-    await press(/^Business and trades/);
-    await press("Pool service", "checkbox");
-    await press("Save");
+    await pressControl(/^Business and trades/);
+    await pressControl("Pool service", "checkbox");
+    await pressControl("Save");
 
     await expectText("Plumber, Pool service");
   });
@@ -131,7 +131,7 @@ describe("profile", () => {
     await renderApp(await createProvider(server, BASE), { path: "business-profile/business" });
     await enterText("Business name", "Ortega & Sons");
 
-    await press("Back");
+    await pressControl("Back");
 
     await expectText("Discard your changes?");
   });

@@ -5,7 +5,13 @@ import { Linking } from "react-native";
 import { createPhotoUri, createFakePhotoPicker } from "../../fakes/fakePhotoPicker";
 import { createCommunity, type Community } from "../../factories/people";
 import { closeApp, renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 
 const DESCRIPTION = "Water drips under the sink whenever it drains.";
 const FORM = { path: "new-request" };
@@ -17,7 +23,7 @@ function listRequests({ organization }: Community) {
 }
 
 async function sendForm() {
-  await press("Send request");
+  await pressControl("Send request");
   await expectText("Progress");
 }
 
@@ -52,8 +58,8 @@ describe("a member", () => {
     const community = await createCommunity(server);
     await renderApp(community.member);
 
-    await press("Report an issue");
-    await press("Kitchen", "radio");
+    await pressControl("Report an issue");
+    await pressControl("Kitchen", "radio");
     await describeAndSend();
 
     expect(await listRequests(community)).toMatchObject([
@@ -65,7 +71,7 @@ describe("a member", () => {
     await renderApp((await createCommunity(server)).member, FORM);
 
     await enterText("What is wrong?", "  Leak     ");
-    await press("Send request");
+    await pressControl("Send request");
 
     await expectText(/at least 10 characters/);
   });
@@ -74,8 +80,8 @@ describe("a member", () => {
     const community = await createCommunity(server);
     await renderApp(community.member, FORM);
 
-    await press("OK to enter if I'm out", "switch");
-    await press("Share my phone number", "switch");
+    await pressControl("OK to enter if I'm out", "switch");
+    await pressControl("Share my phone number", "switch");
     await enterText("Your phone number", "(512) 555-0142");
     await enterText("Entry notes (optional)", "Friendly dog");
     await describeAndSend();
@@ -138,8 +144,8 @@ it("a member discards a restored draft and starts over", async () => {
   await waitForDraft(DESCRIPTION);
   await renderApp(member, FORM);
 
-  await press("Start over");
-  await press("Discard");
+  await pressControl("Start over");
+  await pressControl("Discard");
 
   await expectNoText("We kept your draft");
   expect(screen.getByLabelText("What is wrong?")).toHaveDisplayValue("");
@@ -151,8 +157,8 @@ describe("photos", () => {
     const app = await renderApp(community.member, FORM);
     jest.spyOn(app.services.mediaStore, "put").mockRejectedValue(new Error("Network failure"));
     await enterText("What is wrong?", DESCRIPTION);
-    await press("Take photo");
-    await press("Send request");
+    await pressControl("Take photo");
+    await pressControl("Send request");
     await expectText(/Nothing was lost/);
     await waitForDraft("file:///photos/");
 
@@ -165,9 +171,9 @@ describe("photos", () => {
   it("a failed upload can be retried", async () => {
     const app = await renderApp((await createCommunity(server)).member, FORM);
     jest.spyOn(app.services.mediaStore, "put").mockRejectedValueOnce(new Error("Network failure"));
-    await press("Choose photos");
+    await pressControl("Choose photos");
 
-    await press("Retry upload of photo 1");
+    await pressControl("Retry upload of photo 1");
 
     expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeEnabled();
   });
@@ -176,7 +182,7 @@ describe("photos", () => {
     const photoPicker = createFakePhotoPicker({ libraryPhotoCount: 9 });
     await renderApp((await createCommunity(server)).member, { ...FORM, services: { photoPicker } });
 
-    await press("Choose photos");
+    await pressControl("Choose photos");
 
     await expectText("You can add up to 8 photos.");
     await expectText("8 of 8");
@@ -200,9 +206,9 @@ describe("photos", () => {
     const openSettings = jest.spyOn(Linking, "openSettings").mockClear().mockResolvedValue();
     await renderApp(community.member, { ...FORM, services: { photoPicker } });
 
-    await press(button);
+    await pressControl(button);
     await expectText(title);
-    await press("Open Settings");
+    await pressControl("Open Settings");
     await expectNoText(title);
     await describeAndSend();
 
@@ -215,13 +221,13 @@ describe("a manager", () => {
   it("files a request for a resident, who then sees it", async () => {
     const { manager, member } = await createCommunity(server);
     await renderApp(manager, FORM);
-    await press("A resident", "radio");
-    await press(/^Maya Chen/);
+    await pressControl("A resident", "radio");
+    await pressControl(/^Maya Chen/);
     await describeAndSend();
 
     await renderApp(member);
     await openTab("Requests");
-    await press(/Unit 4B.*Waiting for review/);
+    await pressControl(/Unit 4B.*Waiting for review/);
 
     await expectText("Filed by Dana Whitfield");
   });
@@ -229,14 +235,14 @@ describe("a manager", () => {
   it("files a request for someone without the app, and can call them", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     await renderApp((await createCommunity(server)).manager, FORM);
-    await press("Someone without the app", "radio");
+    await pressControl("Someone without the app", "radio");
     await enterText("Contact name", "Edith Moore");
     await enterText("Contact phone", "(512) 555-0177");
     await enterText("Unit", "8A");
     await expectText("Maple Court");
     await describeAndSend();
 
-    await press("Call Edith Moore");
+    await pressControl("Call Edith Moore");
 
     expect(openUrl).toHaveBeenCalledWith("tel:5125550177");
   });

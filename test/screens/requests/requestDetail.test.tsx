@@ -8,7 +8,7 @@ import {
   expectNoText,
   expectText,
   pickDateTime,
-  press,
+  pressControl,
 } from "../../support/userActions";
 
 async function arrangeRequest(overrides: Partial<MaintenanceRequest> = {}) {
@@ -23,10 +23,10 @@ describe("a manager", () => {
     await createProvider(server, property);
     await renderApp(manager);
 
-    await press(/^Kitchen sink leak/);
-    await press("Approve");
-    await press("Match");
-    await press(/^Send/);
+    await pressControl(/^Kitchen sink leak/);
+    await pressControl("Approve");
+    await pressControl("Match");
+    await pressControl(/^Send/);
 
     await expectText("Finding a technician");
     expect((await server.read("requests", request.id)).status).toBe("dispatched");
@@ -35,9 +35,9 @@ describe("a manager", () => {
   it("rejects a request, and the resident reads the reason", async () => {
     const { manager, member, detail } = await arrangeRequest();
     await renderApp(manager, detail);
-    await press("Reject");
+    await pressControl("Reject");
     await enterText("Reason", "Fixtures are the owner's to replace.");
-    await press("Reject request");
+    await pressControl("Reject request");
     await expectText("Request rejected");
 
     await renderApp(member, detail);
@@ -61,13 +61,13 @@ describe("a manager", () => {
   it("has the super handle a request, which leaves Needs you and shows the resident who and when", async () => {
     const { manager, member, detail } = await arrangeRequest({ status: "approved" });
     await renderApp(manager, detail);
-    await press("Do it in-house");
+    await pressControl("Do it in-house");
     await enterText("Who will fix it?", "Joe, our super");
     await pickDateTime("Date (optional)", "2031-07-10");
     await pickDateTime("Time", "14:00");
-    await press("Save");
+    await pressControl("Save");
     await expectText("Outside the app");
-    await press("Back");
+    await pressControl("Back");
     await expectText("You're all caught up");
 
     await renderApp(member, detail);
@@ -84,9 +84,9 @@ describe("a manager", () => {
     });
     await renderApp(manager, detail);
 
-    await press("Mark as fixed");
-    await press("Part replaced");
-    await press("Close as fixed");
+    await pressControl("Mark as fixed");
+    await pressControl("Part replaced");
+    await pressControl("Close as fixed");
 
     await expectText("This is fixed");
   });
@@ -94,9 +94,9 @@ describe("a manager", () => {
   it("keeps a note that the resident does not see", async () => {
     const { manager, member, detail } = await arrangeRequest();
     await renderApp(manager, detail);
-    await press("Add a note");
+    await pressControl("Add a note");
     await enterText("New note", "Third leak this year.");
-    await press("Save note");
+    await pressControl("Save note");
     await expectText("Third leak this year.");
 
     await renderApp(member, detail);
@@ -111,10 +111,10 @@ describe("a member", () => {
     const { member, detail } = await arrangeRequest();
     await renderApp(member, detail);
 
-    await press("More actions");
-    await press("Cancel request");
-    await press("I fixed it myself");
-    await press("Cancel request");
+    await pressControl("More actions");
+    await pressControl("Cancel request");
+    await pressControl("I fixed it myself");
+    await pressControl("Cancel request");
 
     await expectText("This request is closed");
   });

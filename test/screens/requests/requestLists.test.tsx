@@ -10,7 +10,13 @@ import {
   type Community,
 } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectNoText, expectText, openTab, press } from "../../support/userActions";
+import {
+  enterText,
+  expectNoText,
+  expectText,
+  openTab,
+  pressControl,
+} from "../../support/userActions";
 
 const DAY_MS = 86_400_000;
 const MORE_THAN_A_PAGE = 22;
@@ -88,7 +94,7 @@ describe("a manager's list", () => {
     await createRequest(server, community, { title: "Loose tile", status: "approved" });
     await renderApp(community.manager);
 
-    await press("To dispatch: 1", "checkbox");
+    await pressControl("To dispatch: 1", "checkbox");
 
     await expectRowTitles(["Loose tile"]);
   });
@@ -107,7 +113,7 @@ describe("a manager's list", () => {
     ]);
     await renderApp(community.manager);
 
-    await press("Search requests");
+    await pressControl("Search requests");
     await enterText("Number, unit or word", "kitchen fan");
 
     await expectRowTitles(["Kitchen fan noise"]);
@@ -123,10 +129,10 @@ describe("a manager's list", () => {
     ]);
     await renderApp(community.manager);
 
-    await press("Filter requests");
-    await press("Cedar Row", "radio");
-    await press("High", "radio");
-    await press("Show requests");
+    await pressControl("Filter requests");
+    await pressControl("Cedar Row", "radio");
+    await pressControl("High", "radio");
+    await pressControl("Show requests");
 
     await expectRowTitles(["Cedar leak"]);
   });

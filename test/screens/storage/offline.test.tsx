@@ -3,7 +3,7 @@ import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { createJob, createRequest } from "../../factories/maintenance";
 import { createCommunity, createProvider } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
-import { expectNoText, expectText, openTab, press } from "../../support/userActions";
+import { expectNoText, expectText, openTab, pressControl } from "../../support/userActions";
 
 /** Shows the manager's list online once, so that it is mirrored. */
 async function createMirroredList() {
@@ -37,7 +37,7 @@ it("a request that was only listed opens offline, with Approve disabled", async 
   const { community } = await createMirroredList();
   await renderApp(community.manager, { isOffline: true });
 
-  await press(/^Kitchen sink leak/);
+  await pressControl(/^Kitchen sink leak/);
 
   await expectText("Water drips under the sink whenever it drains.");
   expect(screen.getByRole("button", { name: "Approve" })).toBeDisabled();
@@ -51,7 +51,7 @@ it("a job that was only listed opens offline", async () => {
   await expectText("Kitchen sink leak");
   await renderApp(provider, { path: "jobs", isOffline: true });
 
-  await press(/Kitchen sink leak/);
+  await pressControl(/Kitchen sink leak/);
 
   await expectText("Water drips under the sink whenever it drains.");
 });
