@@ -4,7 +4,7 @@ import { Linking, Platform } from "react-native";
 import { createInvoice, createInvoiceParties } from "../../factories/invoices";
 import { createJob } from "../../factories/maintenance";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectText, pickDateTime, press } from "../../support/userActions";
+import { enterText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 
 async function createJobWithParties(overrides: Partial<Job>) {
   const { community, provider, manager } = await createInvoiceParties(server);
@@ -28,14 +28,14 @@ describe("a visit", () => {
     const { provider, member, path } = await createJobWithParties({ status: "scheduled" });
     await renderApp(provider, { path });
 
-    await press("Move the visit");
+    await pressControl("Move the visit");
     await pickDateTime("Date", "2099-03-10");
     await pickDateTime("Time", "14:00");
-    await press("Save visit time");
+    await pressControl("Save visit time");
     await expectText("Visit time saved");
 
     await renderApp(member, { path: "notifications" });
-    await press(/Visit moved: Kitchen sink leak/);
+    await pressControl(/Visit moved: Kitchen sink leak/);
     await expectText("Mar 10, 2099 at 2:00 PM");
   });
 
@@ -50,7 +50,7 @@ describe("a visit", () => {
     });
     await renderApp(provider, { path });
 
-    await press("Directions");
+    await pressControl("Directions");
 
     await waitFor(() => expect(openUrl).toHaveBeenLastCalledWith(expectedUrl));
   });
@@ -61,9 +61,9 @@ describe("a request for a higher limit", () => {
     const { manager, provider, path } = await createCapRequest();
     await renderApp(manager, { path });
 
-    await press("Decline");
+    await pressControl("Decline");
     await enterText("Note (optional)", "Repair the old one");
-    await press("Keep the limit");
+    await pressControl("Keep the limit");
     await expectText("Limit kept at $100.00");
 
     await renderApp(provider, { path });
@@ -75,9 +75,9 @@ describe("a request for a higher limit", () => {
     const { manager, path } = await createCapRequest();
     await renderApp(manager, { path });
 
-    await press("Approve another amount");
+    await pressControl("Approve another amount");
     await enterText("New limit", "900");
-    await press("Set the new limit");
+    await pressControl("Set the new limit");
 
     await expectText("Up to $900.00");
   });
@@ -91,7 +91,7 @@ describe("the job's invoice link", () => {
     const { provider, path } = await createJobWithParties({ status });
     await renderApp(provider, { path });
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(await screen.findByLabelText("Description, line 1")).toBeOnTheScreen();
   });
@@ -103,7 +103,7 @@ describe("the job's invoice link", () => {
       const { jobId } = await createInvoice(server, parties.community, parties.provider);
       await renderApp(parties[side], { path: `jobs/${jobId}` });
 
-      await press("View invoice");
+      await pressControl("View invoice");
 
       await expectText("Trap washer kit");
     },

@@ -3,13 +3,13 @@ import { createMessage } from "../../factories/messages";
 import { createCommunity } from "../../factories/people";
 import { createPhoto } from "../../factories/photos";
 import { renderApp, server } from "../../support/renderApp";
-import { enterText, expectText, press } from "../../support/userActions";
+import { enterText, expectText, pressControl } from "../../support/userActions";
 import { createMemberChat } from "../messages/support";
 
 const DESCRIPTION = "The dishwasher won't drain";
 
 async function sendRequest() {
-  await press("Send request");
+  await pressControl("Send request");
   await expectText("Progress");
 }
 
@@ -19,8 +19,8 @@ async function sendMessageAsRequest({
   path,
 }: Awaited<ReturnType<typeof createMemberChat>>) {
   await renderApp(manager, { path });
-  await press(new RegExp(`: ${DESCRIPTION}$`));
-  await press("Create a request from this");
+  await pressControl(new RegExp(`: ${DESCRIPTION}$`));
+  await pressControl("Create a request from this");
   await sendRequest();
 }
 
@@ -48,7 +48,7 @@ describe("a request that a manager sends from a resident's message", () => {
     await sendMessageAsRequest(chat);
 
     await renderApp(chat.member, { path: "notifications" });
-    await press(/Dana Whitfield opened a request for you/);
+    await pressControl(/Dana Whitfield opened a request for you/);
 
     await expectText("Filed by Dana Whitfield");
   });
@@ -64,7 +64,7 @@ it("a manager who lives in the community sends a request for their own unit from
   });
   await renderApp(manager, { path: "my-home" });
 
-  await press(/^Report an issue/);
+  await pressControl(/^Report an issue/);
   await enterText("What is wrong?", DESCRIPTION);
   await sendRequest();
 
