@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { createRequest } from "../../factories/maintenance";
 import { createMessage } from "../../factories/messages";
 import { createNotification } from "../../factories/notifications";
-import { createCommunity } from "../../factories/people";
+import { createCommunity, createProvider } from "../../factories/people";
 import { createFakePushRegistrar } from "../../fakes/fakePushRegistrar";
 import { listPushes } from "../../fakes/fakePushSender";
 import { renderApp, server } from "../../support/renderApp";
@@ -158,6 +158,30 @@ describe("push permission", () => {
     await pressControl("Continue");
 
     await expectUserFields(member, { pushDevices: [device] });
+  });
+
+  it("is offered to a technician before their first offer", async () => {
+    const provider = await createProvider(server, (await createCommunity(server)).property);
+    const device = createDevice(provider);
+    const pushRegistrar = createFakePushRegistrar({ promptAnswer: "allow", device });
+    await renderApp(provider, { services: { pushRegistrar } });
+
+    await expectText(/^We'll tell you about new offers/);
+    await pressControl("Turn on notifications");
+
+    await expectUserFields(provider, { pushDevices: [device] });
+  });
+
+  it("is asked for after a manager's first approval", async () => {
+    const community = await createCommunity(server);
+    const request = await createRequest(server, community);
+    const pushRegistrar = createFakePushRegistrar({ promptAnswer: "allow" });
+    const path = `requests/${request.id}`;
+    await renderApp(community.manager, { path, services: { pushRegistrar } });
+
+    await pressControl("Approve");
+
+    await expectText(/^We'll tell you about emergencies/);
   });
 
   it("when refused, offers the settings, saves no token, and leaves the badges working", async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { useAttachPushToken } from "../../hooks/notifications/useAttachPushToken";
 import { useIsAppActive } from "../../hooks/useIsAppActive";
+import { useSession } from "../../hooks/useSession";
 import { useServices } from "../../services/useServices";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
@@ -17,6 +18,7 @@ interface PushPermissionNoticeProps {
 export function PushPermissionNotice({ hideAfterRefusal }: PushPermissionNoticeProps) {
   const { t } = useTranslation(["notifications", "common"]);
   const { permission } = useServices().pushRegistrar;
+  const role = useSession().membership?.role ?? "provider";
   const attachPushToken = useAttachPushToken();
   const isActive = useIsAppActive();
   const [state, setState] = useState({ granted: true, canAskAgain: true });
@@ -37,7 +39,7 @@ export function PushPermissionNotice({ hideAfterRefusal }: PushPermissionNoticeP
       tone="warning"
       icon="notifications-off"
       title={t("refusal.title")}
-      message={t("refusal.message")}
+      message={t(state.canAskAgain ? `prompt.reasons.${role}` : "refusal.message")}
     >
       <Row>
         <Button
