@@ -15,7 +15,7 @@ export function createDevContext(app: App): ServerContext {
       auth,
       clock: systemClock,
       diagnosisModel: createDevDiagnosisModel(firestore),
-      geocoder: createDevGeocoder(firestore),
+      geocoder: createDevGeocoder(),
       paymentGateway: createDevPaymentGateway(firestore),
       pushSender: createDevPushSender(firestore),
     },

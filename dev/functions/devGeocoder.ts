@@ -1,5 +1,4 @@
 import type { Geocoder } from "@commonkeep/functions/services/geocoder";
-import type { Firestore } from "firebase-admin/firestore";
 import { createHash } from "node:crypto";
 
 const CENTRAL_AUSTIN = { lat: 30.2672, lng: -97.7431 };
@@ -14,7 +13,7 @@ function readOffset(digest: Buffer, byteIndex: number): number {
 }
 
 /** Resolves "number street, city" to a stable point near central Austin, Texas, and nothing else. */
-export function createDevGeocoder(_firestore: Firestore): Geocoder {
+export function createDevGeocoder(): Geocoder {
   return {
     async findMatches(typedAddress) {
       const address = typedAddress.trim().replace(/\s+/g, " ");

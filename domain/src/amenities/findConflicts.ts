@@ -1,5 +1,6 @@
+import { getLocalDate } from "../common/time";
 import type { Booking, ConflictCause, ZonedAmenity } from "./documents";
-import { getLocalDate, getOpeningInterval, isOverlapping } from "./slots";
+import { getOpeningInterval, isOverlapping } from "./slots";
 
 interface Conflict {
   booking: Booking;

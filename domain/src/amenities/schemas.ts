@@ -7,9 +7,10 @@ import {
   idSchema,
   reasonSchema,
 } from "../common/schemas";
+import { addDays } from "../common/time";
 import { getUnitKey, MAX_UNIT_LENGTH } from "../common/units";
 import { COVER_ARTS } from "./documents";
-import { addDays, MIDNIGHT, resolveLocalTime } from "./slots";
+import { MIDNIGHT, resolveLocalTime } from "./slots";
 
 export const MAX_CLOSURE_COUNT = 20;
 const MINUTES_PER_DAY = 1440;

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { DateTime, Settings } from "luxon";
 import { afterEach, describe, expect, it } from "vitest";
-import { addDays, getBookableDateRange, getLocalDate, listSlots } from "./slots";
+import { addDays, getLocalDate } from "../common/time";
+import { getBookableDateRange, listSlots } from "./slots";
 
 const NEW_YORK = "America/New_York";
 const ALL_DAY = { openTime: "00:00", closeTime: "00:00", slotMinutes: 60, timeZone: NEW_YORK };

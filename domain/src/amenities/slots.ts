@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { addDays, getLocalDate } from "../common/time";
 import type { Interval, ZonedAmenity } from "./documents";
 
 export const MIDNIGHT = "00:00";
@@ -6,14 +7,7 @@ const MINUTE_MS = 60_000;
 
 type OpeningHours = Pick<ZonedAmenity, "openTime" | "closeTime" | "timeZone">;
 
-/** Returns the `yyyy-mm-dd` date of `instant` in `timeZone`. */
-export function getLocalDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat("yyyy-MM-dd");
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return DateTime.fromISO(date, { zone: "utc" }).plus({ days: dayCount }).toFormat("yyyy-MM-dd");
-}
+export { addDays, getLocalDate };
 
 /**
  * Returns the instant at which clocks in `timeZone` show `time` on `date`. A time that a clock

@@ -15,13 +15,24 @@ export const positiveAmountSchema = z
   .refine((text) => Big(text).lte(MAX_AMOUNT), "amount_too_large")
   .transform((text): Money => Big(text).toFixed(2));
 
+const formattersByCurrency = new Map<string, Intl.NumberFormat>();
+
+/** Constructing a formatter is slow on Hermes, so each currency has one. */
+function getFormatter(currency: string): Intl.NumberFormat {
+  const formatter =
+    formattersByCurrency.get(currency) ??
+    new Intl.NumberFormat("en-US", {
+      style: "currency",
+      currency,
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+    });
+  formattersByCurrency.set(currency, formatter);
+  return formatter;
+}
+
 /** Formats `amount` for display, in US English: `"$1,234.50"`. */
 export function formatMoney(amount: Money, currency: string): string {
   // Two-place decimals below 2^53 cents print exactly from a double, and Hermes takes no string here.
-  return new Intl.NumberFormat("en-US", {
-    style: "currency",
-    currency,
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  }).format(Number(amount));
+  return getFormatter(currency).format(Number(amount));
 }

@@ -9,8 +9,14 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,199}$/, "i
 
 export const photoKeysSchema = z.array(idSchema).max(MAX_PHOTO_COUNT);
 
-/** An ISO 8601 instant with an offset, parsed to a `Date`. */
-export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
+/**
+ * An ISO 8601 instant with an offset, parsed to a `Date`. The bounds keep it, and times derived
+ * from it, within the range of a Firestore timestamp.
+ */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .pipe(z.date().min(new Date("1900-01-01")).max(new Date("3000-01-01")));
 
 /** A calendar date, `yyyy-mm-dd`. */
 export const dateSchema = z

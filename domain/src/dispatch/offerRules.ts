@@ -1,8 +1,7 @@
+import { HOUR_MS } from "../common/time";
 import type { Urgency } from "../common/trades";
 import type { Offer } from "./documents";
 import type { RankedProvider } from "./ranking";
-
-const HOUR_MS = 3_600_000;
 
 export const MAX_OFFER_COUNT = 3;
 

@@ -6,6 +6,7 @@ import { MAX_OFFER_COUNT } from "./offerRules";
 import type { IneligibilityCause, RankedProvider } from "./ranking";
 
 export const MAX_MANAGER_NOTE_LENGTH = 500;
+export const MAX_RANKED_PROVIDER_COUNT = 500;
 
 export interface Ranking {
   /** The best eligible providers and every eligible preferred one, best first. */
@@ -16,7 +17,14 @@ export interface Ranking {
 }
 
 export const dispatchOperations = {
-  rankProviders: { input: z.object({ requestId: idSchema }), output: z.custom<Ranking>() },
+  rankProviders: {
+    input: z.object({
+      requestId: idSchema,
+      /** How many of the best providers to return; `MAX_RANKED_PROVIDER_COUNT` if omitted. */
+      maxCount: z.int().min(1).max(MAX_RANKED_PROVIDER_COUNT).nullish(),
+    }),
+    output: z.custom<Ranking>(),
+  },
   sendOffers: {
     input: z.object({
       requestId: idSchema,

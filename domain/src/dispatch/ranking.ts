@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { getLocalDate } from "../common/time";
 import type { Trade } from "../common/trades";
 import type { ProviderProfile } from "../providers/documents";
 import type { ProviderRelation } from "./documents";
@@ -86,8 +86,7 @@ export function findIneligibilityCause(
   if (calculateTradeMatch(profile.trades, trade) === 0) return "trade";
   if (distanceKm > profile.radiusKm) return "radius";
   if (isRelationBlocked(relation)) return "blocked";
-  const today = DateTime.fromJSDate(now, { zone: timeZone }).toFormat("yyyy-MM-dd");
-  if (profile.insuranceExpiry < today) return "insurance";
+  if (profile.insuranceExpiry < getLocalDate(now, timeZone)) return "insurance";
   return profile.payoutReady ? null : "payout";
 }
 

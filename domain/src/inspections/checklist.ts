@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createOptionalTextSchema, idSchema } from "../common/schemas";
+import { freeFormAnswersSchema, type FreeFormAnswers } from "./freeFormAnswers";
 
 export const MAX_ITEM_PHOTO_COUNT = 4;
 export const MAX_ITEM_NOTE_LENGTH = 500;
@@ -44,8 +45,31 @@ export const answersSchema = z.record(z.enum(CHECKLIST_ITEM_IDS), itemAnswerSche
 type ItemAnswer = z.output<typeof itemAnswerSchema>;
 export type InspectionAnswers = Partial<Record<ChecklistItemId, ItemAnswer>>;
 
-/** Returns the answered items of `answers` in checklist order. */
-export function listAnsweredItems(answers: InspectionAnswers) {
+export type SubmittedAnswers = InspectionAnswers | FreeFormAnswers;
+
+const checklistMarkerSchema = z.object({ result: z.string() });
+
+/** True if `answers` has a `result` for at least one item of the built-in checklist. */
+function isChecklist(answers: SubmittedAnswers): answers is InspectionAnswers {
+  return Object.entries(answers).some(
+    ([key, answer]) =>
+      CHECKLIST_ITEM_IDS.some((itemId) => itemId === key) &&
+      checklistMarkerSchema.safeParse(answer).success,
+  );
+}
+
+/** The built-in checklist, which must then be complete and valid, or answers to other questions. */
+export const submittedAnswersSchema = z.union([
+  answersSchema,
+  freeFormAnswersSchema.refine(
+    (answers) => !isChecklist(answers),
+    "Expected a valid answer for every checklist item",
+  ),
+]);
+
+/** Returns the answered checklist items of `answers` in order; none for free-form answers. */
+export function listAnsweredItems(answers: SubmittedAnswers) {
+  if (!isChecklist(answers)) return [];
   return CHECKLIST_ROOMS.flatMap((room) =>
     room.itemIds.flatMap((itemId) => {
       const answer = answers[itemId];

@@ -1,4 +1,4 @@
-import type { InspectionAnswers } from "./checklist";
+import type { SubmittedAnswers } from "./checklist";
 
 export type InspectionStatus = "due" | "submitted" | "reviewed";
 
@@ -27,7 +27,7 @@ export interface Inspection {
   /** `yyyy-mm-dd` in `timeZone`. */
   dueAt: string;
   /** Empty while `due`. */
-  answers: InspectionAnswers;
+  answers: SubmittedAnswers;
   /** Every photo: those of the items, then those of the unit as a whole. */
   photoKeys: string[];
   issueCount: number;

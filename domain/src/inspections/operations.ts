@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, photoKeysSchema } from "../common/schemas";
-import { answersSchema } from "./checklist";
+import { submittedAnswersSchema } from "./checklist";
 
 const MAX_INTERVAL_DAYS = 730;
 
@@ -29,7 +29,7 @@ export const inspectionOperations = {
   },
   submitInspection: {
     input: inspectionIdSchema.extend({
-      answers: answersSchema,
+      answers: submittedAnswersSchema,
       /** Photos of the unit as a whole. An item's photos are in its answer. */
       photoKeys: photoKeysSchema.nullish(),
     }),

@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { addDays, getLocalDate } from "../common/time";
 import type { Inspection } from "./documents";
 
 export const DEFAULT_INTERVAL_DAYS = 180;
@@ -7,12 +8,6 @@ const MAX_RESPONSE_DAYS = 14;
 const NOTIFICATION_HOUR = 10;
 /** Days relative to the due date. */
 const REMINDER_DAY_OFFSETS = [-3, 1, 7];
-
-function getLocalDate(instant: Date, timeZone: string, dayOffset = 0): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone })
-    .plus({ days: dayOffset })
-    .toFormat("yyyy-MM-dd");
-}
 
 function getNotificationTime(date: string, timeZone: string, dayOffset = 0): Date {
   return DateTime.fromISO(date, { zone: timeZone })
@@ -23,7 +18,7 @@ function getNotificationTime(date: string, timeZone: string, dayOffset = 0): Dat
 
 /** A tenant has two weeks to submit, or `intervalDays` if that is shorter. */
 export function calculateDueDate(issuedAt: Date, intervalDays: number, timeZone: string): string {
-  return getLocalDate(issuedAt, timeZone, Math.min(intervalDays, MAX_RESPONSE_DAYS));
+  return addDays(getLocalDate(issuedAt, timeZone), Math.min(intervalDays, MAX_RESPONSE_DAYS));
 }
 
 export function calculateNextRoundAt(
@@ -31,7 +26,7 @@ export function calculateNextRoundAt(
   intervalDays: number,
   timeZone: string,
 ): Date {
-  return getNotificationTime(getLocalDate(roundStartedAt, timeZone, intervalDays), timeZone);
+  return getNotificationTime(getLocalDate(roundStartedAt, timeZone), timeZone, intervalDays);
 }
 
 /** Returns the first automatic reminder after `now`, or null if none remains. */

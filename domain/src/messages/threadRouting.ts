@@ -1,5 +1,6 @@
 import type { ProviderRelation } from "../dispatch/documents";
 import type { Job } from "../jobs/documents";
+import { isJobTerminated } from "../jobs/jobState";
 
 /**
  * Returns the manager to whom a thread goes: the first of `preferredIds` who is in `managerIds`,
@@ -19,6 +20,6 @@ export function isJobChatEnded(
   job: Pick<Job, "status" | "cancelledAt" | "voidedAt">,
   relation: Pick<ProviderRelation, "isBlockedByOrganization" | "isBlockedByProvider"> | undefined,
 ): boolean {
-  const isFinished = job.status === "paid" || job.cancelledAt !== null || job.voidedAt !== null;
+  const isFinished = job.status === "paid" || isJobTerminated(job);
   return isFinished && Boolean(relation?.isBlockedByOrganization || relation?.isBlockedByProvider);
 }

@@ -26,6 +26,7 @@ export const NOTIFICATION_TARGET_TYPES = [
   "membership",
   "organization",
   "providerProfile",
+  "technicians",
 ] as const;
 
 /** What a tap on a notification opens. `id` is the id of the record of that `type`. */

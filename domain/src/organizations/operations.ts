@@ -5,7 +5,6 @@ import {
   idSchema,
   MAX_REASON_LENGTH,
   optionalPhoneSchema,
-  reasonSchema,
 } from "../common/schemas";
 import { getUnitKey, MAX_UNIT_LENGTH } from "../common/units";
 import {
@@ -53,17 +52,11 @@ export const organizationOperations = {
     output: z.custom<{ orgId: string; propertyId: string }>(),
   },
   reviewApplication: {
-    input: z
-      .object({
-        orgId: idSchema,
-        decision: z.enum(["approved", "declined"]),
-        declineReason: createOptionalTextSchema(MAX_REASON_LENGTH),
-      })
-      .refine(
-        ({ decision, declineReason }) =>
-          decision === "approved" || reasonSchema.safeParse(declineReason).success,
-        { path: ["declineReason"], error: "A decline needs a reason of at least 5 characters" },
-      ),
+    input: z.object({
+      orgId: idSchema,
+      decision: z.enum(["approved", "declined"]),
+      declineReason: createOptionalTextSchema(MAX_REASON_LENGTH),
+    }),
     output: z.void(),
   },
   closeApplication: { input: z.object({ orgId: idSchema }), output: z.void() },

@@ -1,4 +1,5 @@
-import { URGENCIES, type Urgency } from "../common/trades";
+import { HOUR_MS } from "../common/time";
+import { URGENCIES } from "../common/trades";
 import type {
   MaintenanceRequest,
   PendingAction,
@@ -7,7 +8,6 @@ import type {
   TimelineEntry,
 } from "./documents";
 
-const HOUR_MS = 3_600_000;
 const MAX_TIMELINE_LENGTH = 200;
 
 const NEXT_STATUSES: Record<RequestStatus, readonly RequestStatus[]> = {
@@ -79,15 +79,17 @@ function getStepKey({ status, pendingAction, job }: RequestState): string {
   return [stage, pendingAction, job?.status, job?.visitAt?.getTime(), job?.revisitRequested].join();
 }
 
-function calculateOverdueAt(state: RequestState, urgency: Urgency): Date | null {
-  const hasOpenOffers = state.activeOfferIds.length > 0;
-  // Offers have their own expiry, and an approved request with no pending action is handled outside the app.
-  const isHandledExternally = state.status === "approved" && state.pendingAction === null;
-  if (!state.waitingSince || state.isOverdue || hasOpenOffers || isHandledExternally) return null;
+function calculateOverdueAt(
+  state: RequestState,
+  { externalHandling }: MaintenanceRequest,
+): Date | null {
+  // Offers have their own expiry.
+  if (!state.waitingSince || state.isOverdue || state.activeOfferIds.length > 0) return null;
   // Nobody is late for a visit that is still ahead.
-  const visitTime = state.pendingAction === null ? (state.job?.visitAt?.getTime() ?? 0) : 0;
+  const visitAt = (state.job ?? externalHandling)?.visitAt;
+  const visitTime = state.pendingAction === null ? (visitAt?.getTime() ?? 0) : 0;
   const startTime = Math.max(state.waitingSince.getTime(), visitTime);
-  return new Date(startTime + (urgency === "emergency" ? 1 : 48) * HOUR_MS);
+  return new Date(startTime + (state.urgency === "emergency" ? 1 : 48) * HOUR_MS);
 }
 
 /** Applies `change` to the state of `request`. Throws if the status transition is not in the table. */
@@ -110,7 +112,10 @@ export function calculateRequestState(
       waitingSince: null,
       isOverdue: false,
     });
-  } else if (getStepKey(next) !== getStepKey(previous)) {
+  } else if (
+    getStepKey(next) !== getStepKey(previous) ||
+    timelineEntry?.event === "handled_externally"
+  ) {
     Object.assign(next, { waitingSince: now, isOverdue: false });
   }
   if (timelineEntry) {
@@ -120,6 +125,6 @@ export function calculateRequestState(
   return {
     ...next,
     urgencyRank: URGENCIES.indexOf(next.urgency),
-    overdueAt: calculateOverdueAt(next, next.urgency),
+    overdueAt: calculateOverdueAt(next, request),
   };
 }

@@ -3,9 +3,9 @@ import type { AccountDeletion } from "@commonkeep/domain/accounts/documents";
 import type { CollectionId } from "@commonkeep/domain/documents";
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { buildSearchTokens } from "@commonkeep/domain/requests/searchTokens";
-import { getCollection, getReference, readPages } from "../core/documents";
+import { getCollection, getReference, readPages, readSnapshotPages } from "../core/documents";
 import type { ServerContext } from "../core/types";
-import { readSnapshotPages, rewriteDocument, rewriteDocuments } from "./rewriteDocuments";
+import { rewriteDocument, rewriteDocuments } from "./rewriteDocuments";
 
 /** Invoices are absent from these lists: they are the financial record and stay as issued. */
 const RECORDS_BY_UID: [CollectionId, idField: string][] = [
@@ -66,7 +66,9 @@ async function eraseNameInOrganization(
     const parents = getCollection(firestore, parentCollectionId).where("orgId", "==", orgId);
     for await (const snapshots of readSnapshotPages(parents)) {
       await Promise.all(
-        snapshots.map(({ ref }) => rewriteDocuments(context, getCollection(ref, collectionId), replaceName)),
+        snapshots.map(({ ref }) =>
+          rewriteDocuments(context, getCollection(ref, collectionId), replaceName),
+        ),
       );
     }
   }

@@ -1,18 +1,8 @@
 import { FieldValue, type DocumentReference, type Query } from "firebase-admin/firestore";
 import { isDeepStrictEqual } from "node:util";
+import { readSnapshotPages } from "../core/documents";
 import { runAction } from "../core/runAction";
 import type { ServerContext } from "../core/types";
-
-const PAGE_SIZE = 100;
-
-/** Yields the snapshots of `query` page by page. Unlike `readPages`, it gives each document's reference. */
-export async function* readSnapshotPages<Data>(query: Query<Data>) {
-  let page = await query.limit(PAGE_SIZE).get();
-  while (!page.empty) {
-    yield page.docs;
-    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
-  }
-}
 
 export async function deleteDocuments<Data>(query: Query<Data>): Promise<void> {
   for await (const snapshots of readSnapshotPages(query)) {
@@ -46,6 +36,8 @@ export async function rewriteDocuments<Data extends object>(
     const affectedSnapshots = snapshots.filter(
       (snapshot) => !isDeepStrictEqual(rewriteData(snapshot.data()), snapshot.data()),
     );
-    await Promise.all(affectedSnapshots.map(({ ref }) => rewriteDocument(context, ref, rewriteData)));
+    await Promise.all(
+      affectedSnapshots.map(({ ref }) => rewriteDocument(context, ref, rewriteData)),
+    );
   }
 }

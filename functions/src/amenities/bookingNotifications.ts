@@ -1,6 +1,6 @@
 import type { Booking, Cancellation, ConflictCause } from "@commonkeep/domain/amenities/documents";
-import { DateTime } from "luxon";
 import type { Action } from "../core/runAction";
+import { formatLocalTime } from "../notifications/formatLocalTime";
 import { queueNotification } from "../notifications/queueNotification";
 
 const CONFLICT_EXPLANATIONS: Record<ConflictCause, string> = {
@@ -10,8 +10,8 @@ const CONFLICT_EXPLANATIONS: Record<ConflictCause, string> = {
   capacity: "It now has room for fewer bookings.",
 };
 
-function formatStart({ startsAt, timeZone }: Booking, format = "ccc, LLL d 'at' h:mm a"): string {
-  return DateTime.fromJSDate(startsAt, { zone: timeZone }).toFormat(format, { locale: "en-US" });
+function formatStart({ startsAt, timeZone }: Booking, format?: string): string {
+  return formatLocalTime(startsAt, timeZone, format);
 }
 
 function notifyResident(

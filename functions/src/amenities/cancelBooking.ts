@@ -1,7 +1,7 @@
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { getMembershipReference, requireManager, requireMembership } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
-import { createRefusal, requireDocument } from "../core/refusals";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
+import { createRefusal } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { releaseBooking } from "./releaseBooking";
@@ -13,11 +13,10 @@ export function cancelBooking(
   const { firestore, uid } = context;
   return runAction(context, async (action) => {
     const { transaction, now } = action;
-    const [stored] = await readDocuments(
+    const booking = await readRequiredDocument(
       transaction,
       getReference(firestore, "bookings", bookingId),
     );
-    const booking = requireDocument(stored, `booking ${bookingId}`);
     const [membership] = await readDocuments(
       transaction,
       getMembershipReference(firestore, booking.orgId, uid),

@@ -7,11 +7,11 @@ import type {
   ZonedAmenity,
 } from "@commonkeep/domain/amenities/documents";
 import { getActiveUnitBookings, getIntervalKey } from "@commonkeep/domain/amenities/occupancy";
-import { getLocalDate } from "@commonkeep/domain/amenities/slots";
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import type { DocumentSnapshot, Firestore } from "firebase-admin/firestore";
-import { getReference, readDocuments } from "../core/documents";
-import { createRefusal, requireDocument } from "../core/refusals";
+import { getReference, readRequiredDocument } from "../core/documents";
+import { createRefusal } from "../core/refusals";
 import type { Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { notifyBookingCreated } from "./bookingNotifications";
@@ -94,11 +94,10 @@ export function createBooking(input: ParsedInput<"createBooking">, context: Oper
   const { firestore, uid } = context;
   return runOptimisticAction(context, async (action) => {
     const { transaction, now } = action;
-    const [stored] = await readDocuments(
+    const storedAmenity = await readRequiredDocument(
       transaction,
       getReference(firestore, "amenities", amenityId),
     );
-    const storedAmenity = requireDocument(stored, `amenity ${amenityId}`);
     const { party, timeZone } = await readBookingParty(action, storedAmenity, input, uid);
     const amenity = { ...storedAmenity, timeZone };
     const date = getLocalDate(startsAt, timeZone);

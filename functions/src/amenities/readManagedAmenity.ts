@@ -1,7 +1,7 @@
 import type { ZonedAmenity } from "@commonkeep/domain/amenities/documents";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { requireDocument } from "../core/refusals";
 import type { OperationContext } from "../core/types";
 
@@ -11,8 +11,10 @@ export async function readManagedAmenity(
   amenityId: string,
   { firestore, uid }: OperationContext,
 ): Promise<ZonedAmenity> {
-  const [stored] = await readDocuments(reader, getReference(firestore, "amenities", amenityId));
-  const amenity = requireDocument(stored, `amenity ${amenityId}`);
+  const amenity = await readRequiredDocument(
+    reader,
+    getReference(firestore, "amenities", amenityId),
+  );
   const [membership, property] = await readDocuments(
     reader,
     getMembershipReference(firestore, amenity.orgId, uid),

@@ -1,10 +1,10 @@
 import {
-  GrpcStatus,
   type DocumentData,
   type DocumentSnapshot,
   type Transaction,
 } from "firebase-admin/firestore";
 import { setTimeout } from "node:timers/promises";
+import { isWriteConflict } from "../core/isWriteConflict";
 import { createRefusal } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { ServerContext } from "../core/types";
@@ -13,15 +13,6 @@ import type { ServerContext } from "../core/types";
 const MAX_ATTEMPT_COUNT = 100;
 const BASE_DELAY_MS = 10;
 const MAX_DELAY_MS = 500;
-const CONFLICT_CODES: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.ABORTED,
-];
-
-function isWriteConflict(error: unknown): boolean {
-  return error instanceof Error && "code" in error && CONFLICT_CODES.includes(error.code);
-}
 
 /** Writes `fields` to the document of `snapshot`. The commit fails if that document has changed since `snapshot`. */
 export function writeIfUnchanged(

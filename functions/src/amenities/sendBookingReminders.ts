@@ -1,8 +1,18 @@
-import { getCollection, getReference, readPages } from "../core/documents";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ServerContext } from "../core/types";
 import { notifyBookingStarting } from "./bookingNotifications";
-import { BOOKING_BATCH_SIZE, rereadBookings } from "./rereadBookings";
+
+function sendBookingReminder(context: ServerContext, bookingId: string): Promise<void> {
+  const reference = getReference(context.firestore, "bookings", bookingId);
+  return runAction(context, async (action) => {
+    const [booking] = await readDocuments(action.transaction, reference);
+    if (!booking?.remindAt) return;
+    action.transaction.update(reference, { remindAt: null });
+    if (booking.startsAt > action.now) notifyBookingStarting(action, booking);
+  });
+}
 
 /** Sends each due reminder once. One that is overdue past the start of its booking is dropped. */
 export async function sendBookingReminders(context: ServerContext): Promise<void> {
@@ -10,15 +20,5 @@ export async function sendBookingReminders(context: ServerContext): Promise<void
   const dueBookings = getCollection(firestore, "bookings")
     .where("remindAt", "<=", services.clock.now())
     .orderBy("remindAt");
-  for await (const page of readPages(dueBookings, BOOKING_BATCH_SIZE)) {
-    await runAction(context, async (action) => {
-      for (const booking of await rereadBookings(action, page)) {
-        if (!booking.remindAt) continue;
-        action.transaction.update(getReference(firestore, "bookings", booking.id), {
-          remindAt: null,
-        });
-        if (booking.startsAt > action.now) notifyBookingStarting(action, booking);
-      }
-    });
-  }
+  await processBacklog(dueBookings, ({ id }) => sendBookingReminder(context, id));
 }

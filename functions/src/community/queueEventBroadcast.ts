@@ -1,12 +1,11 @@
 import type { Broadcast, CommunityEvent } from "@commonkeep/domain/community/documents";
-import { DateTime } from "luxon";
 import type { Action } from "../core/runAction";
+import { formatLocalTime } from "../notifications/formatLocalTime";
 import { queueBroadcast } from "./queueBroadcast";
 
 /** "Thu, Jan 21 at 6:30 PM · Clubhouse". */
 export function describeEventPlan({ startsAt, timeZone, place }: CommunityEvent): string {
-  const start = DateTime.fromJSDate(startsAt, { zone: timeZone }).setLocale("en-US");
-  return `${start.toFormat("ccc, LLL d 'at' h:mm a")} · ${place}`;
+  return `${formatLocalTime(startsAt, timeZone)} · ${place}`;
 }
 
 /** Queues the notification of the latest revision of `event`. */

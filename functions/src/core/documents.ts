@@ -9,6 +9,7 @@ import type {
   Query,
   Transaction,
 } from "firebase-admin/firestore";
+import { requireDocument } from "./refusals";
 
 type Stored<Id extends CollectionId> = Omit<Documents[Id], "id">;
 export type Reference<Id extends CollectionId> = DocumentReference<Documents[Id], Stored<Id>>;
@@ -56,16 +57,35 @@ export async function readDocuments<References extends DocumentReference<unknown
   return snapshots.map((snapshot) => snapshot.data()) as DataOf<References>;
 }
 
+/** Reads `reference`, or refuses with `not_found`. */
+export async function readRequiredDocument<Data>(
+  reader: Transaction | Firestore,
+  reference: DocumentReference<Data>,
+): Promise<Data> {
+  const [document] = await readDocuments(reader, reference);
+  return requireDocument(document as Data | undefined, `document ${reference.path}`);
+}
+
 export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
 }
 
-/** Yields every result of `query`, `pageSize` documents at a time. */
-export async function* readPages<Data>(query: Query<Data>, pageSize = 200): AsyncGenerator<Data[]> {
+/** Yields a snapshot of every result of `query`, `pageSize` documents at a time. */
+export async function* readSnapshotPages<Data>(query: Query<Data>, pageSize = 200) {
   let page = await query.limit(pageSize).get();
   while (!page.empty) {
-    yield page.docs.map((snapshot) => snapshot.data());
+    yield page.docs;
     if (page.size < pageSize) return;
     page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
+
+/** Like `readSnapshotPages`, but yields the documents' data. */
+export async function* readPages<Data>(
+  query: Query<Data>,
+  pageSize?: number,
+): AsyncGenerator<Data[]> {
+  for await (const snapshots of readSnapshotPages(query, pageSize)) {
+    yield snapshots.map((snapshot) => snapshot.data());
   }
 }

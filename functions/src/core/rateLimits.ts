@@ -1,8 +1,7 @@
+import { HOUR_MS } from "@commonkeep/domain/common/time";
 import { FieldValue } from "firebase-admin/firestore";
 import { createRefusal } from "./refusals";
 import type { ServerContext } from "./types";
-
-const HOUR_MS = 3_600_000;
 
 export interface RateLimit {
   /** Names the counter; one per limited action. */

@@ -22,6 +22,13 @@ export function createRefusal(
   });
 }
 
+export function isRefusal(error: unknown, reason: RefusalReason): boolean {
+  return (
+    error instanceof HttpsError &&
+    (error.details as { reason?: string } | undefined)?.reason === reason
+  );
+}
+
 /** Returns `document`, or refuses with `not_found`. `description` names it, such as `request ${id}`. */
 export function requireDocument<Data>(document: Data | undefined, description: string): Data {
   if (document === undefined) throw createRefusal("not_found", `No ${description} exists`);

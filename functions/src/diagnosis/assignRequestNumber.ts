@@ -1,7 +1,8 @@
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { buildSearchTokens } from "@commonkeep/domain/requests/searchTokens";
-import { FieldValue, GrpcStatus, type Firestore } from "firebase-admin/firestore";
+import { FieldValue, type Firestore } from "firebase-admin/firestore";
 import { getReference } from "../core/documents";
+import { isWriteConflict } from "../core/isWriteConflict";
 
 const REQUEST_NUMBER_OFFSET = 1000;
 const MAX_WRITE_ATTEMPTS = 10;
@@ -45,8 +46,7 @@ export async function assignRequestNumber(
       );
       return;
     } catch (error) {
-      const isConflict = (error as { code?: unknown }).code === GrpcStatus.FAILED_PRECONDITION;
-      if (!isConflict || attempt === MAX_WRITE_ATTEMPTS) throw error;
+      if (!isWriteConflict(error) || attempt === MAX_WRITE_ATTEMPTS) throw error;
     }
   }
 }

@@ -1,14 +1,13 @@
 import { DIAGNOSIS_TIMEOUT_MS } from "@commonkeep/domain/diagnosis/diagnosisState";
 import type { DiagnosisFailure, ModelDiagnosis } from "@commonkeep/domain/diagnosis/documents";
-import { HttpsError } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
+import { isRefusal } from "../core/refusals";
 import type { DiagnosisInput, DiagnosisModel } from "../services/diagnosisModel";
 
 export type ModelResult = { answer: ModelDiagnosis } | { failure: DiagnosisFailure };
 
 function classifyError(error: unknown): DiagnosisFailure {
-  const details = error instanceof HttpsError ? (error.details as { reason?: string }) : undefined;
-  if (details?.reason === "service_not_configured") return "not_configured";
+  if (isRefusal(error, "service_not_configured")) return "not_configured";
   // The message of a model error can quote the resident's text, so only its name and status are logged.
   const { name, statusCode } = Object(error) as { name?: string; statusCode?: number };
   logger.warn("The diagnosis model failed", { errorName: name, statusCode });

@@ -5,7 +5,7 @@ import { readPhotoImages } from "../photos/readPhotoImages";
 import { callDiagnosisModel, type ModelResult } from "./callDiagnosisModel";
 
 /** Counts the model calls that one user causes, by filing requests or by retrying. */
-export const DIAGNOSIS_RATE_LIMIT: RateLimit = { action: "diagnosis", maxPerHour: 30 };
+export const DIAGNOSIS_RATE_LIMIT: RateLimit = { action: "diagnosis", maxPerHour: 120 };
 
 /** Sends the description, location and photos of `request` to the model. */
 export async function consultModel(

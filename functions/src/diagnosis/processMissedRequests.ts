@@ -1,12 +1,12 @@
 import { DIAGNOSIS_TIMEOUT_MS } from "@commonkeep/domain/diagnosis/diagnosisState";
-import { getCollection, readPages } from "../core/documents";
+import { getCollection } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import type { ScheduledJob } from "../core/types";
 import { processRequest } from "./processRequest";
 
 /** Leaves a running trigger time to reach its own deadline. */
 const MIN_AGE_MS = DIAGNOSIS_TIMEOUT_MS + 10_000;
-/** Also the highest number of concurrent model calls. */
-const PAGE_SIZE = 20;
+const MAX_CONCURRENT_MODEL_CALLS = 20;
 
 /** Processes the requests whose `diagnoseRequest` trigger never ran or never finished. */
 export const processMissedRequests: ScheduledJob = {
@@ -16,8 +16,10 @@ export const processMissedRequests: ScheduledJob = {
       .where("status", "==", "submitted")
       .where("createdAt", "<=", new Date(context.services.clock.now().getTime() - MIN_AGE_MS))
       .orderBy("createdAt");
-    for await (const requests of readPages(query, PAGE_SIZE)) {
-      await Promise.all(requests.map((request) => processRequest(context, request)));
-    }
+    await processBacklog(
+      query,
+      (request) => processRequest(context, request),
+      MAX_CONCURRENT_MODEL_CALLS,
+    );
   },
 };

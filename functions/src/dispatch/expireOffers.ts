@@ -1,13 +1,11 @@
 import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { getOfferStatus } from "@commonkeep/domain/dispatch/offerRules";
-import * as logger from "firebase-functions/logger";
-import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ServerContext } from "../core/types";
 import { endOffers } from "./endOffers";
 import { removeActiveOffers } from "./removeActiveOffers";
-
-const PAGE_SIZE = 50;
 
 /** Expires what is still unanswered of the round that `offer` was sent in. */
 function expireRound(context: ServerContext, offer: Offer): Promise<void> {
@@ -33,15 +31,12 @@ export async function expireOffers(context: ServerContext): Promise<void> {
     .where("status", "==", "sent")
     .where("expiresAt", "<=", context.services.clock.now())
     .orderBy("expiresAt");
-  for await (const offers of readPages(dueQuery, PAGE_SIZE)) {
-    const offersByRound = new Map(offers.map((offer) => [offer.roundOfferIds[0], offer]));
-    await Promise.all(
-      [...offersByRound.values()].map((offer) =>
-        // The next run retries a failed round; it must not hold up the others.
-        expireRound(context, offer).catch((error: unknown) =>
-          logger.error("Offer expiry failed", { offerId: offer.id, error: String(error) }),
-        ),
-      ),
-    );
-  }
+  // The offers of a round expire in one transaction, so the first of them stands for the round.
+  const seenRoundIds = new Set<string | undefined>();
+  await processBacklog(dueQuery, async (offer) => {
+    const [roundId] = offer.roundOfferIds;
+    if (seenRoundIds.has(roundId)) return;
+    seenRoundIds.add(roundId);
+    await expireRound(context, offer);
+  });
 }

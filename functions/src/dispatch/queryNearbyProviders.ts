@@ -1,18 +1,18 @@
 import type { Trade } from "@commonkeep/domain/common/trades";
 import { listMatchingTrades } from "@commonkeep/domain/dispatch/ranking";
 import type { ProviderProfile } from "@commonkeep/domain/providers/documents";
+import { MAX_RADIUS_KM } from "@commonkeep/domain/providers/operations";
 import type { Firestore } from "firebase-admin/firestore";
 import { getCollection, readQuery } from "../core/documents";
 
 const EARTH_RADIUS_KM = 6371;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
-const MAX_SERVICE_RADIUS_KM = 100;
 
 /** Each band of service radii is searched only as far as its providers travel. */
 const RADIUS_BANDS = [
   { aboveKm: 0, upToKm: 20 },
   { aboveKm: 20, upToKm: 50 },
-  { aboveKm: 50, upToKm: MAX_SERVICE_RADIUS_KM },
+  { aboveKm: 50, upToKm: MAX_RADIUS_KM },
 ];
 
 interface Point {
@@ -70,6 +70,6 @@ export async function countRegionalProviders(
   center: Point,
   trade: Trade,
 ): Promise<number> {
-  const allRadii = { aboveKm: 0, upToKm: MAX_SERVICE_RADIUS_KM };
+  const allRadii = { aboveKm: 0, upToKm: MAX_RADIUS_KM };
   return (await buildBandQuery(firestore, center, trade, allRadii).count().get()).data().count;
 }

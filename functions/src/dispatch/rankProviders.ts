@@ -1,24 +1,27 @@
-import type { Ranking } from "@commonkeep/domain/dispatch/operations";
+import { MAX_RANKED_PROVIDER_COUNT, type Ranking } from "@commonkeep/domain/dispatch/operations";
 import { rankCandidates } from "@commonkeep/domain/dispatch/ranking";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getCollection, getReference, readDocuments, readQuery } from "../core/documents";
+import {
+  getCollection,
+  getReference,
+  readDocuments,
+  readQuery,
+  readRequiredDocument,
+} from "../core/documents";
 import { requireDocument, requireStatus } from "../core/refusals";
 import type { OperationContext } from "../core/types";
 import { createCandidate, createMatchCriteria, requireDiagnosis } from "./candidates";
 import { countRegionalProviders, queryNearbyProviders } from "./queryNearbyProviders";
 
-const MAX_LISTED_PROVIDER_COUNT = 20;
-
 export async function rankProviders(
-  { requestId }: ParsedInput<"rankProviders">,
+  { requestId, maxCount }: ParsedInput<"rankProviders">,
   { uid, firestore, services }: OperationContext,
 ): Promise<Ranking> {
-  const [storedRequest] = await readDocuments(
+  const request = await readRequiredDocument(
     firestore,
     getReference(firestore, "requests", requestId),
   );
-  const request = requireDocument(storedRequest, `request ${requestId}`);
   const [membership, storedProperty] = await readDocuments(
     firestore,
     getMembershipReference(firestore, request.orgId, uid),
@@ -48,7 +51,7 @@ export async function rankProviders(
   }
   return {
     providers: providers.filter(
-      ({ isPreferred }, index) => index < MAX_LISTED_PROVIDER_COUNT || isPreferred,
+      ({ isPreferred }, index) => index < (maxCount ?? MAX_RANKED_PROVIDER_COUNT) || isPreferred,
     ),
     eligibleCount: providers.length,
     ineligibleCounts,

@@ -1,8 +1,8 @@
 import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { getOfferStatus } from "@commonkeep/domain/dispatch/offerRules";
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
-import { getReference, readDocuments } from "../core/documents";
-import { createRefusal, requireDocument } from "../core/refusals";
+import { getReference, readRequiredDocument } from "../core/documents";
+import { createRefusal } from "../core/refusals";
 import type { Action } from "../core/runAction";
 
 /** Reads an offer, and refuses unless it was sent to `uid`. */
@@ -11,11 +11,7 @@ export async function readOwnOffer(
   offerId: string,
   uid: string,
 ): Promise<Offer> {
-  const [storedOffer] = await readDocuments(
-    transaction,
-    getReference(firestore, "offers", offerId),
-  );
-  const offer = requireDocument(storedOffer, `offer ${offerId}`);
+  const offer = await readRequiredDocument(transaction, getReference(firestore, "offers", offerId));
   if (offer.providerId !== uid)
     throw createRefusal("forbidden", `Offer ${offerId} was sent to another provider`);
   return offer;

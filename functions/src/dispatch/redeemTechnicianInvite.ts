@@ -48,7 +48,7 @@ export async function redeemTechnicianInvite(
       kind: "account",
       title: `${profile.businessName} joined your technicians`,
       body: `${profile.displayName} used your code and is now selected first for matching jobs.`,
-      target: { type: "organization", id: organization.id },
+      target: { type: "technicians", id: organization.id },
     });
     return result;
   });

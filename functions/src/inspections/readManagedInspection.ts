@@ -1,6 +1,5 @@
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
-import { requireDocument } from "../core/refusals";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import type { Action } from "../core/runAction";
 
 /**
@@ -13,8 +12,7 @@ export async function readManagedInspection(
   uid: string,
 ) {
   const reference = getReference(firestore, "inspections", inspectionId);
-  const [storedInspection] = await readDocuments(transaction, reference);
-  const inspection = requireDocument(storedInspection, `inspection ${inspectionId}`);
+  const inspection = await readRequiredDocument(transaction, reference);
   const [membership, ...occupantMemberships] = await readDocuments(
     transaction,
     getMembershipReference(firestore, inspection.orgId, uid),

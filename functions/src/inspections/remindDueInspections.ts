@@ -1,5 +1,6 @@
 import { calculateNextReminderAt } from "@commonkeep/domain/inspections/schedule";
-import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ScheduledJob, ServerContext } from "../core/types";
 import { notifyInspectionDue } from "./inspectionNotifications";
@@ -21,8 +22,6 @@ export const remindDueInspections: ScheduledJob = {
     const query = getCollection(context.firestore, "inspections")
       .where("nextReminderAt", "<=", context.services.clock.now())
       .orderBy("nextReminderAt");
-    for await (const inspections of readPages(query)) {
-      await Promise.all(inspections.map(({ id }) => sendAutomaticReminder(context, id)));
-    }
+    await processBacklog(query, ({ id }) => sendAutomaticReminder(context, id));
   },
 };

@@ -1,7 +1,10 @@
-import * as logger from "firebase-functions/logger";
-import { getCollection, readPages } from "../core/documents";
+import { getCollection } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import type { ScheduledJob } from "../core/types";
 import { syncInspections } from "./syncInspections";
+
+/** One property can write hundreds of inspections. */
+const MAX_CONCURRENT_PROPERTIES = 5;
 
 /** Starts the next round of each property whose interval has passed. A property that fails is retried by the next run. */
 export const startInspectionRounds: ScheduledJob = {
@@ -10,12 +13,10 @@ export const startInspectionRounds: ScheduledJob = {
     const query = getCollection(context.firestore, "inspectionSchedules")
       .where("nextRoundAt", "<=", context.services.clock.now())
       .orderBy("nextRoundAt");
-    for await (const schedules of readPages(query)) {
-      for (const { id: propertyId } of schedules) {
-        await syncInspections(context, propertyId).catch((error: unknown) =>
-          logger.error("Starting an inspection round failed", { propertyId, error: String(error) }),
-        );
-      }
-    }
+    await processBacklog(
+      query,
+      ({ id }) => syncInspections(context, id),
+      MAX_CONCURRENT_PROPERTIES,
+    );
   },
 };

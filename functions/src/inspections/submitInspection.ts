@@ -3,8 +3,8 @@ import { INSPECTION_STATUS_RANKS } from "@commonkeep/domain/inspections/document
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { FieldValue } from "firebase-admin/firestore";
 import { getMembershipReference, requireMembership } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
-import { createRefusal, requireDocument, requireStatus } from "../core/refusals";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
+import { createRefusal, requireStatus } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { queueInspectionNotification } from "./inspectionNotifications";
@@ -22,8 +22,7 @@ export function submitInspection(
   return runAction(context, async (action) => {
     const { firestore, transaction, now } = action;
     const reference = getReference(firestore, "inspections", inspectionId);
-    const [storedInspection] = await readDocuments(transaction, reference);
-    const inspection = requireDocument(storedInspection, `inspection ${inspectionId}`);
+    const inspection = await readRequiredDocument(transaction, reference);
     if (!inspection.memberIds.includes(uid)) {
       throw createRefusal("forbidden", `Inspection ${inspectionId} was not issued to the caller`);
     }
@@ -57,7 +56,10 @@ export function submitInspection(
       recipientIds: organization?.managerIds ?? [],
       actorId: uid,
       title: `Inspection to review: ${property?.name} · ${inspection.unit}`,
-      body: `${submitter.displayName} reported ${describeIssueCount(issueCount)}.`,
+      body:
+        items.length > 0
+          ? `${submitter.displayName} reported ${describeIssueCount(issueCount)}.`
+          : `${submitter.displayName} sent their answers.`,
     });
   });
 }

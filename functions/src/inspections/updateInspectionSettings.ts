@@ -1,8 +1,8 @@
 import { DEFAULT_INTERVAL_DAYS } from "@commonkeep/domain/inspections/schedule";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
-import { createRefusal, requireDocument } from "../core/refusals";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
+import { createRefusal } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 
@@ -14,8 +14,7 @@ export function updateInspectionSettings(
   const { propertyId, selfInspectionEnabled, inspectionIntervalDays } = input;
   return runAction(context, async ({ firestore, transaction }) => {
     const reference = getReference(firestore, "properties", propertyId);
-    const [storedProperty] = await readDocuments(transaction, reference);
-    const property = requireDocument(storedProperty, `property ${propertyId}`);
+    const property = await readRequiredDocument(transaction, reference);
     const [membership, organization] = await readDocuments(
       transaction,
       getMembershipReference(firestore, property.orgId, context.uid),

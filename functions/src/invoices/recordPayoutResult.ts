@@ -1,10 +1,10 @@
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import type {
   Invoice,
   PayoutAttempt,
   PayoutFailureCause,
 } from "@commonkeep/domain/invoices/documents";
 import type { OperationOutput } from "@commonkeep/domain/operations";
-import { DateTime } from "luxon";
 import { getReference, readDocuments } from "../core/documents";
 import { requireDocument } from "../core/refusals";
 import type { Action } from "../core/runAction";
@@ -62,7 +62,7 @@ function markPaid(
       status: "paid",
       paymentId,
       paidAt: action.now,
-      paidDate: DateTime.fromJSDate(action.now, { zone: invoice.timeZone }).toISODate(),
+      paidDate: getLocalDate(action.now, invoice.timeZone),
       failureCause: null,
       voidedAt: null,
     },

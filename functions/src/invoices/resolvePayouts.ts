@@ -1,12 +1,11 @@
-import { error as logError } from "firebase-functions/logger";
-import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ScheduledJob, ServerContext } from "../core/types";
 import { executePayout } from "./executePayout";
 import { reacquirePayoutLease } from "./payoutLease";
 
-/** The number of concurrent gateway calls. */
-const PAGE_SIZE = 20;
+const MAX_CONCURRENT_GATEWAY_CALLS = 20;
 
 async function resolvePayout(context: ServerContext, invoiceId: string): Promise<void> {
   const attempt = await runAction(context, async (action) => {
@@ -24,14 +23,10 @@ export const resolvePayouts: ScheduledJob = {
     const query = getCollection(context.firestore, "payoutAttempts")
       .where("leaseExpiresAt", "<=", context.services.clock.now())
       .orderBy("leaseExpiresAt");
-    for await (const attempts of readPages(query, PAGE_SIZE)) {
-      await Promise.all(
-        attempts.map(({ id: invoiceId }) =>
-          resolvePayout(context, invoiceId).catch((error: unknown) =>
-            logError("Resolving a payout failed", { invoiceId, cause: String(error) }),
-          ),
-        ),
-      );
-    }
+    await processBacklog(
+      query,
+      ({ id }) => resolvePayout(context, id),
+      MAX_CONCURRENT_GATEWAY_CALLS,
+    );
   },
 };

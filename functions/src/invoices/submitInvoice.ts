@@ -1,6 +1,7 @@
 import { calculateInvoiceTotals } from "@commonkeep/domain/invoices/calculateInvoiceTotals";
 import type { Invoice, InvoiceContent } from "@commonkeep/domain/invoices/documents";
 import { getTotalError } from "@commonkeep/domain/invoices/schemas";
+import { isJobTerminated } from "@commonkeep/domain/jobs/jobState";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { isDeepStrictEqual } from "node:util";
 import { getReference, readDocuments } from "../core/documents";
@@ -83,7 +84,7 @@ function openInvoice(
 }
 
 function requireSubmittable({ job, previous }: Records): void {
-  if (job.voidedAt || job.cancelledAt)
+  if (isJobTerminated(job))
     throw createRefusal("invalid_status", `Job ${job.id} is voided or cancelled`);
   if (!previous) return requireStatus(job, ["confirmed"]);
   requireStatus(previous, ["disputed"]);

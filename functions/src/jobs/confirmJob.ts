@@ -8,7 +8,7 @@ import type { OperationContext } from "../core/types";
 import { appendJobEvent } from "../messages/jobThreads";
 import { notifyRequestFixed } from "../requests/notifyRequestFixed";
 import { notifyDuplicatesOfNoRepair } from "../requests/requestNotifications";
-import { notifyProvider } from "./jobNotifications";
+import { notifyProvider, notifyResident } from "./jobNotifications";
 import { readJob, requireActiveJob } from "./readJob";
 import { updateJob } from "./updateJob";
 
@@ -63,7 +63,15 @@ export function confirmJob(
       title: `Work confirmed: ${job.title}`,
       body: `${job.orgName} confirmed your work. You can send the invoice now.`,
     });
-    if (job.noAccess) notifyDuplicatesOfNoRepair(action, request, uid);
-    else notifyRequestFixed(action, request, uid);
+    if (job.noAccess) {
+      notifyResident(action, records, {
+        eventKey: "ended_without_access",
+        title: "Your repair ended without a visit",
+        body: `${job.providerName} couldn't get in for ${job.title}. If it still needs fixing, please report it again.`,
+      });
+      notifyDuplicatesOfNoRepair(action, request, uid);
+    } else {
+      notifyRequestFixed(action, request, uid);
+    }
   });
 }

@@ -8,7 +8,7 @@ import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { getResidentId } from "@commonkeep/domain/requests/requestFields";
 import type { Firestore } from "firebase-admin/firestore";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { requireDocument } from "../core/refusals";
 import type { OperationContext } from "../core/types";
 
@@ -55,8 +55,7 @@ export async function getJobContacts(
   { jobId }: ParsedInput<"getJobContacts">,
   { firestore, uid }: OperationContext,
 ): Promise<{ contacts: JobContact[] }> {
-  const [storedJob] = await readDocuments(firestore, getReference(firestore, "jobs", jobId));
-  const job = requireDocument(storedJob, `job ${jobId}`);
+  const job = await readRequiredDocument(firestore, getReference(firestore, "jobs", jobId));
   const isProvider = job.providerId === uid;
   const [membership, request, organization, counterpart] = await readDocuments(
     firestore,

@@ -2,7 +2,7 @@ import type { Job, JobSide } from "@commonkeep/domain/jobs/documents";
 import { isJobTerminated } from "@commonkeep/domain/jobs/jobState";
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { createRefusal, requireDocument } from "../core/refusals";
 import type { Action } from "../core/runAction";
 
@@ -12,8 +12,7 @@ export async function readJobDocuments(
   jobId: string,
   uid: string,
 ) {
-  const [storedJob] = await readDocuments(transaction, getReference(firestore, "jobs", jobId));
-  const job = requireDocument(storedJob, `job ${jobId}`);
+  const job = await readRequiredDocument(transaction, getReference(firestore, "jobs", jobId));
   const [request, organization, membership, providerProfile] = await readDocuments(
     transaction,
     getReference(firestore, "requests", job.requestId),

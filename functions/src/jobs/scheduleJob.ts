@@ -1,21 +1,14 @@
 import { canScheduleJob } from "@commonkeep/domain/jobs/jobState";
 import { isVisitTimePast } from "@commonkeep/domain/jobs/visitTime";
 import type { ParsedInput } from "@commonkeep/domain/operations";
-import { DateTime } from "luxon";
 import { createRefusal } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { appendJobEvent } from "../messages/jobThreads";
+import { formatLocalTime } from "../notifications/formatLocalTime";
 import { notifyManagers, notifyResident } from "./jobNotifications";
 import { createJobStateRefusal, readJob, requireActiveJob } from "./readJob";
 import { updateOpenJob } from "./updateJob";
-
-/** "Sat, Jan 16 at 2:00 PM" */
-function formatVisitTime(visitAt: Date, timeZone: string): string {
-  return DateTime.fromJSDate(visitAt, { zone: timeZone })
-    .setLocale("en-US")
-    .toFormat("ccc, LLL d 'at' h:mm a");
-}
 
 export function scheduleJob(
   { jobId, visitAt }: ParsedInput<"scheduleJob">,
@@ -38,7 +31,7 @@ export function scheduleJob(
     const notice = {
       eventKey: `${event}_${action.now.getTime()}`,
       title: `${job.visitAt ? "Visit moved" : "Visit scheduled"}: ${job.title}`,
-      body: `${job.providerName} comes on ${formatVisitTime(visitAt, job.timeZone)}.`,
+      body: `${job.providerName} comes on ${formatLocalTime(visitAt, job.timeZone)}.`,
     };
     notifyManagers(action, records, notice);
     notifyResident(action, records, notice);

@@ -1,7 +1,7 @@
 import { getJobThreadId, getMemberThreadId } from "@commonkeep/domain/messages/documents";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { getMembershipReference, requireManager, requireMembership } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { createRefusal, requireDocument } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
@@ -32,11 +32,10 @@ async function joinThread(
 
 async function openJobThread(action: Action, jobId: string, uid: string): Promise<string> {
   const { firestore, transaction } = action;
-  const [storedThread] = await readDocuments(
+  const thread = await readRequiredDocument(
     transaction,
     getReference(firestore, "threads", getJobThreadId(jobId)),
   );
-  const thread = requireDocument(storedThread, `thread of job ${jobId}`);
   if (thread.providerId === uid) return thread.id;
 
   const [membership, organization] = await readDocuments(

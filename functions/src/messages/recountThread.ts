@@ -6,11 +6,10 @@ import {
 import { buildMessagePreview } from "@commonkeep/domain/messages/messagePreview";
 import { FieldValue, type Firestore, type Timestamp } from "firebase-admin/firestore";
 import { getReference, readQuery } from "../core/documents";
+import { isWriteConflict } from "../core/isWriteConflict";
 import { getMessageCollection, getReadMarkerReference } from "./references";
 
 const MAX_ATTEMPT_COUNT = 10;
-/** The gRPC codes FAILED_PRECONDITION and ABORTED: another writer changed the thread first. */
-const CONFLICT_CODES: unknown[] = [9, 10];
 
 async function countUnreadMessages(firestore: Firestore, threadId: string, userId: string) {
   const marker = await getReadMarkerReference(firestore, threadId, userId).get();
@@ -79,10 +78,6 @@ async function writeCounts(firestore: Firestore, thread: Thread, lastUpdateTime:
   await batch.commit();
 }
 
-function isConflict(error: unknown): boolean {
-  return error instanceof Error && "code" in error && CONFLICT_CODES.includes(error.code);
-}
-
 /**
  * Recomputes a thread's last message and unread counts from its messages and read markers. The write
  * is a compare-and-set, so it takes no lock and an older recount never overwrites a newer one.
@@ -99,7 +94,7 @@ export async function recountThread(firestore: Firestore, threadId: string): Pro
     try {
       return await writeCounts(firestore, thread, snapshot.updateTime);
     } catch (error) {
-      if (!isConflict(error) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
+      if (!isWriteConflict(error) || attemptNumber === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

@@ -1,8 +1,8 @@
 import type { MessageReport } from "@commonkeep/domain/messages/documents";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { requirePlatformAdmin } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
-import { requireDocument, requireStatus } from "../core/refusals";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
+import { requireStatus } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { getMessageCollection, getMessageNotificationId } from "./references";
@@ -13,9 +13,10 @@ async function eraseMessage(
   { threadId, messageId }: MessageReport,
 ): Promise<void> {
   const threadReference = getReference(firestore, "threads", threadId);
-  const [thread] = await readDocuments(transaction, threadReference);
-  if (!thread) return;
   const messageReference = getMessageCollection(firestore, threadId).doc(messageId);
+  const [thread, message] = await readDocuments(transaction, threadReference, messageReference);
+  // Deleting an account deletes its messages and their copies.
+  if (!thread || !message) return;
   transaction.update(messageReference, { text: "", photoKeys: [], isRemoved: true });
   if (thread.lastMessage?.id === messageId) {
     const lastMessage = { ...thread.lastMessage, text: "", photoCount: 0 };
@@ -36,8 +37,7 @@ export async function resolveMessageReport(
   const status = removeMessage ? "removed" : "dismissed";
   await runAction(context, async (action) => {
     const reference = getReference(action.firestore, "messageReports", reportId);
-    const [storedReport] = await readDocuments(action.transaction, reference);
-    const report = requireDocument(storedReport, `message report ${reportId}`);
+    const report = await readRequiredDocument(action.transaction, reference);
     if (report.status === status) return;
     requireStatus(report, ["open"]);
     if (removeMessage) await eraseMessage(action, report);

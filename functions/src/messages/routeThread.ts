@@ -1,10 +1,10 @@
 import { DELETED_ACCOUNT_NAME } from "@commonkeep/domain/accounts/anonymizeNames";
-import { getProviderRelationId } from "@commonkeep/domain/dispatch/documents";
 import type { Thread } from "@commonkeep/domain/messages/documents";
 import { chooseContactId, isJobChatEnded } from "@commonkeep/domain/messages/threadRouting";
 import type { Membership, Organization } from "@commonkeep/domain/organizations/documents";
 import { getReference, readDocuments } from "../core/documents";
 import type { Action } from "../core/runAction";
+import { getRelationReference } from "../dispatch/candidates";
 import { appendEvent } from "./appendEvent";
 import { buildThread } from "./buildThread";
 import { getReadMarkerReference } from "./references";
@@ -47,7 +47,7 @@ async function readJobRoute(
   const [job, relation, provider] = await readDocuments(
     transaction,
     getReference(firestore, "jobs", jobId),
-    getReference(firestore, "providerRelations", getProviderRelationId(thread.orgId, providerId)),
+    getRelationReference(firestore, thread.orgId, providerId),
     getReference(firestore, "users", providerId),
   );
   return {

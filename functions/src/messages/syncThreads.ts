@@ -1,13 +1,14 @@
 import type { Thread } from "@commonkeep/domain/messages/documents";
 import type { Query } from "firebase-admin/firestore";
 import { getMembershipReference } from "../core/authorization";
-import { getReference, readDocuments, readPages } from "../core/documents";
+import { getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ServerContext } from "../core/types";
 import { recountThread } from "./recountThread";
 import { routeThread } from "./routeThread";
 
-const PAGE_SIZE = 20;
+const MAX_CONCURRENT_THREADS = 20;
 
 /** Brings one thread in line with the current records. The result does not depend on the order of calls. */
 export async function syncThread(context: ServerContext, threadId: string): Promise<void> {
@@ -27,8 +28,6 @@ export async function syncThread(context: ServerContext, threadId: string): Prom
   await recountThread(context.firestore, threadId);
 }
 
-export async function syncThreads(context: ServerContext, query: Query<Thread>): Promise<void> {
-  for await (const threads of readPages(query, PAGE_SIZE)) {
-    await Promise.all(threads.map((thread) => syncThread(context, thread.id)));
-  }
+export function syncThreads(context: ServerContext, query: Query<Thread>): Promise<void> {
+  return processBacklog(query, ({ id }) => syncThread(context, id), MAX_CONCURRENT_THREADS);
 }

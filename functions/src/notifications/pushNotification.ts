@@ -1,8 +1,9 @@
 import type { User } from "@commonkeep/domain/accounts/documents";
 import { isKindEnabled, type UserNotification } from "@commonkeep/domain/notifications/documents";
-import { HttpsError } from "firebase-functions/https";
 import { warn } from "firebase-functions/logger";
+import { getMembershipReference } from "../core/authorization";
 import { getReference, readDocuments, type Reference } from "../core/documents";
+import { isRefusal } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { ServerContext, Trigger } from "../core/types";
 
@@ -15,9 +16,17 @@ interface Delivery {
   reference: Reference<"notifications">;
 }
 
-function isNotConfigured(error: unknown): boolean {
-  const details = error instanceof HttpsError ? (error.details as { reason?: string }) : undefined;
-  return details?.reason === "service_not_configured";
+async function hasLeftOrganization(
+  { firestore }: ServerContext,
+  user: User,
+  orgId: string | null,
+): Promise<boolean> {
+  if (!orgId || !user.removals?.[orgId]) return false;
+  const [renewedMembership] = await readDocuments(
+    firestore,
+    getMembershipReference(firestore, orgId, user.id),
+  );
+  return renewedMembership === undefined;
 }
 
 /** Returns false if the push failed in a way that a retry could overcome. */
@@ -37,7 +46,7 @@ async function sendPush({ services }: ServerContext, { user, notification }: Del
     });
     return true;
   } catch (error) {
-    if (isNotConfigured(error)) return true;
+    if (isRefusal(error, "service_not_configured")) return true;
     warn("Push failed", { userId: user.id, notificationId: id, kind, cause: String(error) });
     return false;
   }
@@ -64,7 +73,10 @@ async function pushAtLeastOnce(context: ServerContext, delivery: Delivery): Prom
     throw new Error(`The push of emergency notification ${notification.id} failed`);
 }
 
-/** Pushes a new in-app notification to its recipient's devices, unless its kind is muted. */
+/**
+ * Pushes a new in-app notification to its recipient's devices, unless its kind is muted. A repair
+ * goes on after its resident has left, so a notification for a former member is deleted instead.
+ */
 export const pushNotification: Trigger = {
   document: "users/{userId}/notifications/{notificationId}",
   eventType: "created",
@@ -73,8 +85,12 @@ export const pushNotification: Trigger = {
     const userReference = getReference(context.firestore, "users", userId);
     const reference = getReference(userReference, "notifications", notificationId);
     const [user, notification] = await readDocuments(context.firestore, userReference, reference);
-    if (!user || !notification || notification.pushedAt || !isKindEnabled(user, notification.kind))
+    if (!notification) return;
+    if (!user || (await hasLeftOrganization(context, user, notification.orgId))) {
+      await reference.delete();
       return;
+    }
+    if (notification.pushedAt || !isKindEnabled(user, notification.kind)) return;
     const push = notification.kind === "emergency" ? pushAtLeastOnce : pushAtMostOnce;
     await push(context, { user, notification, reference });
   },

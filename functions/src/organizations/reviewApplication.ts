@@ -4,7 +4,7 @@ import type { Organization } from "@commonkeep/domain/organizations/documents";
 import { buildMembership } from "@commonkeep/domain/organizations/memberships";
 import { FieldValue } from "firebase-admin/firestore";
 import { getMembershipReference, requirePlatformAdmin } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { requireDocument, requireStatus } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
@@ -54,11 +54,10 @@ export async function reviewApplication(
   requirePlatformAdmin(context);
   const { firestore } = context;
   await runAction(context, async (action) => {
-    const [storedOrganization] = await readDocuments(
+    const organization = await readRequiredDocument(
       action.transaction,
       getReference(firestore, "organizations", orgId),
     );
-    const organization = requireDocument(storedOrganization, `organization ${orgId}`);
     if (organization.status === decision) return;
     requireStatus(organization, ["pending"]);
     const [storedApplicant] = organization.applicantId
@@ -81,7 +80,7 @@ export async function reviewApplication(
       title: `${organization.name} ${isApproved ? "is approved" : "wasn't approved"}`,
       body: isApproved
         ? "You can now invite residents and take requests."
-        : "See why, then edit your details and apply again.",
+        : "You can edit your details and apply again.",
       target: { type: "organization", id: orgId },
     });
   });

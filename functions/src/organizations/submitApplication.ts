@@ -19,7 +19,9 @@ export async function submitApplication(
   const { firestore, uid } = context;
   const userReference = getReference(firestore, "users", uid);
   const resultReference = getResultReference(context, "submitApplication", operationId);
-  requireJoinableUser((await userReference.get()).data());
+  const [caller, earlierResult] = await readDocuments(firestore, userReference, resultReference);
+  requireJoinableUser(caller);
+  if (earlierResult) return earlierResult.output as Output;
   const location = await resolveAddress(context, address);
 
   return runAction(context, async (action) => {

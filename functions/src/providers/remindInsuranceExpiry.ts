@@ -4,7 +4,8 @@ import {
   INSURANCE_WARNING_DAY_COUNT,
 } from "@commonkeep/domain/providers/readiness";
 import { DateTime } from "luxon";
-import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction } from "../core/runAction";
 import type { ScheduledJob, ServerContext } from "../core/types";
 import { queueNotification } from "../notifications/queueNotification";
@@ -69,9 +70,8 @@ export const remindInsuranceExpiry: ScheduledJob = {
       .where("insuranceExpiry", ">=", formatDateAfter(-MAX_LATE_DAY_COUNT))
       .where("insuranceExpiry", "<=", formatDateAfter(INSURANCE_WARNING_DAY_COUNT + 1))
       .orderBy("insuranceExpiry");
-    for await (const profiles of readPages(query)) {
-      const dueProfiles = profiles.filter((profile) => getDueReminder(profile, now) !== null);
-      await Promise.all(dueProfiles.map((profile) => sendDueReminder(context, profile.id)));
-    }
+    await processBacklog(query, async (profile) => {
+      if (getDueReminder(profile, now)) await sendDueReminder(context, profile.id);
+    });
   },
 };

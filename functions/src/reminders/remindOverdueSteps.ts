@@ -1,7 +1,8 @@
 import type { Job, JobStatus } from "@commonkeep/domain/jobs/documents";
 import type { MaintenanceRequest, PendingAction } from "@commonkeep/domain/requests/documents";
-import { getRequestTitle } from "@commonkeep/domain/requests/requestFields";
-import { getCollection, getReference, readDocuments, readPages } from "../core/documents";
+import { getRequestTitle, isHandledExternally } from "@commonkeep/domain/requests/requestFields";
+import { getCollection, getReference, readDocuments } from "../core/documents";
+import { processBacklog } from "../core/processBacklog";
 import { runAction, type Action } from "../core/runAction";
 import type { ServerContext } from "../core/types";
 import { queueNotification, type NotificationDraft } from "../notifications/queueNotification";
@@ -15,6 +16,8 @@ const MANAGER_REMINDERS: Record<PendingAction, string> = {
   confirm: "Finished work is still waiting for your confirmation",
   pay: "An invoice is still waiting for payment",
 };
+
+const EXTERNAL_HANDLING_REMINDER = "Is this repair done? Mark it as fixed";
 
 const PROVIDER_REMINDERS: Partial<Record<JobStatus, string>> = {
   assigned: "This job still needs a visit time",
@@ -46,7 +49,7 @@ async function readProviderReminder(
 /** Returns the reminder for whoever has the next step of `request`. */
 async function readReminder(action: Action, request: MaintenanceRequest): Promise<Reminder | null> {
   const { firestore, transaction } = action;
-  if (request.pendingAction) {
+  if (request.pendingAction || isHandledExternally(request)) {
     const [organization] = await readDocuments(
       transaction,
       getReference(firestore, "organizations", request.orgId),
@@ -54,7 +57,9 @@ async function readReminder(action: Action, request: MaintenanceRequest): Promis
     return {
       recipientIds: organization?.managerIds ?? [],
       kind: request.urgency === "emergency" ? "emergency" : "requests",
-      title: MANAGER_REMINDERS[request.pendingAction],
+      title: request.pendingAction
+        ? MANAGER_REMINDERS[request.pendingAction]
+        : EXTERNAL_HANDLING_REMINDER,
       target: { type: "request", id: request.id },
     };
   }
@@ -93,7 +98,5 @@ export async function remindOverdueSteps(context: ServerContext): Promise<void> 
   const query = getCollection(context.firestore, "requests")
     .where("overdueAt", "<=", context.services.clock.now())
     .orderBy("overdueAt");
-  for await (const requests of readPages(query)) {
-    await Promise.all(requests.map((request) => markRequestOverdue(context, request.id)));
-  }
+  await processBacklog(query, ({ id }) => markRequestOverdue(context, id));
 }

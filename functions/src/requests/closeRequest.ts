@@ -8,7 +8,7 @@ import {
 } from "@commonkeep/domain/requests/requestFields";
 import { OPEN_STATUSES, REVIEW_STATUSES } from "@commonkeep/domain/requests/requestState";
 import { getMembershipReference, requireManager, requireMembership } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { createRefusal, requireDocument, requireStatus } from "../core/refusals";
 import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
@@ -110,11 +110,10 @@ export function closeRequest(input: Input, context: OperationContext): Promise<v
   const { requestId, reason, duplicateOfId, isFixed } = input;
   return runAction(context, async (action) => {
     const { firestore, transaction } = action;
-    const [storedRequest] = await readDocuments(
+    const request = await readRequiredDocument(
       transaction,
       getReference(firestore, "requests", requestId),
     );
-    const request = requireDocument(storedRequest, `request ${requestId}`);
     const [[membership, storedOrganization], offers] = await Promise.all([
       readDocuments(
         transaction,

@@ -1,19 +1,13 @@
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { getRequestTitle, isHandledExternally } from "@commonkeep/domain/requests/requestFields";
-import { DateTime } from "luxon";
 import { isDeepStrictEqual } from "node:util";
 import { requireStatus } from "../core/refusals";
 import { runAction } from "../core/runAction";
 import type { OperationContext } from "../core/types";
+import { formatLocalTime } from "../notifications/formatLocalTime";
 import { readManagedRequest } from "./readManagedRequest";
 import { notifyResident } from "./requestNotifications";
 import { updateRequestState } from "./updateRequestState";
-
-function formatVisitTime(visitAt: Date, timeZone: string | undefined): string {
-  return DateTime.fromJSDate(visitAt, { zone: timeZone })
-    .setLocale("en-US")
-    .toFormat("EEE, MMM d 'at' h:mm a");
-}
 
 /** Records who repairs an approved request outside the app, and when. Calling it again changes those details. */
 export function handleRequestExternally(
@@ -40,7 +34,7 @@ export function handleRequestExternally(
       },
       { externalHandling },
     );
-    const visitText = visitAt ? ` on ${formatVisitTime(visitAt, request.timeZone)}` : "";
+    const visitText = visitAt ? ` on ${formatLocalTime(visitAt, request.timeZone)}` : "";
     notifyResident(action, request, context.uid, {
       event: `handled_externally_${action.now.getTime()}`,
       title: "Your repair is arranged",

@@ -1,5 +1,5 @@
 import { getMembershipReference, requireManager } from "../core/authorization";
-import { getReference, readDocuments } from "../core/documents";
+import { getReference, readDocuments, readRequiredDocument } from "../core/documents";
 import { requireDocument } from "../core/refusals";
 import type { Action } from "../core/runAction";
 
@@ -9,11 +9,10 @@ export async function readManagedRequest(
   requestId: string,
   uid: string,
 ) {
-  const [storedRequest] = await readDocuments(
+  const request = await readRequiredDocument(
     transaction,
     getReference(firestore, "requests", requestId),
   );
-  const request = requireDocument(storedRequest, `request ${requestId}`);
   const [membership, organization] = await readDocuments(
     transaction,
     getMembershipReference(firestore, request.orgId, uid),

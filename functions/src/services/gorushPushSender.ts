@@ -1,10 +1,16 @@
 import { PUSH_PLATFORMS, type PushDevice } from "@commonkeep/domain/notifications/documents";
 import { PUSH_CHANNEL_IDS } from "@commonkeep/domain/notifications/pushData";
+import { z } from "zod";
 import { createRefusal } from "../core/refusals";
 import type { PushOptions, PushSender } from "./pushSender";
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const DEFAULT_IOS_TOPIC = "com.commonkeep.app";
+
+const responseSchema = z.object({
+  success: z.literal("ok"),
+  logs: z.array(z.object({ type: z.string() })).nullish(),
+});
 
 function buildPlatformFields(
   platform: PushDevice["platform"],
@@ -37,6 +43,18 @@ function buildEndpoint(baseUrl: string) {
   return { url, headers };
 }
 
+/** gorush answers 200 even when its queue is full or, in sync mode, a send fails; `logs` then has one entry per failed token. */
+async function requireAcceptance(response: Response, deviceCount: number): Promise<void> {
+  const body: unknown = await response.json().catch(() => null);
+  if (!response.ok)
+    throw createRefusal("service_unavailable", `gorush answered HTTP ${response.status}`);
+  const result = responseSchema.safeParse(body).data;
+  if (!result) throw createRefusal("service_unavailable", "The response is not a gorush result");
+  const failures = (result.logs ?? []).filter(({ type }) => type === "failed-push");
+  if (failures.length >= deviceCount)
+    throw createRefusal("service_unavailable", `gorush failed for all ${deviceCount} device(s)`);
+}
+
 /** Sends through the gorush relay at `PUSH_RELAY_URL`. `PUSH_IOS_TOPIC` is the app's bundle identifier. */
 export function createGorushPushSender(
   environment: NodeJS.ProcessEnv,
@@ -67,9 +85,7 @@ export function createGorushPushSender(
         body: JSON.stringify({ notifications }),
         signal: AbortSignal.timeout(timeoutMs),
       });
-      await response.body?.cancel();
-      if (!response.ok)
-        throw createRefusal("service_unavailable", `gorush answered HTTP ${response.status}`);
+      await requireAcceptance(response, options.devices.length);
     },
   };
 }

@@ -12,7 +12,7 @@ const SAME_BUILDING_RADIUS_KM = 0.15;
 
 const placeSchema = z.object({
   osm_type: z.string().optional(),
-  osm_id: z.number().optional(),
+  osm_id: z.union([z.number(), z.string()]).optional(),
   lat: z.string().transform(Number).pipe(z.number().min(-90).max(90)),
   lon: z.string().transform(Number).pipe(z.number().min(-180).max(180)),
   address: z.record(z.string(), z.string()),

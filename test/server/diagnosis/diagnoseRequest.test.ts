@@ -1,6 +1,4 @@
-import { DIAGNOSIS_RATE_LIMIT } from "@commonkeep/functions/diagnosis/consultModel";
 import { processMissedRequests } from "@commonkeep/functions/diagnosis/processMissedRequests";
-import { consumeRateLimit } from "@commonkeep/functions/core/rateLimits";
 import { createChatCompletionsModel } from "@commonkeep/functions/services/chatCompletionsModel";
 import { describe, expect, it } from "vitest";
 import { createRequest } from "../../factories/maintenance";
@@ -9,6 +7,7 @@ import { createPhoto } from "../../factories/photos";
 import { MODEL_MARKERS } from "../../fakes/fakeDiagnosisModel";
 import {
   createTestCommunity,
+  exhaustDiagnosisLimit,
   GAS_REPORT,
   holdModelAnswer,
   listEmergencyNotifications,
@@ -128,9 +127,7 @@ describe("diagnosis", () => {
     const { server, community } = await createTestCommunity();
     server.setTime(Date.now());
     const diagnose = stubModelAnswer(server);
-    for (let useCount = 0; useCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; useCount++) {
-      await consumeRateLimit(server, community.member.id, DIAGNOSIS_RATE_LIMIT);
-    }
+    await exhaustDiagnosisLimit(server, community.member.id);
 
     const request = await submitRequest(server, community, { description: GAS_REPORT });
 

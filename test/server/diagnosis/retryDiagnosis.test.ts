@@ -1,11 +1,16 @@
-import { DIAGNOSIS_RATE_LIMIT } from "@commonkeep/functions/diagnosis/consultModel";
 import { createChatCompletionsModel } from "@commonkeep/functions/services/chatCompletionsModel";
 import { expect, it } from "vitest";
 import { createUndiagnosedRequest } from "../../factories/diagnosis";
 import { createRequest } from "../../factories/maintenance";
 import { MODEL_MARKERS } from "../../fakes/fakeDiagnosisModel";
 import { expectRefusal } from "../support";
-import { createTestCommunity, GAS_REPORT, storeSubmission, stubModelAnswer } from "./support";
+import {
+  createTestCommunity,
+  exhaustDiagnosisLimit,
+  GAS_REPORT,
+  storeSubmission,
+  stubModelAnswer,
+} from "./support";
 
 const FAILING_DESCRIPTION = `The sink drips. ${MODEL_MARKERS.error}`;
 
@@ -79,8 +84,7 @@ it("a retry is refused past the manager's hourly limit", async () => {
   const { id } = await createUndiagnosedRequest(server, community, {
     description: FAILING_DESCRIPTION,
   });
-  for (let callCount = 0; callCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; callCount++)
-    await retryDiagnosis(id);
+  await exhaustDiagnosisLimit(server, community.manager.id);
 
   await expectRefusal(retryDiagnosis(id), "rate_limited");
 });

@@ -1,6 +1,8 @@
 import type { ModelDiagnosis } from "@commonkeep/domain/diagnosis/documents";
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { getReference } from "@commonkeep/functions/core/documents";
+import { consumeRateLimit } from "@commonkeep/functions/core/rateLimits";
+import { DIAGNOSIS_RATE_LIMIT } from "@commonkeep/functions/diagnosis/consultModel";
 import { diagnoseRequest } from "@commonkeep/functions/diagnosis/diagnoseRequest";
 import { vi } from "vitest";
 import { buildSubmittedRequest } from "../../factories/maintenance";
@@ -66,4 +68,10 @@ export function waitUntil<Result>(readResult: () => Result | Promise<Result>) {
 
 export async function listEmergencyNotifications(server: TestServer, user: Caller) {
   return (await server.listNotifications(user)).filter(({ kind }) => kind === "emergency");
+}
+
+export async function exhaustDiagnosisLimit(server: TestServer, uid: string) {
+  for (let useCount = 0; useCount < DIAGNOSIS_RATE_LIMIT.maxPerHour; useCount++) {
+    await consumeRateLimit(server, uid, DIAGNOSIS_RATE_LIMIT);
+  }
 }

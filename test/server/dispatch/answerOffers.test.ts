@@ -212,3 +212,11 @@ describe("expireOffers", () => {
     ).toBe(54);
   });
 });
+
+it("a declined offer keeps no title that quotes the resident's description", async () => {
+  const { declineOffer, readOffer } = await setUpOffers(1, { request: { title: undefined } });
+
+  await declineOffer(0);
+
+  expect((await readOffer(0)).title).toBe("Repair request");
+});

@@ -81,3 +81,13 @@ it("marking a provider as preferred keeps a block", async () => {
 
   expect(await readRelation()).toMatchObject({ isPreferred: true, isBlockedByOrganization: true });
 });
+
+it("the notification of a joined technician opens the organization's technicians", async () => {
+  const { server, manager, code, orgId, redeemCode } = await setUpInvite();
+
+  await redeemCode(code);
+
+  expect(await server.listNotifications(manager)).toMatchObject([
+    { target: { type: "technicians", id: orgId } },
+  ]);
+});

@@ -20,7 +20,8 @@ async function setUpRequest() {
         { lat: property.lat + distanceKm / KM_PER_LATITUDE_DEGREE, lng: property.lng },
         overrides,
       ),
-    rankProviders: () => server.call(manager, "rankProviders", { requestId: request.id }),
+    rankProviders: (maxCount?: number) =>
+      server.call(manager, "rankProviders", { requestId: request.id, maxCount }),
   };
 }
 
@@ -85,9 +86,16 @@ it("counts each cause when nobody is eligible", async () => {
   });
 });
 
-it("lists the best 20 providers and a preferred one below them", async () => {
+it("lists every eligible provider without a maxCount", async () => {
+  const { addProvider, rankProviders } = await setUpRequest();
+  await Promise.all(Array.from({ length: 25 }, () => addProvider(0)));
+
+  expect((await rankProviders()).providers).toHaveLength(25);
+});
+
+it("lists the best maxCount providers and a preferred one below them", async () => {
   const { server, community, addProvider, rankProviders } = await setUpRequest();
-  await Promise.all(Array.from({ length: 22 }, () => addProvider(0)));
+  await Promise.all(Array.from({ length: 4 }, () => addProvider(0)));
   const ownProvider = await addProvider(4);
   await server.call(community.manager, "setProviderPreferred", {
     orgId: community.organization.id,
@@ -95,9 +103,9 @@ it("lists the best 20 providers and a preferred one below them", async () => {
     isPreferred: true,
   });
 
-  const { providers, eligibleCount } = await rankProviders();
+  const { providers, eligibleCount } = await rankProviders(2);
 
-  expect([providers.length, eligibleCount]).toEqual([21, 23]);
+  expect([providers.length, eligibleCount]).toEqual([3, 5]);
   expect(providers.at(-1)).toMatchObject({ providerId: ownProvider.id, isPreferred: true });
 });
 

@@ -71,6 +71,32 @@ describe("submitting", () => {
     );
   });
 
+  it.each([
+    ["an object", { smokeAlarm: "ok", stove: "dirty", rooms: { kitchen: [true, 2] } }],
+    ["an array", [{ question: "Any leaks?", answer: null }]],
+  ])("free-form answers in %s are stored as sent", async (_description, answers) => {
+    const { server, member, inspectionId } = await setUpDueInspection();
+
+    await server.call(member, "submitInspection", { inspectionId, answers });
+
+    expect((await server.read("inspections", inspectionId)).answers).toEqual(answers);
+  });
+
+  it.each([
+    ["absent", null],
+    ["too long", { note: "a".repeat(20_001) }],
+    ["too deep", { a: { b: { c: { d: { e: { f: 1 } } } } } }],
+    ["an array of arrays", [[1]]],
+    ["under a reserved key", { __name__: 1 }],
+  ])("answers that are %s are refused", async (_description, answers) => {
+    const { server, member, inspectionId } = await setUpDueInspection();
+
+    await expectRefusal(
+      server.call(member, "submitInspection", { inspectionId, answers }),
+      "invalid_input",
+    );
+  });
+
   it("a roommate cannot replace a submission", async () => {
     const { server, community, property } = await setUpLandlord();
     const roommate = await addMember(server, property, { unit: "4B" });

@@ -121,7 +121,7 @@ describe("confirmJob", () => {
     expect(await readJob()).not.toHaveProperty("entryNotes");
   });
 
-  it("does not tell the resident that a visit without access fixed anything", async () => {
+  it("tells the resident that a visit without access fixed nothing", async () => {
     const { server, manager, member, callOnJob } = await setUpJob({
       status: "completed",
       noAccess: true,
@@ -129,7 +129,9 @@ describe("confirmJob", () => {
 
     await callOnJob(manager, "confirmJob");
 
-    expect(await server.listNotifications(member)).toEqual([]);
+    expect(await server.listNotifications(member)).toMatchObject([
+      { title: "Your repair ended without a visit" },
+    ]);
   });
 });
 

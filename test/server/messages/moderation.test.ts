@@ -139,6 +139,15 @@ describe("a report", () => {
     expect(await server.listNotifications(manager)).toEqual([]);
   });
 
+  it("can be upheld after its message was deleted with the sender's account", async () => {
+    const { server, reportId, input } = await createReport();
+    await getMessageCollection(server.firestore, input.threadId).doc(input.messageId).delete();
+
+    await server.call(ADMIN, "resolveMessageReport", { reportId, removeMessage: true });
+
+    expect((await server.read("messageReports", reportId)).status).toBe("removed");
+  });
+
   it("that the admin dismisses twice leaves the message", async () => {
     const { server, reportId, readMessage } = await createReport();
 

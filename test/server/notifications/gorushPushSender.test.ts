@@ -13,9 +13,10 @@ const OPTIONS: PushOptions = {
   data: { notificationId: "n", userId: "u", orgId: "o", targetType: "job", targetId: "j" },
 };
 
-function startRelay(statusCode = 200) {
+function startRelay(statusCode = 200, failureCount = 0) {
+  const logs = Array(failureCount).fill({ type: "failed-push", error: "max capacity reached" });
   return startHttpServer((_request, response) =>
-    response.writeHead(statusCode).end(JSON.stringify({ counts: 3, logs: [], success: "ok" })),
+    response.writeHead(statusCode).end(JSON.stringify({ counts: 3, logs, success: "ok" })),
   );
 }
 
@@ -84,6 +85,24 @@ it("sends nothing for a user without devices", async () => {
 
 it("fails on an HTTP error", async () => {
   const { url } = await startRelay(503);
+
+  await expectRefusal(sendPush(url), "service_unavailable");
+});
+
+it("fails when the relay reports a failure for every device", async () => {
+  const { url } = await startRelay(200, OPTIONS.devices.length);
+
+  await expectRefusal(sendPush(url), "service_unavailable");
+});
+
+it("succeeds when the relay reports a failure for one device only", async () => {
+  const { url } = await startRelay(200, 1);
+
+  await expect(sendPush(url)).resolves.toBeUndefined();
+});
+
+it.each(["", "<html>Sign in</html>"])("fails on HTTP 200 with the body %j", async (body) => {
+  const { url } = await startHttpServer((_request, response) => response.end(body));
 
   await expectRefusal(sendPush(url), "service_unavailable");
 });

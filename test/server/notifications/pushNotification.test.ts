@@ -3,7 +3,7 @@ import { pushNotification } from "@commonkeep/functions/notifications/pushNotifi
 import { createGorushPushSender } from "@commonkeep/functions/services/gorushPushSender";
 import { expect, it, vi } from "vitest";
 import { createNotification } from "../../factories/notifications";
-import { createUser } from "../../factories/people";
+import { createCommunity, createUser } from "../../factories/people";
 import { createTestServer } from "../support";
 
 const DEVICE = { token: "device-token", platform: "ios" };
@@ -111,4 +111,50 @@ it("does not retry an emergency push when no relay is configured", async () => {
   server.services.pushSender = createGorushPushSender({});
 
   await expect(runTrigger()).resolves.toBeUndefined();
+});
+
+async function createDeliveryAfterRemoval() {
+  const server = createTestServer();
+  const community = await createCommunity(server);
+  const { organization, manager, member } = community;
+  await server.call(manager, "removeMembership", { orgId: organization.id, userId: member.id });
+  const notification = await createNotification(server, member, { orgId: organization.id });
+  const event = {
+    params: { userId: member.id, notificationId: notification.id },
+    after: notification,
+  };
+  const send = vi.spyOn(server.services.pushSender, "send");
+  return { server, community, member, send, runTrigger: () => pushNotification.run(event, server) };
+}
+
+it("deletes a notification for a removed member without pushing it", async () => {
+  const { server, member, send, runTrigger } = await createDeliveryAfterRemoval();
+
+  await runTrigger();
+
+  expect(send).not.toHaveBeenCalled();
+  expect(await server.listNotifications(member)).toEqual([]);
+});
+
+it("pushes to a removed member who has joined again", async () => {
+  const { server, community, member, send, runTrigger } = await createDeliveryAfterRemoval();
+  const { organization, manager } = community;
+  const { code } = await server.call(manager, "createInviteCode", {
+    orgId: organization.id,
+    role: "member",
+  });
+  await server.call(member, "joinOrganization", { code, unit: "7A" });
+
+  await runTrigger();
+
+  expect(send).toHaveBeenCalledOnce();
+});
+
+it("deletes a notification for a deleted account", async () => {
+  const { server, user, runTrigger } = await createDelivery();
+  await server.firestore.doc(`users/${user.id}`).delete();
+
+  await runTrigger();
+
+  expect(await server.listNotifications(user)).toEqual([]);
 });

@@ -23,7 +23,10 @@ describe("submitApplication", () => {
 
     const { orgId, propertyId } = await server.call(applicant, "submitApplication", input);
 
-    expect(await server.read("organizations", orgId)).toMatchObject({ status: "pending", managerIds: [] });
+    expect(await server.read("organizations", orgId)).toMatchObject({
+      status: "pending",
+      managerIds: [],
+    });
     expect(await server.read("properties", propertyId)).toMatchObject({ orgId, lat: 30.2672 });
   });
 
@@ -35,7 +38,10 @@ describe("submitApplication", () => {
     const server = createTestServer();
     const applicant = await createUser(server, "manager");
 
-    await expectRefusal(server.call(applicant, "submitApplication", { ...APPLICATION, address }), reason);
+    await expectRefusal(
+      server.call(applicant, "submitApplication", { ...APPLICATION, address }),
+      reason,
+    );
 
     expect(await listIds(server, "organizations")).toEqual([]);
   });
@@ -49,6 +55,16 @@ describe("submitApplication", () => {
 
     expect(second).toEqual(first);
     expect(await listIds(server, "organizations")).toEqual([first.orgId]);
+  });
+
+  it("returns the first result for a repeated operationId during a geocoder outage", async () => {
+    const server = createTestServer();
+    const applicant = await createUser(server, "manager");
+    const input = { ...APPLICATION, operationId: "first" };
+    const result = await server.call(applicant, "submitApplication", input);
+    server.services.geocoder = { findMatches: () => Promise.reject(new Error("Unreachable")) };
+
+    expect(await server.call(applicant, "submitApplication", input)).toEqual(result);
   });
 
   it("returns the first result for a repeated operationId, even after a decline", async () => {
@@ -78,7 +94,10 @@ describe("submitApplication", () => {
 
     const { orgId, propertyId } = await server.call(applicant, "submitApplication", APPLICATION);
 
-    expect(await server.read("organizations", orgId)).toMatchObject({ status: "pending", previousOrgId });
+    expect(await server.read("organizations", orgId)).toMatchObject({
+      status: "pending",
+      previousOrgId,
+    });
     expect(await listIds(server, "properties")).toEqual([propertyId]);
   });
 });
@@ -130,12 +149,17 @@ describe("reviewApplication", () => {
     });
   });
 
-  it("refuses a decline without a reason", async () => {
+  it("declines without a reason", async () => {
     const server = createTestServer();
     const { orgId } = await createApplication(server);
     const admin = { id: "admin", isPlatformAdmin: true };
 
-    await expectRefusal(server.call(admin, "reviewApplication", { orgId, decision: "declined" }), "invalid_input");
+    await server.call(admin, "reviewApplication", { orgId, decision: "declined" });
+
+    expect(await server.read("organizations", orgId)).toMatchObject({
+      status: "declined",
+      declineReason: null,
+    });
   });
 
   it("refuses to approve a declined application", async () => {

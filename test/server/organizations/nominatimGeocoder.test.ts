@@ -60,6 +60,10 @@ it("returns a building with its stable id, postal spelling and time zone", async
   });
 });
 
+it("reads an osm_id that is a string, as in the API's documentation", async () => {
+  expect((await geocodeFromResponse([{ ...BUILDING, osm_id: "42" }])).placeId).toBe("way:42");
+});
+
 it("counts a building and a shop inside it as one point", async () => {
   const shop = { ...BUILDING, osm_type: "node", osm_id: 7, lat: "30.2502" };
 

@@ -84,3 +84,39 @@ it("a backlog longer than one page is marked in one run", async () => {
 
   expect(await server.listNotifications(community.manager)).toHaveLength(205);
 });
+
+async function createExternalRepair() {
+  const { server, community, request } = await createApprovedRequest();
+  function scheduleVisit(hourCount: number) {
+    const visitAt = new Date(Date.now() + hourCount * HOUR_MS).toISOString();
+    return server.call(community.manager, "handleRequestExternally", {
+      requestId: request.id,
+      handlerName: "Joe, our super",
+      visitAt,
+    });
+  }
+  return { server, manager: community.manager, request, scheduleVisit };
+}
+
+it("a manager is asked about a repair outside the app 48 hours after its visit", async () => {
+  const { server, manager, scheduleVisit } = await createExternalRepair();
+  await scheduleVisit(100);
+
+  await runAfterHours(server, 147);
+  expect(await server.listNotifications(manager)).toEqual([]);
+
+  await runAfterHours(server, 149);
+  expect(await server.listNotifications(manager)).toMatchObject([
+    { title: "Is this repair done? Mark it as fixed" },
+  ]);
+});
+
+it("a new visit time ends the overdue state of a repair outside the app", async () => {
+  const { server, request, scheduleVisit } = await createExternalRepair();
+  await scheduleVisit(1);
+  await runAfterHours(server, 50);
+
+  await scheduleVisit(100);
+
+  expect((await server.read("requests", request.id)).isOverdue).toBe(false);
+});

@@ -30,6 +30,7 @@ const DESTINATIONS: Record<
   booking: { name: "MyBookings" },
   membership: { name: "People" },
   providerProfile: { name: "ProviderProfile" },
+  technicians: { name: "OwnTechnicians" },
   organization: null,
 };
 
