@@ -27,6 +27,21 @@ describe("finds", () => {
   });
 
   it.each([
+    ["sewage_backup", "sewer backd up"],
+    ["flooding", "water is risin fast in the basement"],
+  ])("%s in %j, which drops a letter of a word ending", (hazard, text) => {
+    expect(detectHazards(text)).toEqual([hazard]);
+  });
+
+  it.each([
+    ["sewage_backup", "There is poo coming out of the loo"],
+    ["elevator_entrapment", "Lift jammed with people in it"],
+  ])("%s in %j, which uses a regional synonym", (hazard, text) => {
+    expect(detectHazards(text)).toEqual([hazard]);
+  });
+
+  it.each([
+    "Never smelled gas this strong before",
     "I can’t stop the flooding",
     "No flames, but smoke is coming from the dryer",
     "no heat and i smell gas",
@@ -44,11 +59,16 @@ describe("finds", () => {
   });
 
   it("a plain report beside a sentence that sounds harmless", () => {
-    expect(detectHazards("It was only a small stain. Tonight the ceiling fell in.")).toEqual(["structural_collapse"]);
+    expect(detectHazards("It was only a small stain. Tonight the ceiling fell in.")).toEqual([
+      "structural_collapse",
+    ]);
   });
 
   it("two hazards, the more urgent first", () => {
-    expect(detectHazards("The kitchen is flooding and I smell gas")).toEqual(["gas_leak", "flooding"]);
+    expect(detectHazards("The kitchen is flooding and I smell gas")).toEqual([
+      "gas_leak",
+      "flooding",
+    ]);
   });
 });
 
@@ -70,6 +90,7 @@ describe("finds nothing in", () => {
     "I don't smell gas",
     "No smoke, sparks or burning smell",
     "It isn't flooding",
+    "I checked for a gas smell and there is none",
   ])("the denial %j", (text) => {
     expect(detectHazards(text)).toEqual([]);
   });

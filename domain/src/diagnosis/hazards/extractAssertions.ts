@@ -5,7 +5,7 @@ const HARMLESS_PHRASES = [
   "fire (alarm|door|escape|exit|extinguisher|pit|place|lane|hydrant|sprinkler|hazard|drill|code|ant|risk|panel|pump|hose|wall|stair|box|stick|truck|table|key|plan|rating|blanket|cracker)s?",
   "fire (inspect*|marshal*|passage*|safety|department|dept|rated|suppression|system|insurance|damage*|wood|works|up|proof*|retardant|tv|station|prevention|protection|season|watch|evacuation|route|bowl|feature|starter|stop*|damper|riser|egress)",
   "(to|wont|doesnt|didnt|not|cant|will|please|should) fire",
-  "smoke (and |or )?(carbon monoxide |co )?(alarm|detect|sensor)*",
+  "smoke ((and |or )?(carbon monoxide|co) )?(alarm|detect|sensor)*",
   "smoke (stain*|damage*|free|shop|test*|break*|policy|residue|marks?|machine|gr[ae]y|colored)",
   "(no|non) smoking|smoking (area|policy|rules?|section|signs?|ban)",
   "flood (light*|lamps?|bulbs?|insurance|zone|plain|damage*|risk|sensors?|map|barriers?|policy|coverage|claim|history|cleanup|repairs?)|flooded with (?!water|sew)*|flood of (?!water|sew)*",
@@ -41,6 +41,9 @@ const DENIABLE_PHRASE = `${matchAny(
 )}( (smell*|odors?|leak*|backup|chirp*|marks?|(of|like) (gas|smoke|burning|sewage|rotten eggs?)))?`;
 
 const DENIAL = `${NEGATION}( ${NEGATION_FILLER}){0,5} ${DENIABLE_PHRASE}`;
+/** "Never smelled gas this strong" asserts the smell. */
+const COMPARISON = "(this|so|as) (strong|bad|much|thick|heavy)|like this";
+const TRAILING_DENIAL = `(check|look|test)* for ~4 (and|but) ~3 (none|nothing)`;
 const FURTHER_DENIALS = `(( , ${DENIABLE_PHRASE}){0,4}( ,)? n?or( ${NEGATION_FILLER}){0,3} ${DENIABLE_PHRASE}){0,3}`;
 
 /** From one of these to the end of its clause, the text speaks of what could happen. */
@@ -51,11 +54,11 @@ const HYPOTHETICAL = matchAny(
   "(could|might|may|will|would|can|going to|gonna)( \\w+ly| someday| one day)? (cause|start|lead to|catch|turn into|become|flood|burst|overflow|spark|get (stuck|trapped|shocked))",
   "(could|would|can|will) (they|it|this|that) (burst|flood|overflow|collapse|catch|cause|start)|in a (fire|flood)",
   "so ~3 (dont|doesnt|wont|never)",
-  "(after|from|since|during|by|following) (the|that|last \\w+) ~1 (flood|fire|backup|collapse)(?= ,| \\.|$| (in|last|is|was|we|has|have|and|the|my|our|needs?|still))",
+  "(after|from|since|during|by|following) (the|that|last \\w+) ~1 (flood|fire|backup|collapse|burst pipe)(?= ,| \\.|$| (in|last|is|was|we|has|have|and|the|my|our|needs?|still))",
 );
 
 const DISTANT_PAST = matchAny(
-  "last (year|month|week|winter|spring|summer|fall)|(weeks?|months?|years?|winters?|summers?|a while|long) (ago|back)",
+  "last (year|month|week|winter|spring|summer|fall)s?|(weeks?|months?|years?|winters?|summers?|a while|long) (ago|back)",
   "(in|last) (january|february|march|april|may|june|july|august|september|october|november|december|(19|20)\\d\\d)",
   "used to(?! be)|in the past|previously|before (i|we) moved|(old|previous|past|prior) (flood*|fire|gas leak|sewage|collapse)",
 );
@@ -70,12 +73,15 @@ const RESOLVED = matchAny(
 const RECURRENCE = compilePattern(
   matchAny(
     "again|(is|its|came|has come|are) back|worse|stronger|(same|happening) (thing|now)",
-    "still (there|here|happening|going|doing|does|smell*|leak*|spark*|coming|pouring|flood*|strong)",
+    "still (there|here|happening|going|doing|does|smell*(?! (musty|damp|mold*|stale))|leak*|spark*|coming|pouring|flood*|strong)",
   ),
 );
 
 const HARMLESS_PATTERN = compilePattern(matchAny(...HARMLESS_PHRASES), "g");
-const DENIAL_PATTERN = compilePattern(DENIAL + FURTHER_DENIALS, "g");
+const DENIAL_PATTERN = compilePattern(
+  matchAny(`${DENIAL}(?! ~2 (${COMPARISON}))${FURTHER_DENIALS}`, TRAILING_DENIAL),
+  "g",
+);
 const HYPOTHETICAL_PATTERN = compilePattern(`${HYPOTHETICAL}( (?!and |but )\\w+){0,30}`, "g");
 const ENDED_PATTERN = compilePattern(matchAny(DISTANT_PAST, RESOLVED));
 const ONGOING_PATTERN = compilePattern(

@@ -27,14 +27,26 @@ const DISTINCT_WORDS = new Set(
 const REPLACEMENTS = new Map(
   Object.entries({
     c0: "co", c02: "co", co2: "co", gaz: "gas", leek: "leak", leeks: "leaks", lek: "leak",
-    smelt: "smelled", odour: "odor", oder: "odor", propain: "propane", waters: "water is", sewar: "sewer", sulphur: "sulfur", sulphury: "sulfur",
-    gasleak: "gas leak", carbonmonoxide: "carbon monoxide", goin: "going", comin: "coming",
+    smelt: "smelled", odour: "odor", oder: "odor", propain: "propane", waters: "water is", sewar: "sewer", sewr: "sewer",
+    gasleak: "gas leak", carbonmonoxide: "carbon monoxide", goin: "going", outta: "out of", frm: "from",
     ppl: "people", cought: "caught", arking: "arcing", egss: "eggs", smok: "smoke", smoek: "smoke",
-    smokey: "smoky", smokin: "smoking", firr: "fire", fyre: "fire", flams: "flames",
+    smokey: "smoky", btwn: "between", firr: "fire", fyre: "fire", flams: "flames",
     sparx: "sparks", sparcs: "sparks", flud: "flood", fludding: "flooding", fluded: "flooded",
     watr: "water", wter: "water", wata: "water", brust: "burst", bursted: "burst", suage: "sewage",
     sewerage: "sewage", suer: "sewer", faeces: "feces", stuk: "stuck", stuc: "stuck",
-    thru: "through", cannot: "cant", rn: "now", bldg: "building", alot: "lots", n: "and",
+    thru: "through", cannot: "cant", rn: "now", bldg: "building", alot: "lots", n: "and", w: "with",
+  }),
+);
+
+/** Regional and trade words, each mapped to the word that the rules use. */
+// prettier-ignore
+const SYNONYMS = new Map(
+  Object.entries({
+    lavatory: "toilet", loo: "toilet", commode: "toilet", wc: "toilet", restroom: "bathroom",
+    restrooms: "bathrooms", washroom: "bathroom", cellar: "basement", apt: "apartment",
+    condo: "apartment", cooker: "stove", hob: "stove", riser: "pipe", poo: "poop", caca: "poop",
+    elev: "elevator", lpg: "propane", lp: "propane", butane: "propane", persons: "people",
+    sewers: "sewer", min: "minutes", mins: "minutes",
   }),
 );
 
@@ -61,11 +73,18 @@ function isMisspelling(word: string, keyword: string): boolean {
   return distance(word, keyword) <= (isLongNoun && !/(ed|ion)$/.test(word) ? 2 : 1);
 }
 
+/** Restores the endings that texting drops, as in "risin" and "backd". */
+function restoreEnding(word: string): string {
+  return word
+    .replace(/^(?!within|basin|cabin)(\w{2,}[^aeiou]in)$/, "$1g")
+    .replace(/^(\w{2,}[hkmpstw])d$/, "$1ed");
+}
+
 function correctWord(word: string): string {
-  const replacement = REPLACEMENTS.get(word);
+  const replacement = REPLACEMENTS.get(word) ?? SYNONYMS.get(word);
   if (replacement) return replacement;
   if (KEYWORDS.includes(word) || DISTINCT_WORDS.has(word)) return word;
-  return KEYWORDS.find((keyword) => isMisspelling(word, keyword)) ?? word;
+  return KEYWORDS.find((keyword) => isMisspelling(word, keyword)) ?? restoreEnding(word);
 }
 
 /**
@@ -80,8 +99,11 @@ export function normalizeWords(text: string): string {
       .replace(/[\u0300-\u036f'’`]/g, "")
       .replace(/\b(mrs?|ms|dr|apt|bldg)\./g, "$1")
       .replace(/\bc\.o\./g, "co")
+      .replace(/\bsulph/g, "sulf")
       .replace(/\bwill not\b/g, "wont")
-      .replace(/\b(can|could|do|does|did|is|are|has|have) not\b/g, (_match, verb) => (verb === "can" ? "cant" : `${verb}nt`))
+      .replace(/\b(can|could|do|does|did|is|are|has|have) not\b/g, (_match, verb) =>
+        verb === "can" ? "cant" : `${verb}nt`,
+      )
       .replace(/[.!?;\n]+/g, " . ")
       .replace(/[,:()—–]| - /g, " , ")
       .replace(/\//g, " or ")
