@@ -8,7 +8,15 @@ export default defineConfig({
     silent: "passed-only",
     projects: [
       { test: { name: "domain", include: ["domain/**/*.test.ts"], testTimeout: 30_000 } },
-      { test: { name: "rules", include: ["test/rules/**/*.test.ts"], ...emulatorTimeouts } },
+      // Some rules tests listen, and test/support/jestSetup.js explains why those need a retry.
+      {
+        test: {
+          name: "rules",
+          include: ["test/rules/**/*.test.ts"],
+          retry: 1,
+          ...emulatorTimeouts,
+        },
+      },
       {
         test: {
           name: "server",

@@ -22,6 +22,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 30_000 });
 
+// The Firestore emulator occasionally corrupts a frame of a gRPC listener stream, which stalls that
+// client for a minute. Phones use another transport. A retried test's first error is still printed.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 // Updates arrive from real Firestore listeners at any time, so they cannot be wrapped in act().
 const { console } = globalThis;
 const logError = console.error;
