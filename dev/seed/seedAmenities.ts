@@ -1,4 +1,5 @@
-import { addDays, getLocalDate, resolveLocalTime } from "@commonkeep/domain/amenities/slots";
+import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
+import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { OperationInput } from "@commonkeep/domain/operations";
 import type { LoginName } from "../logins";
 import type { SeedContext } from "./seedContext";

@@ -1,4 +1,5 @@
-import { addDays, getLocalDate, resolveLocalTime } from "@commonkeep/domain/amenities/slots";
+import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
+import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { Page } from "playwright-core";
 import type { SeedContext } from "../../seed/seedContext";
 import type { Screenshot } from "../types";

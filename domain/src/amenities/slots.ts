@@ -7,8 +7,6 @@ const MINUTE_MS = 60_000;
 
 type OpeningHours = Pick<ZonedAmenity, "openTime" | "closeTime" | "timeZone">;
 
-export { addDays, getLocalDate };
-
 /**
  * Returns the instant at which clocks in `timeZone` show `time` on `date`. A time that a clock
  * change repeats resolves to its first occurrence; one that it skips moves forward by the gap.

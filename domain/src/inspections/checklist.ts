@@ -50,7 +50,7 @@ export type SubmittedAnswers = InspectionAnswers | FreeFormAnswers;
 const checklistMarkerSchema = z.object({ result: z.string() });
 
 /** True if `answers` has a `result` for at least one item of the built-in checklist. */
-function isChecklist(answers: SubmittedAnswers): answers is InspectionAnswers {
+export function isChecklist(answers: SubmittedAnswers): answers is InspectionAnswers {
   return Object.entries(answers).some(
     ([key, answer]) =>
       CHECKLIST_ITEM_IDS.some((itemId) => itemId === key) &&

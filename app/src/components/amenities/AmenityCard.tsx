@@ -1,7 +1,7 @@
 import { listSlotAvailability } from "@commonkeep/domain/amenities/availability";
 import type { Amenity, DailyOccupancy, ZonedAmenity } from "@commonkeep/domain/amenities/documents";
 import { listOccupiedIntervals } from "@commonkeep/domain/amenities/occupancy";
-import { getLocalDate } from "@commonkeep/domain/amenities/slots";
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { addDays } from "@commonkeep/domain/amenities/slots";
+import { addDays } from "@commonkeep/domain/common/time";
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,6 +1,7 @@
 import type { SlotAvailability } from "@commonkeep/domain/amenities/availability";
 import type { Interval, ZonedAmenity } from "@commonkeep/domain/amenities/documents";
-import { addDays, getOpeningInterval, isOverlapping } from "@commonkeep/domain/amenities/slots";
+import { getOpeningInterval, isOverlapping } from "@commonkeep/domain/amenities/slots";
+import { addDays } from "@commonkeep/domain/common/time";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";

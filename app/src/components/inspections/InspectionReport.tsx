@@ -1,5 +1,6 @@
 import {
   CHECKLIST_ROOMS,
+  isChecklist,
   listAnsweredItems,
   type AnsweredItem,
 } from "@commonkeep/domain/inspections/checklist";
@@ -12,8 +13,9 @@ import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Chip } from "../ui/Chip";
-import { ListGroup, ListRow } from "../ui/ListRow";
+import { ListGroup, ListRow, type ListRowProps } from "../ui/ListRow";
 import { SectionHeader } from "../ui/SectionHeader";
+import { FreeFormAnswerList } from "./FreeFormAnswerList";
 import { IssueCard } from "./IssueCard";
 
 function ReportSummary({ inspection }: { inspection: Inspection }) {
@@ -21,16 +23,22 @@ function ReportSummary({ inspection }: { inspection: Inspection }) {
   const { issueCount, submitterName, submittedAt, reviewerName, reviewedAt, timeZone } = inspection;
   const formatByline = (name: string | null, instant: Date | null) =>
     joinDetails(name, instant && formatDayAndTime(instant, timeZone));
+
+  function describeOutcome(): ListRowProps {
+    if (!isChecklist(inspection.answers))
+      return { icon: "document-text", tone: "info", title: t("report.otherAnswers") };
+    if (issueCount === 0)
+      return { icon: "checkmark-circle", tone: "primary", title: t("report.noIssues") };
+    return {
+      icon: "alert-circle",
+      tone: "warning",
+      title: t("report.issuesFound", { count: issueCount }),
+    };
+  }
+
   return (
     <ListGroup>
-      <ListRow
-        icon={issueCount > 0 ? "alert-circle" : "checkmark-circle"}
-        tone={issueCount > 0 ? "warning" : "primary"}
-        title={
-          issueCount > 0 ? t("report.issuesFound", { count: issueCount }) : t("report.noIssues")
-        }
-        subtitle={formatByline(submitterName, submittedAt)}
-      />
+      <ListRow {...describeOutcome()} subtitle={formatByline(submitterName, submittedAt)} />
       <ListRow
         icon={reviewedAt ? "checkmark-done" : "time"}
         tone={reviewedAt ? "primary" : "info"}
@@ -74,6 +82,7 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
   return (
     <>
       <ReportSummary inspection={inspection} />
+      {isChecklist(inspection.answers) ? null : <FreeFormAnswerList answers={inspection.answers} />}
       {issues.length > 0 ? <SectionHeader title={t("report.issues")} /> : null}
       {issues.map((issue) => (
         <IssueCard key={issue.itemId} issue={issue} requestTarget={requestTarget} />

@@ -1,3 +1,4 @@
+import { isChecklist } from "@commonkeep/domain/inspections/checklist";
 import type { Inspection } from "@commonkeep/domain/inspections/documents";
 import { isInspectionOverdue } from "@commonkeep/domain/inspections/schedule";
 import { formatDate, formatInstant, joinDetails } from "../../i18n/formatters";
@@ -35,6 +36,7 @@ export function getStatusChip(inspection: Inspection, now: Date): ChipProps {
   if (isInspectionOverdue(inspection, now)) return { label: t("status.overdue"), tone: "danger" };
   if (status === "due") return { label: t("status.due"), tone: "info" };
   if (status === "reviewed") return { label: t("status.reviewed"), icon: "checkmark" };
+  if (!isChecklist(inspection.answers)) return { label: t("report.awaitingReview"), tone: "info" };
   return issueCount > 0
     ? { label: t("status.issues", { count: issueCount }), tone: "warning" }
     : { label: t("status.allGood"), tone: "primary" };

@@ -1,5 +1,6 @@
 import type { ZonedAmenity } from "@commonkeep/domain/amenities/documents";
-import { addDays, getBookableDateRange, listSlots } from "@commonkeep/domain/amenities/slots";
+import { getBookableDateRange, listSlots } from "@commonkeep/domain/amenities/slots";
+import { addDays } from "@commonkeep/domain/common/time";
 import { useState } from "react";
 
 /**

@@ -170,6 +170,7 @@ export const inspectionStrings = {
     issuesFound_one: "{{count}} issue found",
     issuesFound_other: "{{count}} issues found",
     noIssues: "No issues found",
+    otherAnswers: "Answers to other questions",
     awaitingReview: "Waiting for review",
     issues: "Issues",
     otherPhotos: "Other photos",

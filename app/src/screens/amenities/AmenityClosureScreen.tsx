@@ -1,5 +1,6 @@
 import { closurePeriodSchema } from "@commonkeep/domain/amenities/schemas";
-import { getLocalDate, MIDNIGHT } from "@commonkeep/domain/amenities/slots";
+import { MIDNIGHT } from "@commonkeep/domain/amenities/slots";
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import { dateSchema } from "@commonkeep/domain/common/schemas";
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";

@@ -1,5 +1,5 @@
 import type { Booking } from "@commonkeep/domain/amenities/documents";
-import { getLocalDate } from "@commonkeep/domain/amenities/slots";
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -22,6 +22,8 @@ import { joinDetails } from "../../i18n/formatters";
 import { useRouteParams } from "../../navigation/useRouteParams";
 import { useStackNavigation } from "../../navigation/useStackNavigation";
 
+const LISTED_PROVIDER_COUNT = 20;
+
 const EARLIER_ROUND_COUNT = 3;
 
 /** Maps each provider's id to the outcome of their latest offer. `offers` are newest first. */
@@ -58,7 +60,10 @@ export function MatchScreen() {
   const { orgId } = useCommunity();
   const requestQuery = useLiveDocument(selectRequest(requestId));
   const earlierOffers = useLiveQuery(selectRequestOffers(orgId, requestId, EARLIER_ROUND_COUNT));
-  const ranking = useOperationResult("rankProviders", useIsFocused() ? { requestId } : null);
+  const ranking = useOperationResult(
+    "rankProviders",
+    useIsFocused() ? { requestId, maxCount: LISTED_PROVIDER_COUNT } : null,
+  );
   const providers = ranking.data?.providers ?? [];
   const earlierOutcomes = mapEarlierOutcomes(earlierOffers.data);
   const selection = useProviderSelection(providers, [...earlierOutcomes.keys()]);
