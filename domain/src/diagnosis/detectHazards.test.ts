@@ -41,6 +41,15 @@ describe("finds", () => {
   });
 
   it.each([
+    ["elevator_entrapment", "The elevator is stop and I am inside"],
+    ["flooding", "Water come from ceiling very much"],
+    ["structural_collapse", "Ceiling is fall down"],
+    ["gas_leak", "The pipe of gas is break"],
+  ])("%s in %j, which has non-native grammar", (hazard, text) => {
+    expect(detectHazards(text)).toEqual([hazard]);
+  });
+
+  it.each([
     "Never smelled gas this strong before",
     "I can’t stop the flooding",
     "No flames, but smoke is coming from the dryer",

@@ -1,6 +1,7 @@
 import { HAZARDS, type Hazard } from "./documents";
 import { extractAssertions } from "./hazards/extractAssertions";
 import { HAZARD_RULES, HAZARD_THRESHOLD, type HazardRule } from "./hazards/hazardRules";
+import { normalizeGrammar } from "./hazards/normalizeGrammar";
 import { normalizeWords } from "./hazards/normalizeWords";
 import { compilePattern } from "./hazards/patterns";
 
@@ -31,12 +32,15 @@ function listPassages(assertions: string): string[] {
 
 function scorePassage(passage: string, { topic, signs }: HazardRule): number {
   if (!matchesPattern(passage, topic)) return 0;
-  return signs.reduce((score, [points, pattern]) => score + (matchesPattern(passage, pattern) ? points : 0), 0);
+  return signs.reduce(
+    (score, [points, pattern]) => score + (matchesPattern(passage, pattern) ? points : 0),
+    0,
+  );
 }
 
 /** Returns the hazards in progress that `text` describes, in the order of `HAZARDS`. */
 export function detectHazards(text: string): Hazard[] {
-  const passages = listPassages(extractAssertions(normalizeWords(text)));
+  const passages = listPassages(extractAssertions(normalizeGrammar(normalizeWords(text))));
   return HAZARDS.filter((hazard) =>
     passages.some((passage) => scorePassage(passage, HAZARD_RULES[hazard]) >= HAZARD_THRESHOLD),
   );

@@ -16,8 +16,9 @@ const HARMLESS_PHRASES = [
   "(ceiling|wall|floor|roof|porch|deck|balcony|stair|garage) (fan|light|lamp|tile|vent|clock|mirror|shelf|shelves|paper|paint|mount|hook|plate|mat|fixture|shingle|chair|umbrella|screen|cover|trim|art|grille?|register|table|furniture|blind|gutter)s?",
   "water (bill|pressure|stain|mark|spot|damage|filter|fountain|feature|bottle|dispenser)s?",
   "burn(ed|t|ing|s) out|burning hot|burn marks?|wood burning",
+  "(fence|shower|solar|glass|door|wood|access|wall) panels?|(sink|tub|bath|drain) plugs?|blind cords?|cords? (for|of|on) the (blind|shade)s?",
   "overflow (cover|drain|plate|pipe|tube|valve|parking|pan|hole)s?",
-  "elevator (button|key|light|fan|pad|mirror|carpet|certificate|reservation|lobby)s?",
+  "elevator (button|key|light|fan|pad|mirror|carpet|certificate|reservation|lobby)s?|lift (gate|station|chair|arm)s?",
 ];
 
 const NEGATION = matchAny(
@@ -52,7 +53,7 @@ const HYPOTHETICAL = matchAny(
   "(what|who|where|how) ~7 if|if ~2 ever|next time",
   "before ~3 (\\w+s|catch|burst|flood|collapse|start|cause|get|have)(?= (a |an |on |stuck|trapped|fire|shocked))|before ~3 (bursts?|floods?|collapses?|overflows?|falls?|caves?)",
   "(could|might|may|will|would|can|going to|gonna)( \\w+ly| someday| one day)? (cause|start|lead to|catch|turn into|become|flood|burst|overflow|spark|get (stuck|trapped|shocked))",
-  "(could|would|can|will) (they|it|this|that) (burst|flood|overflow|collapse|catch|cause|start)|in a (fire|flood)",
+  "(could|would|can|will) (they|it|this|that) (burst|flood|overflow|collapse|catch|cause|start)|in a (fire|flood)|(light|build|use) (a|the) fire",
   "so ~3 (dont|doesnt|wont|never)",
   "(after|from|since|during|by|following) (the|that|last \\w+) ~1 (flood|fire|backup|collapse|burst pipe)(?= ,| \\.|$| (in|last|is|was|we|has|have|and|the|my|our|needs?|still))",
 );

@@ -46,7 +46,8 @@ const SYNONYMS = new Map(
     restrooms: "bathrooms", washroom: "bathroom", cellar: "basement", apt: "apartment",
     condo: "apartment", cooker: "stove", hob: "stove", riser: "pipe", poo: "poop", caca: "poop",
     elev: "elevator", lpg: "propane", lp: "propane", butane: "propane", persons: "people",
-    sewers: "sewer", min: "minutes", mins: "minutes",
+    sewers: "sewer", outhouse: "sewer", cesspool: "septic", rainwater: "water",
+    groundwater: "water", floodwater: "flood", switchgear: "breaker", busbar: "breaker", min: "minutes", mins: "minutes",
   }),
 );
 
@@ -101,6 +102,7 @@ export function normalizeWords(text: string): string {
       .replace(/\bc\.o\./g, "co")
       .replace(/\bsulph/g, "sulf")
       .replace(/\bwill not\b/g, "wont")
+      .replace(/\bno can\b/g, "cant")
       .replace(/\b(can|could|do|does|did|is|are|has|have) not\b/g, (_match, verb) =>
         verb === "can" ? "cant" : `${verb}nt`,
       )

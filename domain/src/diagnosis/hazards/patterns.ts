@@ -1,11 +1,13 @@
 /**
- * A pattern is a regular expression over whole, normalized words, with two additions: `~3` skips up
- * to three words of the same sentence, and `*` stands for the rest of a word, as in `leak*`.
+ * A pattern is a regular expression over whole, normalized words, with three additions: `~3` skips up
+ * to three words of the same sentence, `*` stands for the rest of a word, as in `leak*`, and `@` for
+ * an optional article or possessive, as in `@floor`.
  */
 export function compilePattern(pattern: string, flags = ""): RegExp {
   const source = pattern
     .replace(/(?<!\\[wd])\*/g, "\\w*")
     .replace(/~(\d+) /g, "(\\w+ ){0,$1}")
+    .replace(/@/g, "((the|an?|my|our|his|her|their|this) )?")
     .replace(/\((?!\?)/g, "(?:");
   return new RegExp(`\\b(?:${source})\\b`, flags);
 }
