@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { copyFile, rm } from "node:fs/promises";
 import { bundleFunctions } from "./bundleFunctions";
-import { checkRelease } from "./checkRelease";
+import { checkRelease, describeAndroidSize } from "./checkRelease";
 import { resolveFromRoot } from "./paths";
 import { runCommandOrThrow, runMain } from "./processes";
 
@@ -40,6 +40,7 @@ async function main(): Promise<number> {
   await buildFunctions();
   await runCommandOrThrow("npx", ["vite", "build", "admin"]);
   await buildApp();
+  console.log(await describeAndroidSize());
 
   const problems = await checkRelease();
   problems.forEach((problem) => console.error(problem));
