@@ -3,7 +3,8 @@ import type { SeedContext } from "../../seed/seedContext";
 import { seedAccount } from "../../seed/seedOrganizations";
 import type { Screenshot } from "../types";
 
-const LONG_NAME = "The Reserve at Barton Creek Wilderness Condominium Owners' Association, Phase II";
+const LONG_NAME =
+  "The Reserve at Barton Creek Wilderness Condominium Owners' Association, Phase II";
 
 async function fillApplication(page: Page, address: string, expectedText: RegExp) {
   await page.getByLabel("Organization name").fill("Maple Court HOA");
@@ -26,7 +27,10 @@ async function seedLongNamedOrganization(seed: SeedContext, uid: string) {
     type: "association",
     address: "12800 North Capital of Texas Highway Frontage Road, West Lake Hills, TX 78746",
   });
-  await seed.call("platformAdmin", "reviewApplication", { orgId: result.orgId, decision: "approved" });
+  await seed.call("platformAdmin", "reviewApplication", {
+    orgId: result.orgId,
+    decision: "approved",
+  });
   return result;
 }
 
@@ -97,7 +101,8 @@ export const organizationScreenshots: Screenshot[] = [
   {
     name: "property",
     login: "landlord",
-    path: async (seed) => `properties/${await seed.findId("properties", { name: "Oakline Lofts" })}`,
+    path: async (seed) =>
+      `properties/${await seed.findId("properties", { name: "Oakline Lofts" })}`,
   },
   {
     name: "property-editor",
@@ -106,7 +111,12 @@ export const organizationScreenshots: Screenshot[] = [
       `property-editor?propertyId=${await seed.findId("properties", { name: "Cedar Row" })}`,
   },
   { name: "people", login: "landlord", path: "people" },
-  { name: "people-actions", login: "manager", path: "people", interact: clickButton(/^Tom Becker/) },
+  {
+    name: "people-actions",
+    login: "manager",
+    path: "people",
+    interact: clickButton(/^Tom Becker/),
+  },
   { name: "invites", login: "landlord", path: "invites" },
   {
     name: "invites-managers-empty",
@@ -116,7 +126,12 @@ export const organizationScreenshots: Screenshot[] = [
   },
   { name: "my-home", login: "boardMember", path: "my-home" },
   { name: "my-home-empty", login: "manager", path: "my-home" },
-  { name: "my-home-unit", login: "landlord", path: "my-home", interact: clickButton("Add my unit") },
+  {
+    name: "my-home-unit",
+    login: "landlord",
+    path: "my-home",
+    interact: clickButton("Add my unit"),
+  },
   { name: "settings", login: "manager", path: "organization-settings" },
   { name: "switch", login: "boardMember", path: "switch-organization" },
 ];

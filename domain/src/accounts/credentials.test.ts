@@ -21,5 +21,7 @@ it("keeps the spaces of a password", () => {
 });
 
 it("refuses a new password of 7 characters", () => {
-  expect(signUpSchema.safeParse({ email: "a@example.com", password: "1234567" }).success).toBe(false);
+  expect(signUpSchema.safeParse({ email: "a@example.com", password: "1234567" }).success).toBe(
+    false,
+  );
 });

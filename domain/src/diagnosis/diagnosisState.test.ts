@@ -7,9 +7,13 @@ it.each([
   [19_999, "analyzing"],
   [20_000, "unavailable"],
 ])("a request with no answer after %i ms is %s", (ageMs, expectedProgress) => {
-  expect(getDiagnosisProgress({ createdAt }, new Date(createdAt.getTime() + ageMs))).toBe(expectedProgress);
+  expect(getDiagnosisProgress({ createdAt }, new Date(createdAt.getTime() + ageMs))).toBe(
+    expectedProgress,
+  );
 });
 
 it("a failure shows before the deadline", () => {
-  expect(getDiagnosisProgress({ createdAt, diagnosisStatus: "unavailable" }, createdAt)).toBe("unavailable");
+  expect(getDiagnosisProgress({ createdAt, diagnosisStatus: "unavailable" }, createdAt)).toBe(
+    "unavailable",
+  );
 });

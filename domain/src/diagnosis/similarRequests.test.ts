@@ -30,7 +30,9 @@ it("one unit's sink, reported twice with the unit typed differently, is one prob
 it("the leaking sinks of two units are not", () => {
   const description = "The kitchen sink is leaking.";
 
-  expect(isSameProblem(buildRequest("4B", description), buildRequest("7A", description))).toBe(false);
+  expect(isSameProblem(buildRequest("4B", description), buildRequest("7A", description))).toBe(
+    false,
+  );
 });
 
 it("two units without hot water are one problem", () => {

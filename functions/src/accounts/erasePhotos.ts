@@ -33,7 +33,8 @@ export async function erasePhotos(firestore: Firestore, uid: string): Promise<vo
   // `select` leaves out the image bytes.
   const photos = await firestore.collection("photos").where("ownerId", "==", uid).select().get();
   for (const { id: photoKey, ref } of photos.docs) {
-    const isKept = workPhotoKeys.has(photoKey) || (await isInOrganizationRecord(firestore, photoKey));
+    const isKept =
+      workPhotoKeys.has(photoKey) || (await isInOrganizationRecord(firestore, photoKey));
     if (!isKept) await ref.delete();
   }
 }

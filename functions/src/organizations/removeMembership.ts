@@ -30,7 +30,12 @@ export async function removeMembership(
     if (!membership || !organization) return;
 
     endMembership(action, organization, userId, contactProperties);
-    const removal = { orgName: organization.name, role: membership.role, removedAt: action.now, isVoluntary };
+    const removal = {
+      orgName: organization.name,
+      role: membership.role,
+      removedAt: action.now,
+      isVoluntary,
+    };
     if (user) {
       action.transaction.update(userReference, {
         removals: { ...user.removals, [orgId]: removal },

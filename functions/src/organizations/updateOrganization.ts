@@ -33,7 +33,10 @@ export async function updateOrganization(
     requireManager(membership);
     const { hasInvoices, currency } = requireDocument(organization, `organization ${orgId}`);
     if ((hasInvoices || hasOffers) && settings.currency !== currency) {
-      throw createRefusal("currency_locked", `Organization ${orgId} has offers or invoices in ${currency}`);
+      throw createRefusal(
+        "currency_locked",
+        `Organization ${orgId} has offers or invoices in ${currency}`,
+      );
     }
     transaction.update(reference, settings);
   });

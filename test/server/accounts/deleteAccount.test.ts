@@ -106,7 +106,11 @@ it("a manager's name leaves the organization's records", async () => {
   const { server, community, provider, organization, manager } = await createFixture();
   await addManager(server, organization.id);
   const { job } = await createJob(server, community, provider);
-  await server.call(manager, "addRequestNote", { requestId: job.requestId, noteId: "1", text: "Call first" });
+  await server.call(manager, "addRequestNote", {
+    requestId: job.requestId,
+    noteId: "1",
+    text: "Call first",
+  });
   await postAnnouncement(server, community);
   await createEvent(server, community);
 

@@ -7,7 +7,12 @@ import { createTestServer, expectRefusal } from "../support";
 const caller = { id: "sam", email: "sam@example.com" };
 
 /** Stores `storedName`, then delivers an event that may name another. */
-async function renameUser(server: TestServer, uid: string, storedName: string, eventName = storedName) {
+async function renameUser(
+  server: TestServer,
+  uid: string,
+  storedName: string,
+  eventName = storedName,
+) {
   await server.firestore.doc(`users/${uid}`).update({ displayName: storedName });
   const event = { params: { uid }, before: { displayName: "" }, after: { displayName: eventName } };
   await syncDisplayName.run(event, server);

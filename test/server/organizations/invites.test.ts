@@ -44,14 +44,20 @@ describe("createInviteCode", () => {
     const { server, orgId, manager } = await createFixture();
     await createProperty(server, orgId);
 
-    await expectRefusal(server.call(manager, "createInviteCode", { orgId, role: "member" }), "invalid_input");
+    await expectRefusal(
+      server.call(manager, "createInviteCode", { orgId, role: "member" }),
+      "invalid_input",
+    );
   });
 
   it("refuses another organization's property", async () => {
     const { server, orgId, manager } = await createFixture();
     const { id: propertyId } = await createProperty(server, "other");
 
-    await expectRefusal(server.call(manager, "createInviteCode", { orgId, role: "member", propertyId }), "forbidden");
+    await expectRefusal(
+      server.call(manager, "createInviteCode", { orgId, role: "member", propertyId }),
+      "forbidden",
+    );
   });
 });
 
@@ -59,7 +65,9 @@ describe("a resident's code", () => {
   it("shows the community's name before joining", async () => {
     const { server, newcomer, createCode, readMembership } = await createFixture();
 
-    const preview = await server.call(newcomer, "previewInviteCode", { code: await createCode("member") });
+    const preview = await server.call(newcomer, "previewInviteCode", {
+      code: await createCode("member"),
+    });
 
     expect(preview).toMatchObject({ orgName: "Maple Court HOA", propertyName: "Maple Court" });
     expect(await readMembership(newcomer)).toBeUndefined();
@@ -150,7 +158,8 @@ describe("a resident's code", () => {
 
 describe("a manager's code", () => {
   it("promotes a member, who keeps their unit", async () => {
-    const { server, orgId, manager, member, createCode, joinWithCode, readMembership } = await createFixture();
+    const { server, orgId, manager, member, createCode, joinWithCode, readMembership } =
+      await createFixture();
 
     await joinWithCode(member, await createCode("manager"));
 
@@ -162,7 +171,10 @@ describe("a manager's code", () => {
     const { member, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
 
-    const results = await Promise.allSettled([joinWithCode(member, code), joinWithCode(newcomer, code)]);
+    const results = await Promise.allSettled([
+      joinWithCode(member, code),
+      joinWithCode(newcomer, code),
+    ]);
 
     expect(results.filter(({ status }) => status === "rejected")).toMatchObject([
       { reason: { details: { reason: "invalid_invite_code" } } },
@@ -190,7 +202,10 @@ describe("a manager's code", () => {
     const { server, orgId, manager, newcomer, createCode, joinWithCode } = await createFixture();
     const code = await createCode("manager");
 
-    await server.call(await addManager(server, orgId), "removeMembership", { orgId, userId: manager.id });
+    await server.call(await addManager(server, orgId), "removeMembership", {
+      orgId,
+      userId: manager.id,
+    });
 
     await expectRefusal(joinWithCode(newcomer, code), "invalid_invite_code");
   });
@@ -201,7 +216,10 @@ it("after 20 wrong codes in an hour, even a right one is refused", async () => {
   server.setTime(Date.now());
   const code = await createCode("member");
   for (let attemptIndex = 0; attemptIndex < 20; attemptIndex++) {
-    await expectRefusal(joinWithCode(newcomer, `WRONG${attemptIndex}`, "1A"), "invalid_invite_code");
+    await expectRefusal(
+      joinWithCode(newcomer, `WRONG${attemptIndex}`, "1A"),
+      "invalid_invite_code",
+    );
   }
 
   await expectRefusal(joinWithCode(newcomer, code, "1A"), "rate_limited");

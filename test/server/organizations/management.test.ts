@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { createOffers } from "../../factories/dispatch";
-import { addManager, createCommunity, createProperty, createProvider } from "../../factories/people";
+import {
+  addManager,
+  createCommunity,
+  createProperty,
+  createProvider,
+} from "../../factories/people";
 import type { Caller } from "../../support/testServer";
 import { createTestServer, expectRefusal } from "../support";
 
@@ -9,14 +14,21 @@ async function createFixture(organizationFields = {}) {
   const community = await createCommunity(server, organizationFields);
   const { organization, property, manager } = community;
   const orgId = organization.id;
-  const propertyInput = { orgId, propertyId: property.id, name: property.name, address: property.address };
+  const propertyInput = {
+    orgId,
+    propertyId: property.id,
+    name: property.name,
+    address: property.address,
+  };
   return {
     ...community,
     community,
     server,
     orgId,
-    saveProperty: (fields: object) => server.call(manager, "saveProperty", { ...propertyInput, ...fields }),
-    removeMembership: (caller: Caller, user: Caller) => server.call(caller, "removeMembership", { orgId, userId: user.id }),
+    saveProperty: (fields: object) =>
+      server.call(manager, "saveProperty", { ...propertyInput, ...fields }),
+    removeMembership: (caller: Caller, user: Caller) =>
+      server.call(caller, "removeMembership", { orgId, userId: user.id }),
     readMembership: (user: Caller) => server.read("memberships", `${orgId}_${user.id}`),
   };
 }
@@ -73,13 +85,19 @@ describe("updateOrganization", () => {
     const { server, community, orgId, property, manager } = await createFixture();
     await createOffers(server, community, [await createProvider(server, property)]);
 
-    await expectRefusal(server.call(manager, "updateOrganization", { orgId, ...settings }), "currency_locked");
+    await expectRefusal(
+      server.call(manager, "updateOrganization", { orgId, ...settings }),
+      "currency_locked",
+    );
   });
 
   it("refuses another currency after the first invoice", async () => {
     const { server, orgId, manager } = await createFixture({ hasInvoices: true });
 
-    await expectRefusal(server.call(manager, "updateOrganization", { orgId, ...settings }), "currency_locked");
+    await expectRefusal(
+      server.call(manager, "updateOrganization", { orgId, ...settings }),
+      "currency_locked",
+    );
   });
 });
 
@@ -88,7 +106,12 @@ describe("updateMembershipUnit", () => {
     const { server, orgId, manager, member, readMembership } = await createFixture();
     const { id: propertyId } = await createProperty(server, orgId);
 
-    await server.call(manager, "updateMembershipUnit", { orgId, userId: member.id, propertyId, unit: "#07" });
+    await server.call(manager, "updateMembershipUnit", {
+      orgId,
+      userId: member.id,
+      propertyId,
+      unit: "#07",
+    });
 
     expect(await readMembership(member)).toMatchObject({ propertyId, unit: "#07", unitKey: "7" });
   });
@@ -96,7 +119,10 @@ describe("updateMembershipUnit", () => {
   it("does not leave a member without a unit", async () => {
     const { server, orgId, manager, member } = await createFixture();
 
-    await expectRefusal(server.call(manager, "updateMembershipUnit", { orgId, userId: member.id }), "invalid_input");
+    await expectRefusal(
+      server.call(manager, "updateMembershipUnit", { orgId, userId: member.id }),
+      "invalid_input",
+    );
   });
 
   it("does not let a member change their own unit", async () => {
@@ -117,7 +143,8 @@ describe("updateMembershipUnit", () => {
 
 describe("removeMembership", () => {
   it("deletes the membership and records the removal for the person to see", async () => {
-    const { server, orgId, manager, member, removeMembership, readMembership } = await createFixture();
+    const { server, orgId, manager, member, removeMembership, readMembership } =
+      await createFixture();
 
     await removeMembership(manager, member);
 

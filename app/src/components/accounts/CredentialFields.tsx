@@ -6,8 +6,10 @@ import { spacing } from "../../theme/scales";
 import { IconButton } from "../ui/IconButton";
 import { FormTextField, type TextFieldProps } from "../ui/TextField";
 
-interface CredentialFieldProps<Values extends FieldValues, Output>
-  extends Pick<TextFieldProps, "hint" | "returnKeyType" | "onSubmitEditing"> {
+interface CredentialFieldProps<Values extends FieldValues, Output> extends Pick<
+  TextFieldProps,
+  "hint" | "returnKeyType" | "onSubmitEditing"
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

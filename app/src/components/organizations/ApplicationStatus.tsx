@@ -64,7 +64,11 @@ function StatusActions({ application, onEdit }: ApplicationStatusProps) {
       <>
         <Button label={t("application.edit")} onPress={onEdit} />
         {membership ? (
-          <SubmitButton variant="link" label={t("application.dismiss")} onPress={dismissApplication} />
+          <SubmitButton
+            variant="link"
+            label={t("application.dismiss")}
+            onPress={dismissApplication}
+          />
         ) : null}
       </>
     );

@@ -42,7 +42,11 @@ export function SignInScreen() {
           name="email"
           onSubmitEditing={() => form.setFocus("password")}
         />
-        <PasswordField control={form.control} name="password" onSubmitEditing={attempt.runAttempt} />
+        <PasswordField
+          control={form.control}
+          name="password"
+          onSubmitEditing={attempt.runAttempt}
+        />
         <Row justify="flex-end" style={styles.linkRow}>
           <Button
             variant="link"

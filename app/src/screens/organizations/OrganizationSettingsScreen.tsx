@@ -43,7 +43,9 @@ export function OrganizationSettingsScreen() {
 
   return (
     <Screen
-      header={<StackHeader title={t("settings.title")} subtitle={t(`types.${organization.type}`)} />}
+      header={
+        <StackHeader title={t("settings.title")} subtitle={t(`types.${organization.type}`)} />
+      }
       footer={<SubmitButton label={t("settings.save")} onPress={submitForm} />}
     >
       <FormTextField

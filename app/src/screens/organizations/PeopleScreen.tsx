@@ -29,7 +29,11 @@ export function PeopleScreen() {
   const showsProperty = hasSeveralProperties && !propertyId;
   const renderMember = useCallback(
     (membership: Membership) => (
-      <MemberRow membership={membership} showsProperty={showsProperty} onPress={setSelectedMember} />
+      <MemberRow
+        membership={membership}
+        showsProperty={showsProperty}
+        onPress={setSelectedMember}
+      />
     ),
     [showsProperty],
   );
