@@ -83,8 +83,7 @@ function calculateOverdueAt(
   state: RequestState,
   { externalHandling }: MaintenanceRequest,
 ): Date | null {
-  // Offers have their own expiry.
-  if (!state.waitingSince || state.isOverdue || state.activeOfferIds.length > 0) return null;
+  if (!state.waitingSince || state.isOverdue) return null;
   // Nobody is late for a visit that is still ahead.
   const visitAt = (state.job ?? externalHandling)?.visitAt;
   const visitTime = state.pendingAction === null ? (visitAt?.getTime() ?? 0) : 0;

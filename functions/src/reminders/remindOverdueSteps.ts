@@ -5,6 +5,7 @@ import { getCollection, getReference, readDocuments } from "../core/documents";
 import { processBacklog } from "../core/processBacklog";
 import { runAction, type Action } from "../core/runAction";
 import type { ServerContext } from "../core/types";
+import { readActiveOffers } from "../dispatch/endOffers";
 import { queueNotification, type NotificationDraft } from "../notifications/queueNotification";
 import { updateRequestState } from "../requests/updateRequestState";
 
@@ -71,6 +72,22 @@ async function readReminder(action: Action, request: MaintenanceRequest): Promis
   return job ? readProviderReminder(action, job) : null;
 }
 
+/** Only an emergency's offers become overdue; any other offer expires first. */
+async function readOfferReminders(
+  action: Action,
+  request: MaintenanceRequest,
+): Promise<Reminder[]> {
+  const offers = await readActiveOffers(action, request);
+  return offers
+    .filter((offer) => offer.expiresAt > action.now)
+    .map((offer) => ({
+      recipientIds: [offer.providerId],
+      kind: request.urgency === "emergency" ? "emergency" : "offers",
+      title: "An offer is still waiting for your answer",
+      target: { type: "offer", id: offer.id },
+    }));
+}
+
 function markRequestOverdue(context: ServerContext, requestId: string): Promise<void> {
   return runAction(context, async (action) => {
     const [request] = await readDocuments(
@@ -78,18 +95,20 @@ function markRequestOverdue(context: ServerContext, requestId: string): Promise<
       getReference(action.firestore, "requests", requestId),
     );
     if (!request?.overdueAt || request.overdueAt > action.now) return;
-    const reminder = await readReminder(action, request);
+    const stepReminder = await readReminder(action, request);
+    const reminders = stepReminder ? [stepReminder] : await readOfferReminders(action, request);
     // Marking the request clears `overdueAt`, so each step is reminded once.
     updateRequestState(action, { ...request, isOverdue: true }, {});
-    if (!reminder) return;
     const id = `overdue_${request.id}_${request.overdueAt.getTime()}`;
-    queueNotification(action, {
-      ...reminder,
-      id,
-      orgId: request.orgId,
-      actorId: null,
-      body: getRequestTitle(request),
-    });
+    for (const reminder of reminders) {
+      queueNotification(action, {
+        ...reminder,
+        id,
+        orgId: request.orgId,
+        actorId: null,
+        body: getRequestTitle(request),
+      });
+    }
   });
 }
 

@@ -1,5 +1,6 @@
 import { remindOverdueSteps } from "@commonkeep/functions/reminders/remindOverdueSteps";
 import { expect, it } from "vitest";
+import { createOffers } from "../../factories/dispatch";
 import { createJob, createRequest } from "../../factories/maintenance";
 import { createCommunity, createProvider } from "../../factories/people";
 import { createTestServer } from "../support";
@@ -119,4 +120,20 @@ it("a new visit time ends the overdue state of a repair outside the app", async 
   await scheduleVisit(100);
 
   expect((await server.read("requests", request.id)).isOverdue).toBe(false);
+});
+
+it("a technician is reminded of an emergency offer that is unanswered after 1 hour", async () => {
+  const server = createTestServer();
+  const community = await createCommunity(server);
+  const provider = await createProvider(server, community.property);
+  const { offerIds } = await createOffers(server, community, [provider], {
+    request: { urgency: "emergency" },
+  });
+
+  await runAfterHours(server, 1.1);
+
+  expect((await server.listNotifications(provider)).at(-1)).toMatchObject({
+    title: "An offer is still waiting for your answer",
+    target: { type: "offer", id: offerIds[0] },
+  });
 });
