@@ -61,7 +61,7 @@ function startExpo() {
         ...process.env,
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-      EXPO_NO_TYPESCRIPT_SETUP: "1",
+        EXPO_NO_TYPESCRIPT_SETUP: "1",
         EXPO_PUBLIC_LOCAL_MEDIA: options["local-media"] ? "1" : "",
       },
     },
