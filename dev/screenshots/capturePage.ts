@@ -62,8 +62,12 @@ function measureHiddenHeight(page: Page): Promise<number> {
   );
 }
 
+/** Hides the in-app banner, which the actions of an area captured at the same time can raise. */
+const HIDE_BANNER_STYLE = "div:has(> [aria-label^='New notification']) { display: none }";
+
 async function saveVariants(
   page: Page,
+  { showsBanner }: Screenshot,
   variantNames: VariantName[],
   pathPrefix: string,
 ): Promise<void> {
@@ -77,7 +81,10 @@ async function saveVariants(
         height: Math.min(phone.height + (await measureHiddenHeight(page)), MAX_FULL_HEIGHT),
       });
     }
-    await page.screenshot({ path: `${pathPrefix}.${variantName}.png` });
+    await page.screenshot({
+      path: `${pathPrefix}.${variantName}.png`,
+      style: showsBanner ? undefined : HIDE_BANNER_STYLE,
+    });
   }
 }
 
@@ -105,7 +112,7 @@ export async function capturePage(
 
   const savedNames: string[] = [];
   async function saveAs(savedName: string, variants: VariantName[]) {
-    await saveVariants(page, variants, path.join(outputDirectory, savedName));
+    await saveVariants(page, screenshot, variants, path.join(outputDirectory, savedName));
     savedNames.push(savedName);
   }
 

@@ -9,6 +9,8 @@ export interface Screenshot {
   login: LoginName | (string & {}) | null;
   /** The deep link to open, without a leading slash. A function may look up or create records. */
   path: string | ((seed: SeedContext) => Promise<string>);
+  /** Keeps the in-app notification banner, which is otherwise hidden. */
+  showsBanner?: boolean;
   /** Brings the opened screen into the state to capture, as a user would. */
   interact?(page: Page, seed: SeedContext): Promise<unknown>;
 }

@@ -9,6 +9,7 @@ export const notificationScreenshots: Screenshot[] = [
   { name: "settings", login: "manager", path: "notification-settings" },
   {
     name: "banner-long-text",
+    showsBanner: true,
     login: "landlord",
     path: "messages",
     async interact(page, seed) {
