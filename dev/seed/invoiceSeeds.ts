@@ -11,7 +11,7 @@ export interface InvoiceSeed {
   rating?: number;
   /** `revised` is disputed and resubmitted with one unit less on its first line; `voided` is disputed and closed. */
   outcome: InvoiceStatus | "revised" | "voided";
-  age: { months: number } | { hours: number };
+  age: { months?: number; workingHours: number };
   /** For an organization with several properties: a common area of this one. */
   propertyName?: string;
   capAmount?: string;
@@ -33,7 +33,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { months: 5 },
+    age: { months: 5, workingHours: 7 },
   },
   {
     reporter: "tenant",
@@ -46,7 +46,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { months: 5 },
+    age: { months: 5, workingHours: 3 },
   },
   {
     reporter: "secondNeighbor",
@@ -59,7 +59,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 4,
     outcome: "paid",
-    age: { months: 4 },
+    age: { months: 4, workingHours: 6 },
   },
   {
     reporter: "tenant",
@@ -73,7 +73,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 4,
     outcome: "paid",
-    age: { months: 4 },
+    age: { months: 4, workingHours: 2 },
   },
   {
     reporter: "boardMember",
@@ -86,7 +86,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 3,
     outcome: "paid",
-    age: { months: 3 },
+    age: { months: 3, workingHours: 7.5 },
   },
   {
     reporter: "tenant",
@@ -101,7 +101,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { months: 3 },
+    age: { months: 3, workingHours: 4 },
   },
   {
     reporter: "member",
@@ -114,7 +114,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { months: 2 },
+    age: { months: 2, workingHours: 5 },
   },
   {
     reporter: "tenant",
@@ -127,7 +127,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { months: 2 },
+    age: { months: 2, workingHours: 1 },
   },
   {
     reporter: "secondNeighbor",
@@ -140,7 +140,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 4,
     outcome: "paid",
-    age: { months: 1 },
+    age: { months: 1, workingHours: 6.5 },
   },
   {
     reporter: "tenant",
@@ -154,7 +154,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 4,
     outcome: "paid",
-    age: { months: 1 },
+    age: { months: 1, workingHours: 2.5 },
   },
   {
     reporter: "boardMember",
@@ -164,7 +164,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     lines: [["Service call", "1", "75.00"]],
     disputeReason: "This is the hose you fitted last week, so it should be under warranty.",
     outcome: "voided",
-    age: { hours: 200 },
+    age: { workingHours: 75 },
   },
   {
     reporter: "tenant",
@@ -178,7 +178,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     disputeReason: "The tenant says the visit took two hours, not three. Could you check?",
     rating: 5,
     outcome: "disputed",
-    age: { hours: 70 },
+    age: { workingHours: 26 },
   },
   {
     reporter: "neighbor",
@@ -193,7 +193,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     capAmount: "200.00",
     rating: 4,
     outcome: "revised",
-    age: { hours: 46 },
+    age: { workingHours: 17 },
   },
   {
     reporter: "secondNeighbor",
@@ -206,7 +206,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "failed",
-    age: { hours: 27 },
+    age: { workingHours: 11 },
   },
   {
     reporter: "tenant",
@@ -219,7 +219,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "approved",
-    age: { hours: 20 },
+    age: { workingHours: 7 },
   },
   {
     reporter: "boardMember",
@@ -233,7 +233,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paid",
-    age: { hours: 6 },
+    age: { workingHours: 3 },
   },
   {
     reporter: "tenant",
@@ -246,7 +246,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 4,
     outcome: "paid",
-    age: { hours: 5 },
+    age: { workingHours: 2.5 },
   },
   {
     reporter: "neighbor",
@@ -262,7 +262,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     capAmount: "100.00",
     rating: 5,
     outcome: "submitted",
-    age: { hours: 3 },
+    age: { workingHours: 0.5 },
   },
   {
     reporter: "tenant",
@@ -275,6 +275,6 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     ],
     rating: 5,
     outcome: "paying",
-    age: { hours: 1 },
+    age: { workingHours: 0.25 },
   },
 ];

@@ -2,6 +2,7 @@ import { expireOffers } from "@commonkeep/functions/dispatch/expireOffers";
 import { backdateSeed } from "./backdateSeed";
 import { seedApprovedRequest } from "./seedApprovedRequest";
 import type { SeedContext } from "./seedContext";
+import { backdateByWorkingHours } from "./workingHours";
 
 const PLUMBING = { category: "plumbing", suggestedTrade: "plumber" } as const;
 
@@ -56,8 +57,9 @@ async function seedLandlordOffer(seed: SeedContext): Promise<void> {
   });
 }
 
+/** The last offer expires just before the seed's clock. */
 async function seedUnacceptedOffers(seed: SeedContext): Promise<void> {
-  const offerSeed = backdateSeed(seed, 27);
+  const offerSeed = backdateSeed(seed, 24.1);
   const requestId = await seedApprovedRequest(offerSeed, {
     reporter: "secondNeighbor",
     manager: "manager",
@@ -75,16 +77,16 @@ async function seedUnacceptedOffers(seed: SeedContext): Promise<void> {
     providerIds: ["provider", "secondProvider"],
     capAmount: "80.00",
   });
-  await backdateSeed(seed, 25).call("secondProvider", "declineOffer", {
+  await backdateSeed(seed, 23).call("secondProvider", "declineOffer", {
     offerId: declinedOfferId,
     reason: "The limit is too low",
   });
-  await expireOffers(backdateSeed(seed, 3));
+  await expireOffers(seed);
 }
 
 export async function seedDispatch(seed: SeedContext): Promise<void> {
   await seedOwnTechnicians(seed);
-  await seedUnacceptedOffers(seed);
-  await seedLandlordOffer(backdateSeed(seed, 5));
-  await seedOpenOffers(backdateSeed(seed, 0.3));
+  await seedUnacceptedOffers(backdateByWorkingHours(seed, 3));
+  await seedLandlordOffer(backdateByWorkingHours(seed, 3));
+  await seedOpenOffers(backdateByWorkingHours(seed, 0.3));
 }

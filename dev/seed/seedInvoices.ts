@@ -4,6 +4,7 @@ import { backdateSeed } from "./backdateSeed";
 import { INVOICE_SEEDS, type InvoiceSeed } from "./invoiceSeeds";
 import type { SeedContext } from "./seedContext";
 import { seedJobAtStatus } from "./seedJobAtStatus";
+import { backdateByWorkingHours } from "./workingHours";
 
 const TAX_RATE = "0.0825";
 
@@ -45,17 +46,17 @@ function selectGateway(seed: SeedContext, outcome: InvoiceSeed["outcome"]): Seed
   return copy;
 }
 
-/** The last step happens at the seed's clock, and the earlier ones in the three hours before it. */
+/** The last step happens at the seed's clock, and the earlier ones in the three working hours before it. */
 async function seedInvoice(seed: SeedContext, invoiceSeed: InvoiceSeed): Promise<void> {
   const { provider, outcome, notes, disputeReason } = invoiceSeed;
   const manager = getManager(invoiceSeed);
-  const jobId = await seedConfirmedJob(backdateSeed(seed, 3), invoiceSeed);
+  const jobId = await seedConfirmedJob(backdateByWorkingHours(seed, 3), invoiceSeed);
   const lines = invoiceSeed.lines.map(([desc, qty, unitPrice]) => ({ desc, qty, unitPrice }));
   const content = { jobId, lines, taxRate: TAX_RATE, notes };
-  const submission = await backdateSeed(seed, 2).call(provider, "submitInvoice", content);
+  const submission = await backdateByWorkingHours(seed, 2).call(provider, "submitInvoice", content);
   if (disputeReason) {
     const dispute = { ...submission, reason: disputeReason };
-    await backdateSeed(seed, 1).call(manager, "disputeInvoice", dispute);
+    await backdateByWorkingHours(seed, 1).call(manager, "disputeInvoice", dispute);
   }
 
   switch (outcome) {
@@ -81,14 +82,17 @@ async function seedInvoice(seed: SeedContext, invoiceSeed: InvoiceSeed): Promise
   }
 }
 
+function backdateByAge(seed: SeedContext, { months = 0, workingHours }: InvoiceSeed["age"]) {
+  const now = DateTime.now();
+  const monthSeed = backdateSeed(seed, now.diff(now.minus({ months })).as("hours"));
+  return backdateByWorkingHours(monthSeed, workingHours);
+}
+
 export async function seedInvoices(seed: SeedContext): Promise<void> {
   for (const manager of ["manager", "landlord"]) {
     const { orgId } = await seed.getMembership(manager);
     await seed.call(manager, "createFundingAccount", { orgId });
   }
-  const now = DateTime.now();
-  for (const invoiceSeed of INVOICE_SEEDS) {
-    const ageHours = now.diff(now.minus(invoiceSeed.age)).as("hours");
-    await seedInvoice(backdateSeed(seed, ageHours), invoiceSeed);
-  }
+  for (const invoiceSeed of INVOICE_SEEDS)
+    await seedInvoice(backdateByAge(seed, invoiceSeed.age), invoiceSeed);
 }

@@ -10,14 +10,18 @@ import {
 } from "./seedApprovedRequest";
 import type { SeedContext } from "./seedContext";
 import { seedPhoto } from "./seedPhoto";
+import { backdateByWorkingHours } from "./workingHours";
 
-/** The hours from sending the offer to each status. */
+/** Within the two hours that an emergency offer lasts. */
+const OFFER_ANSWER_HOURS = 0.4;
+
+/** The working hours from accepting the offer to each status. */
 const STEP_HOURS = {
-  assigned: 0.4,
-  scheduled: 1,
-  in_progress: 22,
-  completed: 23.5,
-  confirmed: 26,
+  assigned: 0,
+  scheduled: 0.5,
+  in_progress: 7,
+  completed: 8,
+  confirmed: 10,
 } satisfies Partial<Record<JobStatus, number>>;
 
 const PLUMBING: Classification = { category: "plumbing", suggestedTrade: "plumber" };
@@ -47,7 +51,8 @@ function floorToQuarterHour(instant: Date): Date {
 
 /**
  * Takes a new request through the real operations to a job at `status`, and returns the job's id.
- * The last step happens at the seed's clock, and the earlier ones up to 27 hours before it.
+ * The last step happens at the seed's clock, or at closing time before it, and the earlier ones in
+ * the 10 working hours before that.
  */
 export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Promise<string> {
   const {
@@ -64,9 +69,9 @@ export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Prom
   } = jobSeed;
   const { manager } = requestSeed;
   const getStepSeed = (step: JobSeed["status"]) =>
-    backdateSeed(seed, STEP_HOURS[status] - STEP_HOURS[step]);
+    backdateByWorkingHours(seed, STEP_HOURS[status] - STEP_HOURS[step]);
 
-  const offerSeed = backdateSeed(seed, STEP_HOURS[status]);
+  const offerSeed = backdateSeed(getStepSeed("assigned"), OFFER_ANSWER_HOURS);
   const requestId = await seedApprovedRequest(offerSeed, {
     classification: DEFAULT_CLASSIFICATIONS[provider] ?? PLUMBING,
     ...requestSeed,
@@ -100,6 +105,7 @@ export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Prom
       noAccess,
     });
   }
-  if (status === "confirmed") await seed.call(manager, "confirmJob", { jobId, rating });
+  if (status === "confirmed")
+    await getStepSeed("confirmed").call(manager, "confirmJob", { jobId, rating });
   return jobId;
 }

@@ -1,28 +1,19 @@
-import { DateTime } from "luxon";
-import { backdateSeed } from "./backdateSeed";
 import type { SeedContext } from "./seedContext";
 import { seedJobAtStatus } from "./seedJobAtStatus";
+import { backdateByWorkingHours, findNextHour } from "./workingHours";
 
-const DEMO_TIME_ZONE = "America/Chicago";
 const MAPLE_COURT_JOB = { manager: "manager", provider: "provider" } as const;
 const OAKLINE_JOB = { manager: "landlord", provider: "provider", reporter: "tenant" } as const;
 
-/** Returns the next time that the properties' clocks show `hour`. */
-function findNextHour(hour: number): Date {
-  const now = DateTime.now().setZone(DEMO_TIME_ZONE);
-  const today = now.set({ hour }).startOf("hour");
-  return (today > now ? today : today.plus({ days: 1 })).toJSDate();
-}
-
 async function seedUpcomingJobs(seed: SeedContext): Promise<void> {
-  await seedJobAtStatus(backdateSeed(seed, 2), {
+  await seedJobAtStatus(backdateByWorkingHours(seed, 2), {
     ...OAKLINE_JOB,
     status: "assigned",
     title: "Toilet keeps running",
     locationInUnit: "Bathroom",
     description: "The toilet keeps running after every flush unless I jiggle the handle.",
   });
-  await seedJobAtStatus(backdateSeed(seed, 1), {
+  await seedJobAtStatus(backdateByWorkingHours(seed, 1), {
     ...MAPLE_COURT_JOB,
     status: "scheduled",
     reporter: "member",
@@ -41,7 +32,7 @@ async function seedUpcomingJobs(seed: SeedContext): Promise<void> {
 }
 
 async function seedCapRequest(seed: SeedContext): Promise<void> {
-  const jobId = await seedJobAtStatus(backdateSeed(seed, 0.75), {
+  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 0.75), {
     ...MAPLE_COURT_JOB,
     status: "in_progress",
     reporter: "secondNeighbor",
@@ -52,7 +43,7 @@ async function seedCapRequest(seed: SeedContext): Promise<void> {
     entryPermitted: true,
     capAmount: "200.00",
   });
-  await backdateSeed(seed, 0.2).call("provider", "requestCapIncrease", {
+  await backdateByWorkingHours(seed, 0.2).call("provider", "requestCapIncrease", {
     jobId,
     amount: "1450.00",
     reason: "The tank has rusted through. It needs a new heater, not a washer.",
@@ -60,7 +51,7 @@ async function seedCapRequest(seed: SeedContext): Promise<void> {
 }
 
 async function seedCompletedJobs(seed: SeedContext): Promise<void> {
-  const jobId = await seedJobAtStatus(backdateSeed(seed, 14), {
+  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 5), {
     ...MAPLE_COURT_JOB,
     status: "completed",
     reporter: "neighbor",
@@ -72,12 +63,12 @@ async function seedCompletedJobs(seed: SeedContext): Promise<void> {
     completionNotes: "Replaced the trap and both washers, then ran the water for ten minutes.",
     completionArtNames: ["sink-repaired"],
   });
-  await backdateSeed(seed, 4).call("neighbor", "submitResidentFeedback", {
+  await backdateByWorkingHours(seed, 2).call("neighbor", "submitResidentFeedback", {
     jobId,
     isFixed: false,
     note: "It still drips when the dishwasher drains.",
   });
-  await seedJobAtStatus(backdateSeed(seed, 15), {
+  await seedJobAtStatus(backdateByWorkingHours(seed, 4), {
     manager: "manager",
     provider: "electrician",
     status: "completed",
@@ -88,7 +79,7 @@ async function seedCompletedJobs(seed: SeedContext): Promise<void> {
     artNames: ["outlet"],
     completionNotes: "A wire had come loose. I replaced the outlet and tested the circuit.",
   });
-  await seedJobAtStatus(backdateSeed(seed, 16), {
+  await seedJobAtStatus(backdateByWorkingHours(seed, 6), {
     ...OAKLINE_JOB,
     provider: "handyman",
     status: "completed",
@@ -101,7 +92,7 @@ async function seedCompletedJobs(seed: SeedContext): Promise<void> {
 }
 
 async function seedRevisit(seed: SeedContext): Promise<void> {
-  const jobId = await seedJobAtStatus(backdateSeed(seed, 40), {
+  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 16), {
     ...OAKLINE_JOB,
     status: "completed",
     title: "Washer hookup leaks",
@@ -110,23 +101,23 @@ async function seedRevisit(seed: SeedContext): Promise<void> {
     artNames: ["ceiling-stain"],
     completionNotes: "Tightened the packing nut on the valve.",
   });
-  await backdateSeed(seed, 36).call("tenant", "submitResidentFeedback", {
+  await backdateByWorkingHours(seed, 13).call("tenant", "submitResidentFeedback", {
     jobId,
     isFixed: false,
-    note: "The wall was wet again by the evening.",
+    note: "The wall was wet again after one wash.",
   });
-  await backdateSeed(seed, 20).call("landlord", "requestRevisit", {
+  await backdateByWorkingHours(seed, 8).call("landlord", "requestRevisit", {
     jobId,
     reason: "It still leaks. Please replace the valve.",
   });
-  await backdateSeed(seed, 19).call("provider", "scheduleJob", {
+  await backdateByWorkingHours(seed, 7).call("provider", "scheduleJob", {
     jobId,
     visitAt: findNextHour(9).toISOString(),
   });
 }
 
 async function seedCancelledJob(seed: SeedContext): Promise<void> {
-  const jobId = await seedJobAtStatus(backdateSeed(seed, 9), {
+  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 4.5), {
     ...MAPLE_COURT_JOB,
     status: "assigned",
     reporter: "manager",
@@ -135,7 +126,7 @@ async function seedCancelledJob(seed: SeedContext): Promise<void> {
     description:
       "The garden spigot in the courtyard keeps dripping, however hard we turn the faucet.",
   });
-  await backdateSeed(seed, 6).call("provider", "cancelJob", {
+  await backdateByWorkingHours(seed, 3).call("provider", "cancelJob", {
     jobId,
     reason: "My van is in the shop until next week.",
   });
