@@ -2,9 +2,9 @@ import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
 import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { OperationInput } from "@commonkeep/domain/operations";
 import type { LoginName } from "../logins";
+import { SEED_TIME_ZONE } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 
-const TIME_ZONE = "America/Chicago";
 /** Bookings are made this long ago, so that they can fall on past days and on today's past hours. */
 const BOOKING_LEAD_DAYS = 2;
 
@@ -108,11 +108,11 @@ const BOOKINGS: [login: LoginName, amenityId: string, dayOffset: number, time: s
 ];
 
 function getDate(dayOffset: number): string {
-  return addDays(getLocalDate(new Date(), TIME_ZONE), dayOffset);
+  return addDays(getLocalDate(new Date(), SEED_TIME_ZONE), dayOffset);
 }
 
 function getStartsAt(dayOffset: number, time: string): string {
-  return resolveLocalTime(getDate(dayOffset), time, TIME_ZONE).toISOString();
+  return resolveLocalTime(getDate(dayOffset), time, SEED_TIME_ZONE).toISOString();
 }
 
 /** Adds `amenities` to the property where `resident` lives. */

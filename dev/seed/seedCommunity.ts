@@ -5,17 +5,24 @@ import { deliverBroadcast } from "@commonkeep/functions/community/deliverBroadca
 import { DateTime, type DurationLikeObject } from "luxon";
 import { randomUUID } from "node:crypto";
 import type { LoginName } from "../logins";
+import { SEED_TIME_ZONE } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 
-const TIME_ZONE = "America/Chicago";
+const SATURDAY = 6;
 
 type AnnouncementFields = Omit<OperationInput<"saveAnnouncement">, "orgId" | "announcementId">;
 type EventFields = Omit<OperationInput<"saveEvent">, "orgId" | "eventId">;
 
 function getTimeRange(dayOffset: number, startHour: number, endHour: number) {
-  const day = DateTime.now().setZone(TIME_ZONE).plus({ days: dayOffset }).startOf("day");
+  const day = DateTime.now().setZone(SEED_TIME_ZONE).plus({ days: dayOffset }).startOf("day");
   const getInstant = (hours: number) => day.plus({ hours }).toJSDate().toISOString();
   return { startsAt: getInstant(startHour), endsAt: getInstant(endHour) };
+}
+
+/** Returns the day offset of the first Saturday that is at least `minDayOffset` days from today. */
+function getSaturdayOffset(minDayOffset: number): number {
+  const { weekday } = DateTime.now().setZone(SEED_TIME_ZONE).plus({ days: minDayOffset });
+  return minDayOffset + ((SATURDAY - weekday + 7) % 7);
 }
 
 async function deliverBroadcasts(seed: SeedContext): Promise<void> {
@@ -101,14 +108,22 @@ async function seedMapleCourtEvents(seed: SeedContext): Promise<void> {
     seed,
     "boardMember",
     { days: 40 },
-    { title: "Neighborhood potluck", place: "Clubhouse", ...getTimeRange(-20, 17, 20) },
+    {
+      title: "Neighborhood potluck",
+      place: "Clubhouse",
+      ...getTimeRange(getSaturdayOffset(-24), 17, 20),
+    },
     { yes: ["member", "neighbor", "secondNeighbor", "imani", "boardMember"], no: ["walter"] },
   );
   const carWash = await seedEvent(
     seed,
     "manager",
     { days: 9 },
-    { title: "Charity car wash", place: "North parking lot", ...getTimeRange(34, 10, 13) },
+    {
+      title: "Charity car wash",
+      place: "North parking lot",
+      ...getTimeRange(getSaturdayOffset(30), 10, 13),
+    },
     { yes: ["carlos"] },
   );
   await seed.call("manager", "cancelEvent", { ...carWash, reason: "The lot is being repaved." });
@@ -120,7 +135,7 @@ async function seedMapleCourtEvents(seed: SeedContext): Promise<void> {
       title: "Garden clean-up",
       place: "Courtyard",
       description: "Gloves, tools and coffee are provided. Kids are welcome.",
-      ...getTimeRange(20, 9, 12),
+      ...getTimeRange(getSaturdayOffset(16), 9, 12),
     },
     { yes: ["member", "secondNeighbor", "yuki", "boardMember"] },
   );

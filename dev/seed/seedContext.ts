@@ -12,6 +12,7 @@ import { createDevContext } from "../functions/createDevContext";
 import { keywordDiagnosisModel } from "../functions/keywordDiagnosisModel";
 import { TEST_LOGINS, type LoginName } from "../logins";
 import { DEV_PROJECT_ID } from "../settings";
+import { getDaytimeInstant } from "./getDaytimeInstant";
 
 /** Connects to the running emulators. The result is a `ServerContext`, so trigger handlers accept it. */
 export function createSeedContext() {
@@ -40,10 +41,11 @@ export function createSeedContext() {
       });
     },
 
-    /** Makes later calls happen `age` ago, or with null in the present. The clock keeps running. */
+    /** Makes later calls happen in the daytime about `age` ago, or with null in the present. The clock keeps running. */
     setAge(age: DurationLikeObject | null): void {
       const ageMs = age ? Duration.fromObject(age).toMillis() : 0;
-      services.clock = age ? { now: () => new Date(Date.now() - ageMs) } : systemClock;
+      const offsetMs = Date.now() - getDaytimeInstant(new Date(), ageMs).getTime();
+      services.clock = age ? { now: () => new Date(Date.now() - offsetMs) } : systemClock;
     },
 
     async getMembership(uid: LoginName | (string & {})): Promise<Membership> {

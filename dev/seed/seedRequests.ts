@@ -1,6 +1,7 @@
 import { DateTime } from "luxon";
 import { randomUUID } from "node:crypto";
 import { fileRequest } from "./fileRequest";
+import { SEED_TIME_ZONE } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 
 async function seedEndedRequests(seed: SeedContext): Promise<void> {
@@ -73,7 +74,7 @@ async function seedExternallyHandledRequest(seed: SeedContext): Promise<void> {
   });
   seed.setAge({ hours: 25 });
   await seed.call("manager", "approveRequest", { requestId });
-  const visitAt = DateTime.now().setZone("America/Chicago").plus({ days: 1 }).set({ hour: 10 });
+  const visitAt = DateTime.now().setZone(SEED_TIME_ZONE).plus({ days: 1 }).set({ hour: 10 });
   await seed.call("manager", "handleRequestExternally", {
     requestId,
     handlerName: "Joe Alvarez, our super",
@@ -126,7 +127,7 @@ async function seedRentalRequests(seed: SeedContext): Promise<void> {
   await fileRequest(seed, {
     reporter: "ravi",
     locationInUnit: "Bathroom",
-    description: "There has been no hot water since this morning.",
+    description: "There is no hot water, in the shower or at any tap.",
     entryPermitted: true,
   });
   seed.setAge({ hours: 2 });

@@ -1,10 +1,10 @@
 import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
 import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { Page } from "playwright-core";
+import { SEED_TIME_ZONE } from "../../seed/getDaytimeInstant";
 import type { SeedContext } from "../../seed/seedContext";
 import type { Screenshot } from "../types";
 
-const TIME_ZONE = "America/Chicago";
 const LONG_NAME = "Wolfeschlegelstein Memorial Multipurpose Recreation Hall and Conservatory";
 
 function clickButton(page: Page, name: string | RegExp) {
@@ -37,11 +37,11 @@ async function addLongAmenity(seed: SeedContext): Promise<string> {
       12,
     ),
   });
-  const tomorrow = addDays(getLocalDate(new Date(), TIME_ZONE), 1);
+  const tomorrow = addDays(getLocalDate(new Date(), SEED_TIME_ZONE), 1);
   await seed.call("landlord", "createBooking", {
     bookingId: "long-text",
     amenityId,
-    startsAt: resolveLocalTime(tomorrow, "10:30", TIME_ZONE).toISOString(),
+    startsAt: resolveLocalTime(tomorrow, "10:30", SEED_TIME_ZONE).toISOString(),
     unit: "Penthouse North Tower 1204-B Annex",
   });
   return amenityId;
