@@ -25,3 +25,13 @@ it("keeps markup in a manager's text inert", () => {
   expect(html).toContain("&lt;b&gt;Café&lt;/b&gt;");
   expect(html).not.toContain("<script>");
 });
+
+it.each([
+  ["a short notice large enough for a notice board", "From 9 to 11 AM.", 22],
+  ["a long notice small", "Work starts on Monday. ".repeat(100), 12],
+  ["a notice of many short lines small", "Monday\n".repeat(25), 12],
+])("sets %s", (_name, body, expectedSizePt) => {
+  expect(renderAnnouncementHtml({ ...notice, body })).toContain(
+    `<article style="font-size: ${expectedSizePt}pt">`,
+  );
+});

@@ -109,7 +109,7 @@ it("a manager cancels a resident's booking with a reason", async () => {
   await enterText("Reason", "The net is torn");
   await pressControl("Cancel booking");
 
-  await expectText("Cancelled by the office: The net is torn");
+  await expectText("Canceled by the office: The net is torn");
   expect(await listConfirmedBookings(amenity)).toEqual([]);
 });
 

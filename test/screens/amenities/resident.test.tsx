@@ -89,7 +89,7 @@ it("a member cancels a booking in My bookings", async () => {
   await pressControl(/^Cancel Tennis court/);
   await pressControl("Cancel booking");
 
-  await expectText("Cancelled");
+  await expectText("Canceled");
   expect(await listConfirmedBookings(amenity)).toEqual([]);
 });
 
@@ -100,7 +100,7 @@ it("a member sees why the office cancelled a booking", async () => {
 
   await renderApp(member, { path: "my-bookings" });
 
-  await expectText("Cancelled by the office");
+  await expectText("Canceled by the office");
   await expectText("The net is torn");
 });
 

@@ -73,7 +73,7 @@ export const OwnBookingCard = memo(function OwnBookingCard({
             <Text variant="subheading" style={styles.name}>
               {amenityName}
             </Text>
-            {cancellation ? <Chip label={t("status.cancelled")} /> : null}
+            {cancellation ? <Chip label={t("status.canceled")} /> : null}
             {isActive ? (
               <Chip tone="primary" label={t(hasStarted ? "status.inProgress" : "status.booked")} />
             ) : null}

@@ -45,7 +45,7 @@ export const ScheduleRow = memo(function ScheduleRow({ booking, now, onCancel }:
           </Text>
         ) : null}
       </Column>
-      {cancellation ? <Chip label={t("status.cancelled")} /> : null}
+      {cancellation ? <Chip label={t("status.canceled")} /> : null}
       {isActive && hasStarted ? <Chip label={t("status.inProgress")} tone="primary" /> : null}
       {isActive && !hasStarted ? (
         <SubmitButton

@@ -65,7 +65,7 @@ export function formatBookingParty({
   return joinDetails(residentName, formatUnit(unit));
 }
 
-/** "Cancelled by the office: The net is torn". */
+/** "Canceled by the office: The net is torn". */
 export function formatCancellation({ cause, reason }: Cancellation): string {
   const causeText = i18n.t(`amenities:cancel.causes.${cause}`);
   return reason ? i18n.t("amenities:cancel.reason", { cause: causeText, reason }) : causeText;

@@ -39,7 +39,7 @@ export function ShareAnnouncementSheet({ announcement, onClose }: ShareAnnouncem
       organizationName: organization.name,
       title,
       body,
-      byline: joinDetails(authorName, formatInstant(createdAt, "full")),
+      byline: joinDetails(authorName, formatInstant(createdAt, "full", property?.timeZone)),
       joinHeading: t("notice.joinHeading", { propertyName }),
       joinInstructions: t("notice.joinInstructions"),
       inviteCode: await getInviteCode(joinPropertyId),

@@ -8,7 +8,7 @@ export const amenityStrings = {
   hours_one: "{{count}} hour",
   hours_other: "{{count}} hours",
   houseRules: "House rules",
-  status: { booked: "Booked", inProgress: "Now", cancelled: "Cancelled", archived: "Archived" },
+  status: { booked: "Booked", inProgress: "Now", canceled: "Canceled", archived: "Archived" },
   covers: {
     clubhouse: "Lounge",
     tennis_court: "Court",
@@ -44,7 +44,7 @@ export const amenityStrings = {
     noUnitMessage: "Bookings are made per unit. A manager can add yours under People.",
     limitTitle_one: "Your unit already has a booking here",
     limitTitle_other: "Your unit has used all {{count}} bookings",
-    limitMessage: "You can book here again once a booking is over or cancelled.",
+    limitMessage: "You can book here again once a booking is over or canceled.",
     bookedToast: "Booked for {{time}}",
   },
   confirm: {
@@ -72,14 +72,14 @@ export const amenityStrings = {
     title: "Cancel this booking?",
     message: "{{name}}, {{time}}. The time opens up for your neighbors.",
     keep: "Keep it",
-    toast: "Booking cancelled",
+    toast: "Booking canceled",
     managerSubtitle: "{{party}}, {{time}}. They'll get your reason.",
     unitSubtitle: "{{party}}, {{time}}. We can't notify them, so please let them know.",
     suggestions: { asked: "The resident asked us to", maintenance: "Urgent maintenance" },
     reason: "{{cause}}: {{reason}}",
     causes: {
-      resident: "Cancelled by the resident",
-      manager: "Cancelled by the office",
+      resident: "Canceled by the resident",
+      manager: "Canceled by the office",
       closure: "Closed by the office",
       hours: "The opening hours changed",
       capacity: "The capacity was lowered",
@@ -123,7 +123,7 @@ export const amenityStrings = {
     reopen: "Reopen",
     reopenLabel: "Reopen {{period}}",
     reopenTitle: "Reopen for bookings?",
-    reopenMessage: "{{period}}. Bookings that were cancelled stay cancelled.",
+    reopenMessage: "{{period}}. Bookings that were canceled stay canceled.",
     reopenedToast: "Open for bookings again",
   },
   onBehalf: {
@@ -205,7 +205,7 @@ const refusals: Record<AmenityRefusalReason, string> = {
   slot_unavailable: "Slot just taken",
   unit_limit_reached: "This unit has reached its booking limit here.",
   invalid_slot: "That time can no longer be booked. Please choose another.",
-  booking_started: "This booking has already started, so it can't be cancelled.",
+  booking_started: "This booking has already started, so it can't be canceled.",
   closure_in_past: "That period is already over. Choose a later one.",
   too_many_closures: "There are already 20 closures planned. Remove one first.",
 };
