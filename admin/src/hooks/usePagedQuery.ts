@@ -1,6 +1,7 @@
 import type { CollectionId, Documents } from "@commonkeep/domain/documents";
 import { useEffect, useState } from "react";
-import { subscribeToQuery, type QuerySpec } from "../api/queries";
+import type { QuerySpec } from "../api/queries";
+import { subscribeToQuery } from "../api/subscribeToQuery";
 import { useClient } from "./useClient";
 
 const PAGE_SIZE = 20;

@@ -1,4 +1,4 @@
-import { convertTimestamps } from "@commonkeep/domain/common/timestamps";
+import { buildDocument } from "@commonkeep/domain/common/timestamps";
 import type { CollectionId, Documents } from "@commonkeep/domain/documents";
 import {
   and,
@@ -46,9 +46,7 @@ function buildQuery({ firestore }: FirebaseClient, spec: QuerySpec, maxCount?: n
 function parseSnapshots<Id extends CollectionId>(snapshots: DocumentSnapshot[]): Documents[Id][] {
   return snapshots.flatMap((snapshot) => {
     const data = snapshot.data({ serverTimestamps: "estimate" });
-    return data
-      ? [{ ...(convertTimestamps(data) as object), id: snapshot.id } as Documents[Id]]
-      : [];
+    return data ? [buildDocument<Documents[Id]>(snapshot.id, data)] : [];
   });
 }
 

@@ -17,3 +17,8 @@ export function convertTimestamps(value: unknown): unknown {
     Object.entries(value).map(([key, child]) => [key, convertTimestamps(child)]),
   );
 }
+
+/** Returns the stored `data` of a document as the code uses it: with its `id`, and with `Date`s. */
+export function buildDocument<Document>(id: string, data: object): Document {
+  return { ...(convertTimestamps(data) as object), id } as Document;
+}

@@ -1,18 +1,21 @@
 import type { User } from "@commonkeep/domain/accounts/documents";
 import { JOB_STATUSES } from "@commonkeep/domain/jobs/documents";
 import type { Membership } from "@commonkeep/domain/organizations/documents";
-import type { Firestore } from "firebase-admin/firestore";
 import { getCollection, getReference, readDocuments, readQuery } from "../core/documents";
 import { createRefusal } from "../core/refusals";
-import { runAction } from "../core/runAction";
+import { runAction, type Action } from "../core/runAction";
 import type { OperationContext } from "../core/types";
 import { deleteApplication } from "../organizations/closeApplication";
-import { endMembership, findContactProperties } from "../organizations/endMembership";
+import { endMembership, readContactProperties } from "../organizations/endMembership";
 
 const UNPAID_JOB_STATUSES = JOB_STATUSES.filter((status) => status !== "paid");
 
-async function requireNoOpenJobs(firestore: Firestore, providerId: string): Promise<void> {
-  const [openJob] = await readQuery(
+/** The query is part of the transaction, so that an offer accepted at the same moment is seen. */
+async function requireNoOpenJobs(
+  { firestore, transaction }: Action,
+  providerId: string,
+): Promise<void> {
+  const { docs } = await transaction.get(
     getCollection(firestore, "jobs")
       .where("providerId", "==", providerId)
       .where("cancelledAt", "==", null)
@@ -20,6 +23,7 @@ async function requireNoOpenJobs(firestore: Firestore, providerId: string): Prom
       .where("status", "in", UNPAID_JOB_STATUSES)
       .limit(1),
   );
+  const openJob = docs[0]?.data();
   if (openJob) throw createRefusal("open_jobs", `Job ${openJob.id} has status ${openJob.status}`);
 }
 
@@ -41,20 +45,18 @@ async function deleteSignIn({ services, uid }: OperationContext): Promise<void> 
 export async function deleteAccount(_input: unknown, context: OperationContext): Promise<void> {
   const { firestore, uid } = context;
   const userReference = getReference(firestore, "users", uid);
-  const [memberships, propertyReferences] = await Promise.all([
-    readQuery(getCollection(firestore, "memberships").where("userId", "==", uid)),
-    findContactProperties(firestore, uid),
-    requireNoOpenJobs(firestore, uid),
-  ]);
+  const profileReference = getReference(firestore, "providerProfiles", uid);
+  const memberships = await readQuery(
+    getCollection(firestore, "memberships").where("userId", "==", uid),
+  );
+  const isManager = memberships.some(({ role }) => role === "manager");
 
   await runAction(context, async (action) => {
     const { transaction } = action;
-    const [user, ...contactProperties] = await readDocuments(
-      transaction,
-      userReference,
-      ...propertyReferences,
-    );
+    const [user, profile] = await readDocuments(transaction, userReference, profileReference);
     if (!user) return;
+    if (profile) await requireNoOpenJobs(action, uid);
+    const contactProperties = isManager ? await readContactProperties(action, uid) : [];
     const orgIds = new Set(memberships.map(({ orgId }) => orgId));
     if (user.applicationOrgId) orgIds.add(user.applicationOrgId);
     const organizations = await readDocuments(
@@ -68,7 +70,7 @@ export async function deleteAccount(_input: unknown, context: OperationContext):
         endMembership(action, organization, uid, contactProperties);
       }
     }
-    transaction.delete(getReference(firestore, "providerProfiles", uid));
+    transaction.delete(profileReference);
     transaction.delete(userReference);
     transaction.set(getReference(firestore, "accountDeletions", uid), {
       id: uid,

@@ -1,4 +1,4 @@
-import { convertTimestamps } from "@commonkeep/domain/common/timestamps";
+import { buildDocument } from "@commonkeep/domain/common/timestamps";
 import type { CollectionId, Documents } from "@commonkeep/domain/documents";
 import type {
   CollectionReference,
@@ -19,10 +19,7 @@ type Parent = Pick<Firestore, "collection">;
 
 const converter: FirestoreDataConverter<DocumentData> = {
   toFirestore: ({ id: _id, ...fields }: DocumentData) => fields,
-  fromFirestore: (snapshot) => ({
-    ...(convertTimestamps(snapshot.data()) as DocumentData),
-    id: snapshot.id,
-  }),
+  fromFirestore: (snapshot) => buildDocument(snapshot.id, snapshot.data()),
 };
 
 /** Returns a typed collection. Its documents are read with `id` and with `Date`s, and written without `id`. */

@@ -3,6 +3,7 @@ import type { Invoice } from "@commonkeep/domain/invoices/documents";
 import { formatInvoiceNumber } from "@commonkeep/domain/invoices/invoiceFields";
 import type { ParsedInput } from "@commonkeep/domain/operations";
 import { stringify } from "csv-stringify/sync";
+import type { Query } from "firebase-admin/firestore";
 import { getMembershipReference, requireManager } from "../core/authorization";
 import { getCollection, readDocuments, readPages } from "../core/documents";
 import { createRefusal } from "../core/refusals";
@@ -11,9 +12,29 @@ import type { OperationContext } from "../core/types";
 /** With `MAX_CSV_BYTES`, keeps the response below a callable's limit of 10 MB. */
 const MAX_INVOICE_COUNT = 10_000;
 const MAX_CSV_BYTES = 8_000_000;
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 2000;
 
-const COLUMNS: Record<string, (invoice: Invoice) => string | number | null | undefined> = {
+/** Decoding takes most of an export's time, so the query returns these fields only. */
+const EXPORTED_FIELDS = [
+  "paidDate",
+  "invoiceNumber",
+  "businessName",
+  "propertyName",
+  "unit",
+  "requestNumber",
+  "title",
+  "lines",
+  "subtotal",
+  "tax",
+  "total",
+  "currency",
+  "history",
+  "paymentId",
+] as const;
+
+type ExportedInvoice = Pick<Invoice, (typeof EXPORTED_FIELDS)[number]>;
+
+const COLUMNS: Record<string, (invoice: ExportedInvoice) => string | number | null | undefined> = {
   "Paid on": (invoice) => invoice.paidDate,
   Invoice: (invoice) => formatInvoiceNumber(invoice.invoiceNumber),
   Technician: (invoice) => invoice.businessName,
@@ -62,7 +83,8 @@ export async function exportPayments(
     .where("orgId", "==", orgId)
     .where("paidDate", ">=", startDate)
     .where("paidDate", "<=", endDate)
-    .orderBy("paidDate");
+    .orderBy("paidDate")
+    .select(...EXPORTED_FIELDS) as Query<ExportedInvoice>;
   const rows: unknown[][] = [];
   let totalCents = 0;
   for await (const invoices of readPages(query, PAGE_SIZE)) {

@@ -1,21 +1,24 @@
 import type { Organization, Property } from "@commonkeep/domain/organizations/documents";
-import type { Firestore } from "firebase-admin/firestore";
 import { getMembershipReference } from "../core/authorization";
-import { getCollection, getReference, readQuery } from "../core/documents";
+import { getCollection, getReference, readDocuments, readQuery } from "../core/documents";
 import { createRefusal } from "../core/refusals";
 import type { Action } from "../core/runAction";
 
-/** Returns references to the properties, of any organization, whose maintenance contact is `userId`. */
-export async function findContactProperties(firestore: Firestore, userId: string) {
+/** Reads the properties, of any organization, whose maintenance contact is `userId`. */
+export async function readContactProperties({ firestore, transaction }: Action, userId: string) {
   const properties = await readQuery(
     getCollection(firestore, "properties").where("maintenanceContactId", "==", userId),
   );
-  return properties.map(({ id }) => getReference(firestore, "properties", id));
+  // The query runs outside the transaction, so its results are read again inside it.
+  return readDocuments(
+    transaction,
+    ...properties.map(({ id }) => getReference(firestore, "properties", id)),
+  );
 }
 
 /**
  * Deletes the membership of `userId` and every other access that it gave. `contactProperties` are the
- * results of `findContactProperties`, read again in the transaction. Refuses with `last_manager`.
+ * results of `readContactProperties`. Refuses with `last_manager`.
  */
 export function endMembership(
   { firestore, transaction }: Action,

@@ -22,7 +22,6 @@ export async function updateOrganization(
   context: OperationContext,
 ): Promise<void> {
   const { firestore, uid } = context;
-  const hasOffers = await hasOpenOrAcceptedOffer(firestore, orgId);
   await runAction(context, async ({ transaction }) => {
     const reference = getReference(firestore, "organizations", orgId);
     const [membership, organization] = await readDocuments(
@@ -32,7 +31,10 @@ export async function updateOrganization(
     );
     requireManager(membership);
     const { hasInvoices, currency } = requireDocument(organization, `organization ${orgId}`);
-    if ((hasInvoices || hasOffers) && settings.currency !== currency) {
+    if (
+      settings.currency !== currency &&
+      (hasInvoices || (await hasOpenOrAcceptedOffer(firestore, orgId)))
+    ) {
       throw createRefusal(
         "currency_locked",
         `Organization ${orgId} has offers or invoices in ${currency}`,

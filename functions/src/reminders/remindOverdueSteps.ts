@@ -1,4 +1,4 @@
-import type { Job, JobStatus } from "@commonkeep/domain/jobs/documents";
+import type { JobStatus } from "@commonkeep/domain/jobs/documents";
 import type { MaintenanceRequest, PendingAction } from "@commonkeep/domain/requests/documents";
 import { getRequestTitle, isHandledExternally } from "@commonkeep/domain/requests/requestFields";
 import { getCollection, getReference, readDocuments } from "../core/documents";
@@ -31,45 +31,39 @@ const PROVIDER_REMINDERS: Partial<Record<JobStatus, string>> = {
 
 type Reminder = Pick<NotificationDraft, "recipientIds" | "kind" | "title" | "target">;
 
-async function readProviderReminder(
+async function readJobReminders(
   { firestore, transaction }: Action,
-  job: Job,
-): Promise<Reminder | null> {
-  const title = PROVIDER_REMINDERS[job.status];
-  if (!title) return null;
+  jobId: string,
+): Promise<Reminder[]> {
+  const [job] = await readDocuments(transaction, getReference(firestore, "jobs", jobId));
+  const title = job && PROVIDER_REMINDERS[job.status];
+  if (!title) return [];
   const recipientIds = [job.providerId];
   if (job.status !== "invoiced")
-    return { recipientIds, kind: "jobs", title, target: { type: "job", id: job.id } };
+    return [{ recipientIds, kind: "jobs", title, target: { type: "job", id: job.id } }];
   // An invoice that is being paid waits for the gateway, not for a person.
   const [invoice] = await readDocuments(transaction, getReference(firestore, "invoices", job.id));
   return invoice?.status === "disputed"
-    ? { recipientIds, kind: "invoices", title, target: { type: "invoice", id: job.id } }
-    : null;
+    ? [{ recipientIds, kind: "invoices", title, target: { type: "invoice", id: job.id } }]
+    : [];
 }
 
-/** Returns the reminder for whoever has the next step of `request`. */
-async function readReminder(action: Action, request: MaintenanceRequest): Promise<Reminder | null> {
-  const { firestore, transaction } = action;
-  if (request.pendingAction || isHandledExternally(request)) {
-    const [organization] = await readDocuments(
-      transaction,
-      getReference(firestore, "organizations", request.orgId),
-    );
-    return {
-      recipientIds: organization?.managerIds ?? [],
-      kind: request.urgency === "emergency" ? "emergency" : "requests",
-      title: request.pendingAction
-        ? MANAGER_REMINDERS[request.pendingAction]
-        : EXTERNAL_HANDLING_REMINDER,
-      target: { type: "request", id: request.id },
-    };
-  }
-  if (!request.activeJobId) return null;
-  const [job] = await readDocuments(
+async function readManagerReminder(
+  { firestore, transaction }: Action,
+  request: MaintenanceRequest,
+): Promise<Reminder> {
+  const [organization] = await readDocuments(
     transaction,
-    getReference(firestore, "jobs", request.activeJobId),
+    getReference(firestore, "organizations", request.orgId),
   );
-  return job ? readProviderReminder(action, job) : null;
+  return {
+    recipientIds: organization?.managerIds ?? [],
+    kind: request.urgency === "emergency" ? "emergency" : "requests",
+    title: request.pendingAction
+      ? MANAGER_REMINDERS[request.pendingAction]
+      : EXTERNAL_HANDLING_REMINDER,
+    target: { type: "request", id: request.id },
+  };
 }
 
 /** Only an emergency's offers become overdue; any other offer expires first. */
@@ -88,6 +82,15 @@ async function readOfferReminders(
     }));
 }
 
+/** Returns the reminders for whoever has the next step of `request`. */
+async function readReminders(action: Action, request: MaintenanceRequest): Promise<Reminder[]> {
+  if (request.pendingAction || isHandledExternally(request))
+    return [await readManagerReminder(action, request)];
+  return request.activeJobId
+    ? readJobReminders(action, request.activeJobId)
+    : readOfferReminders(action, request);
+}
+
 function markRequestOverdue(context: ServerContext, requestId: string): Promise<void> {
   return runAction(context, async (action) => {
     const [request] = await readDocuments(
@@ -95,8 +98,7 @@ function markRequestOverdue(context: ServerContext, requestId: string): Promise<
       getReference(action.firestore, "requests", requestId),
     );
     if (!request?.overdueAt || request.overdueAt > action.now) return;
-    const stepReminder = await readReminder(action, request);
-    const reminders = stepReminder ? [stepReminder] : await readOfferReminders(action, request);
+    const reminders = await readReminders(action, request);
     // Marking the request clears `overdueAt`, so each step is reminded once.
     updateRequestState(action, { ...request, isOverdue: true }, {});
     const id = `overdue_${request.id}_${request.overdueAt.getTime()}`;

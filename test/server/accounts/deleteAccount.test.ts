@@ -130,6 +130,18 @@ it.each(["assigned", "invoiced"])("a provider with an %s job is refused", async 
   await expectRefusal(server.call(provider, "deleteAccount", {}), "open_jobs");
 });
 
+it("a provider who accepts an offer while deleting the account ends with one or the other", async () => {
+  const { server, community, provider } = await createFixture();
+  const { offerIds } = await createOffers(server, community, [provider]);
+
+  const outcomes = await Promise.allSettled([
+    server.call(provider, "deleteAccount", {}),
+    server.call(provider, "acceptOffer", { offerId: offerIds[0] }),
+  ]);
+
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(["fulfilled", "rejected"]);
+});
+
 it("a provider's profile is deleted and the paid invoice stays as issued", async () => {
   const { server, community, provider } = await createFixture();
   const invoice = await createInvoice(server, community, provider, { status: "paid" });

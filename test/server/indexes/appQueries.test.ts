@@ -1,3 +1,4 @@
+import * as consoleQueries from "@commonkeep/admin/src/api/queries";
 import { OPEN_STATUSES } from "@commonkeep/domain/requests/requestState";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
@@ -171,4 +172,8 @@ describe.each(selectors.filter(([name]) => name in PARAMETER_VALUES))("%s", (nam
   it("stays within the limit of disjunctions", () => {
     expect(Math.max(...specs.map(countDisjunctions))).toBeLessThanOrEqual(MAX_DISJUNCTION_COUNT);
   });
+});
+
+it.each(Object.entries(consoleQueries))("the console's %s has its index", (_name, spec) => {
+  expect(findMissingIndex(buildShape(spec, spec.where), indexFile)).toBeFalsy();
 });
