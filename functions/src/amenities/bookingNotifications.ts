@@ -54,13 +54,13 @@ export function notifyBookingCancelled(
 ): void {
   if (cause === "resident" || cause === "moved_out") return;
   const sentences = [
-    `The office cancelled your booking for ${formatStart(booking)}.`,
+    `The office canceled your booking for ${formatStart(booking)}.`,
     cause === "manager" ? null : CONFLICT_EXPLANATIONS[cause],
     reason && `Reason: ${reason}`,
   ];
   notifyResident(action, booking, {
     id: `booking_cancelled_${booking.id}`,
-    title: `${booking.amenityName} booking cancelled`,
+    title: `${booking.amenityName} booking canceled`,
     body: sentences.filter(Boolean).join(" "),
     actorId: null,
   });

@@ -48,8 +48,8 @@ it("a manager's cancellation tells the resident the reason", async () => {
 
   expect(await server.listNotifications(member)).toMatchObject([
     {
-      title: "Tennis court booking cancelled",
-      body: "The office cancelled your booking for Wed, Jul 7 at 10:00 AM. Reason: The net is torn",
+      title: "Tennis court booking canceled",
+      body: "The office canceled your booking for Wed, Jul 7 at 10:00 AM. Reason: The net is torn",
       target: { type: "booking", id: bookingId },
     },
   ]);
