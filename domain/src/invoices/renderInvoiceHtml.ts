@@ -17,18 +17,21 @@ const STYLES = `
   h1 { font-size: 20pt; line-height: 1.2; color: #14432F; }
   h2 { font-size: 14pt; line-height: 1.3; }
   h3, th { font-size: 8pt; letter-spacing: .05em; text-transform: uppercase; color: #586173; }
-  section, table { margin-top: 16pt; }
+  h3 { margin-bottom: 2pt; break-after: avoid; }
+  section, table { margin-top: 20pt; }
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 5pt 0; border-bottom: .5pt solid #E5E7EB; text-align: left; vertical-align: top; }
-  tr, section { break-inside: avoid; }
+  th, td { padding: 6pt 8pt; border-bottom: .5pt solid #E5E7EB; text-align: left; vertical-align: top; }
+  th { background: #F5F6F8; }
+  th:first-child { width: 60%; }
+  tr, .totals { break-inside: avoid; }
   .number { padding-left: 14pt; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .muted { color: #586173; }
   .stamp { display: inline-block; margin-top: 6pt; padding: 2pt 10pt; border: 1.5pt solid; border-radius: 5pt; font-weight: 700; letter-spacing: .08em; }
   .paid { color: #15773A; }
   .unpaid { color: #B91C1C; }
-  .totals { width: 45%; margin: 0 0 0 auto; }
-  .totals td { border: 0; padding: 2pt 0; }
-  .totals .due td { padding-top: 5pt; border-top: 1pt solid #111827; font-size: 12pt; font-weight: 700; }
+  .totals { width: 45%; margin: 8pt 0 0 auto; }
+  .totals td { border: 0; padding: 4pt 8pt; }
+  .totals .due td { padding: 8pt; background: #E6F3EA; color: #14432F; font-size: 12pt; font-weight: 700; }
 `;
 
 function formatDate(instant: Date, timeZone: string): string {
@@ -102,11 +105,11 @@ function renderLines({ lines, taxRate, currency }: Invoice): string {
 }
 
 function renderTotals({ subtotal, taxRate, tax, total, currency }: Invoice): string {
-  return `<section><table class="totals">
+  return `<table class="totals">
     ${renderRow("Subtotal", [formatMoney(subtotal, currency)])}
     ${renderRow(`Tax ${convertToPercent(taxRate)}%`, [formatMoney(tax, currency)])}
     ${renderRow(`Total (${currency})`, [formatMoney(total, currency)], "due")}
-  </table></section>`;
+  </table>`;
 }
 
 function describeSettlement({ paidAt, paymentId, voidedAt, timeZone }: Invoice): string | null {

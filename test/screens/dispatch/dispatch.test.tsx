@@ -85,6 +85,29 @@ describe("a manager", () => {
     await expectText("Self-reported: license M-40218, insured through Dec 31, 2099");
   });
 
+  it("reads how each technician's score adds up", async () => {
+    const community = await createCommunity(server);
+    await createProvider(server, community.property, { ratingAvg: 4, jobsDone: 4 });
+    await openMatch(community);
+
+    await screen.findByRole("checkbox", { name: /score 84 out of 100/ });
+    const terms = screen.getAllByText(/^(Trade|Distance|Rating|Jobs) \d+$/);
+    ["Trade 40", "Distance 25", "Rating 16", "Jobs 3"].forEach((text, index) =>
+      expect(terms[index]).toHaveTextContent(text),
+    );
+  });
+
+  it("cannot select a fourth technician", async () => {
+    const community = await createCommunity(server);
+    await createRankedProviders(community);
+    await openMatch(community);
+
+    await pressControl(/^Delta Drains/, "checkbox");
+
+    await expectText("You can send up to 3 offers. Deselect one first.");
+    expect(listSelectedNames()).toEqual(BUSINESS_NAMES.slice(0, 3));
+  });
+
   it("is told why nobody is eligible", async () => {
     const community = await createCommunity(server);
     await createProvider(server, community.property, { insuranceExpiry: "2020-01-01" });
@@ -150,6 +173,22 @@ describe("a technician", () => {
     await screen.findByRole("button", { name: "Schedule visit" });
     expect(screen.getByRole("button", { name: "Photo 2 of 2" })).toBeOnTheScreen();
     await expectText("Park behind the gate");
+  });
+
+  it("reads an offer's scope, address, urgency and deadline", async () => {
+    const description = "Water drips from the trap.";
+    const { provider, property, offerId } = await setUpOffer({
+      request: { description, urgency: "high" },
+    });
+    const expiresAt = new Date("2099-03-10T19:00:00Z");
+    await server.firestore.doc(`offers/${offerId}`).update({ expiresAt });
+
+    await renderApp(provider, { path: `offers/${offerId}` });
+
+    await expectText(description);
+    await expectText(property.address);
+    await expectText("High");
+    await expectText("Deadline: Mar 10, 2099 at 2:00 PM");
   });
 
   it("declines an offer with a reason", async () => {

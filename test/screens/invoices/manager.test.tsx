@@ -69,6 +69,16 @@ describe("invoice review", () => {
     });
   });
 
+  it("refuses a dispute whose reason is under 5 characters", async () => {
+    await openInvoice("manager");
+
+    await pressControl("Dispute");
+    await enterText("Reason", " No.  ");
+    await pressControl("Send dispute");
+
+    await expectText(/at least 5 characters/);
+  });
+
   it("lets a manager close a disputed invoice without payment", async () => {
     await openInvoice("manager", { status: "disputed" });
 

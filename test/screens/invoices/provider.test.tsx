@@ -95,6 +95,17 @@ describe("the editor", () => {
     expect((await server.read("invoices", job.id)).history).toHaveLength(1);
   });
 
+  it("submits a provider's notes, trimmed", async () => {
+    const { job } = await openEditor();
+    await enterLine(1, "Valve", "1", "45.50");
+    await enterText("Notes", "  One-year warranty. ");
+
+    await pressControl("Submit invoice");
+
+    await expectText("Waiting for approval");
+    expect((await server.read("invoices", job.id)).notes).toBe("One-year warranty.");
+  });
+
   it("submits the receipt that a provider attached", async () => {
     const { job } = await openEditor();
     await enterLine(1, "Valve", "1", "45.50");

@@ -94,6 +94,25 @@ describe("a technician", () => {
     });
   });
 
+  it("is told at the notes that the resident reads them", async () => {
+    const { provider, jobLink } = await setUpJob({ status: "in_progress" });
+
+    await renderApp(provider, jobLink);
+
+    await expectText("The manager and the resident both read this. Keep prices for the invoice.");
+  });
+
+  it("is asked before a chosen visit time is discarded", async () => {
+    const { provider, jobLink } = await setUpJob();
+    await renderApp(provider, jobLink);
+    await pressControl("Schedule visit");
+    await pickDateTime("Time", "09:30");
+
+    await pressControl("Close");
+
+    await expectText("Discard your changes?");
+  });
+
   it("is asked before completing a job without photos or notes", async () => {
     const { provider, jobLink, readJob } = await setUpJob({ status: "in_progress" });
     await renderApp(provider, jobLink);

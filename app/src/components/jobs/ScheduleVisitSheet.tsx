@@ -25,7 +25,7 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
   const tomorrow = splitVisitTime(localNow.plus({ days: 1 }).toJSDate(), timeZone).date;
   const isPhoneElsewhere = localNow.offset !== DateTime.fromJSDate(now).offset;
 
-  const { control, handleSubmit, reset } = useSchemaForm(
+  const { control, handleSubmit, reset, formState } = useSchemaForm(
     createVisitTimeSchema(timeZone, () => new Date()),
     job.visitAt ? splitVisitTime(job.visitAt, timeZone) : { date: today, time: "" },
   );
@@ -41,6 +41,7 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
       title={t(job.visitAt ? "schedule.moveTitle" : "schedule.title")}
       subtitle={t("schedule.subtitle")}
       onClose={onClose}
+      hasUnsavedEdits={formState.isDirty}
       footer={<SubmitButton label={t("schedule.confirm")} onPress={submitVisitTime} />}
     >
       <Row gap="sm" wrap>

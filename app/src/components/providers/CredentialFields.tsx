@@ -1,15 +1,20 @@
+import { countInsuredDaysLeft } from "@commonkeep/domain/providers/readiness";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ProviderForm } from "../../hooks/providers/useProviderForm";
-import { useToday } from "../../hooks/useToday";
+import { useNow } from "../../hooks/useNow";
+import { useSession } from "../../hooks/useSession";
 import { FormDateTimeField } from "../ui/DateTimeField";
 import { FormTextField } from "../ui/TextField";
 
 export function CredentialFields({ form: { control } }: { form: ProviderForm }) {
   const { t } = useTranslation("providers");
-  const expiry = useWatch({ control, name: "insuranceExpiry" });
-  const today = useToday();
-  const hasExpired = expiry !== "" && expiry < today;
+  const insuranceExpiry = useWatch({ control, name: "insuranceExpiry" });
+  // The base has no time zone until the profile is first saved.
+  const timeZone = useSession().providerProfile?.timeZone ?? "local";
+  const now = useNow();
+  const hasExpired =
+    insuranceExpiry !== "" && countInsuredDaysLeft({ insuranceExpiry, timeZone }, now) < 0;
   return (
     <>
       <FormTextField

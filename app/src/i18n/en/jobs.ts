@@ -152,7 +152,7 @@ export const jobStrings = {
   completion: {
     photos: "Completion photos",
     notes: "What did you do?",
-    notesHint: "The resident sees this too, so leave out prices.",
+    notesHint: "The manager and the resident both read this. Keep prices for the invoice.",
     saved: "Marked complete",
     emptyTitle: "Complete without photos or notes?",
     emptyMessage: "They help the manager confirm your work sooner, and can't be added afterward.",
