@@ -126,6 +126,7 @@ async function seedMapleCourtEvents(seed: SeedContext): Promise<void> {
     },
     { yes: ["carlos"] },
   );
+  seed.setAge({ days: 2, hours: 9 });
   await seed.call("manager", "cancelEvent", { ...carWash, reason: "The lot is being repaved." });
   await seedEvent(
     seed,
@@ -142,7 +143,7 @@ async function seedMapleCourtEvents(seed: SeedContext): Promise<void> {
   const meeting = await seedEvent(
     seed,
     "manager",
-    { days: 5 },
+    { days: 5, hours: 11 },
     {
       title: "Board meeting",
       place: "Office",
@@ -153,7 +154,7 @@ async function seedMapleCourtEvents(seed: SeedContext): Promise<void> {
   );
 
   const movedMeeting = { ...meeting, place: "Clubhouse" };
-  seed.setAge({ days: 3 });
+  seed.setAge({ days: 3, hours: 4 });
   await seed.call("boardMember", "saveEvent", movedMeeting);
   await deliverBroadcasts(seed);
   seed.setAge({ days: 1 });

@@ -20,6 +20,7 @@ async function copyRequest(seed: SeedContext, description: string, fields: objec
     ...source.data(),
     description: `${description} Thank you.`,
     searchTokens: [],
+    requestNumber: source.get("requestNumber") + 100,
     ...fields,
   });
   return copy;

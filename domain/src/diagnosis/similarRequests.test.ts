@@ -48,3 +48,12 @@ it("two units that report one hazard in different words are one problem", () => 
 
   expect(isSameProblem(first, second)).toBe(true);
 });
+
+it("a hazard does not repeat a harmless report in similar words", () => {
+  const hazard = buildRequest("4B", "The bedroom outlet sparked.", {
+    hazards: ["electrical_arcing"],
+  });
+  const harmless = buildRequest("4B", "The bedroom outlet has no power.");
+
+  expect(isSameProblem(hazard, harmless)).toBe(false);
+});

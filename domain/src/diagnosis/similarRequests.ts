@@ -50,11 +50,15 @@ function canAffectOtherUnits({ unit, diagnosis, description, hazards }: Maintena
   );
 }
 
-/** Whether two requests at one property probably report one fault. Two units' leaking sinks do not. */
+/**
+ * Whether `first` probably repeats `second`, a request at the same property. Two units' leaking sinks
+ * do not. A hazard repeats only the same hazard, because closing it as a duplicate ends its emergency.
+ */
 export function isSameProblem(first: MaintenanceRequest, second: MaintenanceRequest): boolean {
   const isSameUnit = getUnitKey(first.unit) === getUnitKey(second.unit);
   if (!isSameUnit && !(canAffectOtherUnits(first) && canAffectOtherUnits(second))) return false;
-  if (first.hazards?.some((hazard) => second.hazards?.includes(hazard))) return true;
+  if (first.hazards?.length)
+    return first.hazards.some((hazard) => second.hazards?.includes(hazard));
 
   const overlap = calculateOverlap(listProblemTerms(first), listProblemTerms(second));
   const hasOtherCategory =

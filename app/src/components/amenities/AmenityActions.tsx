@@ -41,11 +41,13 @@ export function AmenityActions({ amenity, date }: { amenity: Amenity; date: stri
           {
             label: t("schedule.edit"),
             icon: "create-outline",
+            requiresNetwork: true,
             onPress: () => navigation.navigate("AmenityEditor", { amenityId }),
           },
           !isArchived && {
             label: t("closure.title"),
             icon: "lock-closed-outline",
+            requiresNetwork: true,
             onPress: () => navigation.navigate("AmenityClosure", { amenityId, date }),
           },
           !isArchived && {

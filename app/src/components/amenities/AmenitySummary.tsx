@@ -45,25 +45,27 @@ function ReopenButton({ amenity, closure }: { amenity: ZonedAmenity; closure: Cl
 /** The rules of an amenity and its closures that have not ended, for a manager. */
 export function AmenitySummary({ amenity, now }: { amenity: ZonedAmenity; now: Date }) {
   const { t } = useTranslation("amenities");
+  const rules = [
+    joinDetails(
+      t("schedule.slotLength", { length: formatSlotLength(amenity.slotMinutes) }),
+      t("schedule.capacity", { count: amenity.capacity }),
+    ),
+    t("schedule.unitLimit", { count: amenity.maxActiveBookingsPerUnit }),
+    t("schedule.advanceDays", { count: amenity.advanceDays }),
+  ];
   return (
     <>
+      {" "}
       <Card>
         <Row>
           <AmenityCover cover={amenity} style={styles.cover} />
           <Column gap="none" fill>
             <Text variant="bodyStrong">{formatOpeningHours(amenity)}</Text>
-            <Text variant="detail" color="textSecondary">
-              {joinDetails(
-                formatSlotLength(amenity.slotMinutes),
-                t("schedule.capacity", { count: amenity.capacity }),
-              )}
-            </Text>
-            <Text variant="detail" color="textSecondary">
-              {joinDetails(
-                t("schedule.unitLimit", { count: amenity.maxActiveBookingsPerUnit }),
-                t("schedule.advanceDays", { count: amenity.advanceDays }),
-              )}
-            </Text>
+            {rules.map((rule) => (
+              <Text key={rule} variant="detail" color="textSecondary">
+                {rule}
+              </Text>
+            ))}
           </Column>
         </Row>
       </Card>

@@ -47,7 +47,7 @@ function SlotButton({
       label={`${time}, ${statusText}`}
       disabled={!isBookable && !isYours}
       onPress={() => onSelect(slot)}
-      style={[styles.slot, isFree && styles.free, isYours && styles.yours]}
+      style={[styles.slot, isBookable && styles.bookable, isYours && styles.yours]}
     >
       <Text variant="bodyStrong" color={isBookable ? "text" : statusColor} align="center">
         {time}
@@ -101,9 +101,9 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.xs,
     borderRadius: radius.tile + 2,
     borderWidth: 1,
-    borderColor: colors.surfaceMuted,
-    backgroundColor: colors.surfaceMuted,
+    borderStyle: "dashed",
+    borderColor: colors.border,
   },
-  free: { borderColor: colors.border, backgroundColor: colors.surface },
-  yours: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  bookable: { borderStyle: "solid", backgroundColor: colors.surface },
+  yours: { borderStyle: "solid", borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -9,7 +9,8 @@ import { useBookableDate } from "../../hooks/amenities/useBookableDate";
 import { useDaySlots } from "../../hooks/amenities/useDaySlots";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
-import { formatInstant, joinDetails } from "../../i18n/formatters";
+import { joinDetails } from "../../i18n/formatters";
+import { formatTimeZoneHint } from "../community/formatTimeZoneHint";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
@@ -66,7 +67,7 @@ export function SlotPicker({
   const isAtLimit = activeCount >= maxActiveBookingsPerUnit;
   const openingInterval = getOpeningInterval(amenity, date);
   const closures = amenity.closures.filter((closure) => isOverlapping(closure, openingInterval));
-  const isInOtherZone = formatInstant(now, "time", timeZone) !== formatInstant(now, "time");
+  const timeZoneHint = formatTimeZoneHint(timeZone);
 
   function selectSlot(slot: SlotAvailability) {
     if (slot.status === "yours") navigation.navigate("MyBookings");
@@ -118,9 +119,9 @@ export function SlotPicker({
           </>
         )}
       </QueryView>
-      {isInOtherZone ? (
+      {timeZoneHint ? (
         <Text variant="detail" color="textSecondary" align="center">
-          {t("slots.timeZone")}
+          {timeZoneHint}
         </Text>
       ) : null}
       {selection?.amenityId === amenity.id ? (

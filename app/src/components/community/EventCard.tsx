@@ -41,8 +41,11 @@ export const EventCard = memo(function EventCard({ event }: { event: CommunityEv
           <Text variant="subheading" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
-            {joinDetails(formatWeekdayAndHours(event, timeZone), place)}
+          <Text variant="detail" color="textSecondary">
+            {formatWeekdayAndHours(event, timeZone)}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            {place}
           </Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="textSecondary" />

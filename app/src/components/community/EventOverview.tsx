@@ -2,7 +2,7 @@ import type { CommunityEvent } from "@commonkeep/domain/community/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useCommunity } from "../../hooks/useSession";
-import { formatDay, joinDetails } from "../../i18n/formatters";
+import { joinDetails } from "../../i18n/formatters";
 import { useServices } from "../../services/useServices";
 import { showErrorToast } from "../../stores/overlayStore";
 import { Card } from "../ui/Card";
@@ -12,7 +12,8 @@ import { LinkedText } from "../ui/LinkedText";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
-import { formatEventHours } from "./eventFormatters";
+import { formatScheduleLines } from "./eventFormatters";
+import { formatTimeZoneHint } from "./formatTimeZoneHint";
 import { PlanChangeNotice } from "./PlanChangeNotice";
 
 function HeroDetail({ icon, text, isOpen }: { icon: IconName; text: string; isOpen: boolean }) {
@@ -38,6 +39,8 @@ export function EventOverview({ event, isOpen }: EventOverviewProps) {
   const { calendar } = useServices();
   const { isManager } = useCommunity();
   const { title, place, description, startsAt, endsAt, timeZone, yesCount, noCount } = event;
+  const [firstLine, secondLine] = formatScheduleLines(event, timeZone);
+  const timeZoneHint = formatTimeZoneHint(timeZone);
 
   function addToCalendar() {
     calendar
@@ -61,18 +64,15 @@ export function EventOverview({ event, isOpen }: EventOverviewProps) {
           {title}
         </Text>
         <Column gap="sm">
-          <HeroDetail
-            icon="calendar-outline"
-            text={formatDay(startsAt, timeZone)}
-            isOpen={isOpen}
-          />
-          <HeroDetail
-            icon="time-outline"
-            text={formatEventHours(event, timeZone)}
-            isOpen={isOpen}
-          />
-          <HeroDetail icon="location-outline" text={place} isOpen={isOpen} />
+          <HeroDetail icon="calendar-outline" text={firstLine} isOpen={isOpen} />
+          <HeroDetail icon="time-outline" text={secondLine} isOpen={isOpen} />
+          <HeroDetail icon="location-outline" text={place} isOpen={isOpen} />{" "}
         </Column>
+        {timeZoneHint ? (
+          <Text variant="detail" color={isOpen ? "onBrandSurfaceSecondary" : "textSecondary"}>
+            {timeZoneHint}
+          </Text>
+        ) : null}
       </Card>
       <PlanChangeNotice event={event} />
       {description ? (

@@ -1,10 +1,13 @@
+import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { EventFormOutput, EventFormValues } from "@commonkeep/domain/community/eventForm";
 import { DateTime } from "luxon";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DateTimeField } from "../ui/DateTimeField";
 import { Row } from "../ui/Layout";
+import { ListGroup } from "../ui/ListRow";
 import { ToggleRow } from "../ui/Toggle";
+import { formatTimeZoneHint } from "./formatTimeZoneHint";
 
 type EventControl = Control<EventFormValues, unknown, EventFormOutput>;
 
@@ -24,9 +27,7 @@ export function EventTimeFields({ control, timeZone }: EventTimeFieldsProps) {
   const startTime = useTimeField(control, "startTime");
   const endTime = useTimeField(control, "endTime");
   const endDate = useTimeField(control, "endDate");
-  const now = DateTime.now();
-  const today = now.setZone(timeZone).toFormat("yyyy-MM-dd");
-  const isPhoneElsewhere = now.setZone(timeZone).offset !== now.offset;
+  const today = getLocalDate(new Date(), timeZone);
 
   function setStartTime(time: string) {
     startTime.onChange(time);
@@ -36,8 +37,7 @@ export function EventTimeFields({ control, timeZone }: EventTimeFieldsProps) {
   }
 
   function setMultiDay(isMultiDay: boolean) {
-    const nextDay = DateTime.fromISO(startDate.value || today).plus({ days: 1 });
-    endDate.onChange(isMultiDay ? nextDay.toFormat("yyyy-MM-dd") : "");
+    endDate.onChange(isMultiDay ? addDays(startDate.value || today, 1) : "");
   }
 
   return (
@@ -47,13 +47,7 @@ export function EventTimeFields({ control, timeZone }: EventTimeFieldsProps) {
         mode="date"
         label={t("eventEditor.date")}
         minimumDate={today}
-        hint={
-          isPhoneElsewhere
-            ? t("eventEditor.timeZoneHint", {
-                city: timeZone.replace(/.*\//, "").replace(/_/g, " "),
-              })
-            : undefined
-        }
+        hint={formatTimeZoneHint(timeZone)}
       />
       <Row align="flex-start">
         <DateTimeField
@@ -65,11 +59,13 @@ export function EventTimeFields({ control, timeZone }: EventTimeFieldsProps) {
         />
         <DateTimeField {...endTime} mode="time" label={t("eventEditor.endTime")} fill />
       </Row>
-      <ToggleRow
-        title={t("eventEditor.multiDay")}
-        value={endDate.value !== ""}
-        onChange={setMultiDay}
-      />
+      <ListGroup>
+        <ToggleRow
+          title={t("eventEditor.multiDay")}
+          value={endDate.value !== ""}
+          onChange={setMultiDay}
+        />
+      </ListGroup>
       {endDate.value ? (
         <DateTimeField
           {...endDate}

@@ -4,6 +4,7 @@ import { selectMembership } from "../../api/organizations";
 import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 import { formatUnit } from "../../i18n/formatters";
+import { useIsOffline } from "../../stores/sessionStore";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
 
@@ -12,10 +13,21 @@ export const GuestRow = memo(function GuestRow({ userId }: { userId: string }) {
   const { t } = useTranslation(["community", "common"]);
   const { orgId } = useCommunity();
   const { status, data: guest } = useLiveDocument(selectMembership(orgId, userId));
-  if (!guest) {
-    const title = t(status === "loading" ? "common:states.loading" : "rsvp.formerResident");
-    return <ListRow title={title} titleColor="textSecondary" leading={<Avatar name="" />} />;
+  const isOffline = useIsOffline();
+
+  function describeMissingGuest(): string {
+    if (status === "ready" || status === "unavailable") return t("rsvp.formerResident");
+    return t(status === "error" || isOffline ? "rsvp.nameUnavailable" : "common:states.loading");
   }
+
+  if (!guest)
+    return (
+      <ListRow
+        title={describeMissingGuest()}
+        titleColor="textSecondary"
+        leading={<Avatar name="" />}
+      />
+    );
   return (
     <ListRow
       title={guest.displayName}

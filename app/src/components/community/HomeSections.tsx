@@ -1,11 +1,12 @@
 import type { Announcement } from "@commonkeep/domain/community/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { combineResults } from "../../hooks/community/combineResults";
 import type { AgendaItem } from "../../hooks/community/useHomeContent";
 import type { LiveResult } from "../../hooks/useLiveQuery";
 import { UpcomingBookingRow } from "../amenities/UpcomingBookingRow";
 import { ListGroup } from "../ui/ListRow";
-import { QueryView } from "../ui/QueryView";
+import { QueryFallback, QueryView } from "../ui/QueryView";
 import { SectionHeader } from "../ui/SectionHeader";
 import { AnnouncementCard } from "./AnnouncementCard";
 import { UpcomingEventRow } from "./UpcomingEventRow";
@@ -19,6 +20,9 @@ interface HomeSectionsProps {
 export function HomeSections({ announcements, agenda }: HomeSectionsProps) {
   const { t } = useTranslation(["community", "common"]);
   const navigation = useNavigation();
+  if (announcements.status === "error" && agenda.status === "error")
+    return <QueryFallback compact query={combineResults([announcements, agenda], [])} />;
+
   return (
     <>
       <SectionHeader

@@ -22,7 +22,7 @@ import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { FormTextField } from "../ui/TextField";
 
-const VALIDATE = { shouldValidate: true };
+const USER_EDIT = { shouldValidate: true, shouldDirty: true };
 
 interface ClassificationSheetProps {
   request: MaintenanceRequest;
@@ -46,8 +46,8 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
 
   function selectCategory(nextCategory: Category) {
     if (nextCategory === category) return;
-    setValue("category", nextCategory, VALIDATE);
-    setValue("suggestedTrade", DEFAULT_TRADE_BY_CATEGORY[nextCategory], VALIDATE);
+    setValue("category", nextCategory, USER_EDIT);
+    setValue("suggestedTrade", DEFAULT_TRADE_BY_CATEGORY[nextCategory], USER_EDIT);
     // The earlier cause explains the earlier category.
     if (!hasTypedCause)
       setValue("likelyCause", nextCategory === initialValues?.category ? initialCause : "");
@@ -63,7 +63,7 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
     <Sheet
       title={t(initialValues ? "sheet.editTitle" : "sheet.classifyTitle")}
       subtitle={t("sheet.subtitle")}
-      hasUnsavedEdits={hasTypedCause}
+      hasUnsavedEdits={hasTypedCause || formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton label={t("common:save")} onPress={saveClassification} />}
     >
@@ -71,7 +71,7 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
         <ChoiceChips
           options={URGENCIES.map((value) => ({ value, label: t(`common:urgencies.${value}`) }))}
           selection={urgency}
-          onSelect={(value) => setValue("urgency", value)}
+          onSelect={(value) => setValue("urgency", value, USER_EDIT)}
         />
       </FieldFrame>
       {isLoweringHazard ? (
@@ -98,7 +98,7 @@ export function ClassificationSheet({ request, onClose }: ClassificationSheetPro
         placeholder={t("sheet.chooseTrade")}
         options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`) }))}
         value={suggestedTrade}
-        onChange={(value) => setValue("suggestedTrade", value, VALIDATE)}
+        onChange={(value) => setValue("suggestedTrade", value, USER_EDIT)}
         error={formState.errors.suggestedTrade?.message}
       />
       <FormTextField

@@ -37,10 +37,11 @@ interface DiagnosisHistoryProps {
   edits: DiagnosisEdit[];
   /** The model's answer, if there was one. */
   original: Diagnosis | undefined;
+  timeZone: string | undefined;
 }
 
 /** Who changed what, newest first, down to the model's own answer. */
-export function DiagnosisHistory({ edits, original }: DiagnosisHistoryProps) {
+export function DiagnosisHistory({ edits, original, timeZone }: DiagnosisHistoryProps) {
   const { t } = useTranslation("diagnosis");
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleLabel = t(isExpanded ? "history.hide" : "history.show");
@@ -63,7 +64,7 @@ export function DiagnosisHistory({ edits, original }: DiagnosisHistoryProps) {
           {[...edits].reverse().map((edit) => (
             <HistoryEntry
               key={edit.at.getTime()}
-              title={joinDetails(edit.actorName, formatDayAndTime(edit.at))}
+              title={joinDetails(edit.actorName, formatDayAndTime(edit.at, timeZone))}
               lines={describeEdit(edit)}
             />
           ))}

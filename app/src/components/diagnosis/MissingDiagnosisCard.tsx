@@ -7,6 +7,7 @@ import { useNow } from "../../hooks/useNow";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
 import { useTheme } from "../../theme/useTheme";
+import { ActionRow } from "../ui/ActionRow";
 import { Card } from "../ui/Card";
 import { IconBox } from "../ui/IconBox";
 import { Column, Row } from "../ui/Layout";
@@ -61,7 +62,8 @@ export function MissingDiagnosisCard({ request, onClassify }: MissingDiagnosisCa
         {isAnalyzing ? <ActivityIndicator color={colors.diagnosis} aria-hidden /> : null}
       </Row>
       {onClassify ? (
-        <Row gap="sm">
+        <ActionRow gap="sm">
+          {" "}
           <SubmitButton
             compact
             fill
@@ -77,9 +79,9 @@ export function MissingDiagnosisCard({ request, onClassify }: MissingDiagnosisCa
               label={t("common:retry")}
               onPress={retry.runAction}
             />
-          )}
-        </Row>
-      ) : null}
+          )}{" "}
+        </ActionRow>
+      ) : null}{" "}
     </Card>
   );
 }

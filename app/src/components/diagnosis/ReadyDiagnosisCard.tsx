@@ -125,7 +125,11 @@ export function ReadyDiagnosisCard({ request, diagnosis, onEdit }: ReadyDiagnosi
         </Text>
       ) : null}
       {isManager && request.diagnosisEdits ? (
-        <DiagnosisHistory edits={request.diagnosisEdits} original={request.originalDiagnosis} />
+        <DiagnosisHistory
+          edits={request.diagnosisEdits}
+          original={request.originalDiagnosis}
+          timeZone={request.timeZone}
+        />
       ) : null}
     </Card>
   );

@@ -20,8 +20,8 @@ export const InspectionRow = memo(function InspectionRow({
   const navigation = useNavigation();
   const { isManager } = useCommunity();
   const now = useNow();
-  const title = formatUnit(inspection.unit);
-  const subtitle = formatProgress(inspection, now);
+  const unit = formatUnit(inspection.unit);
+  const progress = formatProgress(inspection, now);
   const chip = getStatusChip(inspection, now);
   const canRemind = isManager && isInspectionOverdue(inspection, now);
 
@@ -29,9 +29,10 @@ export const InspectionRow = memo(function InspectionRow({
     <Row gap="sm">
       <Column fill>
         <ListRow
-          title={title}
-          subtitle={subtitle}
-          accessibleName={joinDetails(title, chip.label, subtitle)}
+          // A tenant's inspections differ by date, a manager's by unit.
+          title={isManager ? unit : progress}
+          subtitle={isManager ? progress : unit}
+          accessibleName={joinDetails(unit, chip.label, progress)}
           trailing={<Chip {...chip} />}
           hideChevron={canRemind}
           onPress={() => navigation.navigate("InspectionDetail", { inspectionId: inspection.id })}

@@ -18,7 +18,7 @@ export function IntervalSheet({ property, onClose }: { property: Property; onClo
   const { t } = useTranslation(["inspections", "common"]);
   const updateSettings = useOperation("updateInspectionSettings");
   const [wasEnabled] = useState(property.selfInspectionEnabled);
-  const { control, handleSubmit, setValue } = useSchemaForm(intervalFormSchema, {
+  const { control, handleSubmit, setValue, formState } = useSchemaForm(intervalFormSchema, {
     intervalDays: String(property.inspectionIntervalDays ?? DEFAULT_INTERVAL_DAYS),
   });
   const typedInterval = useWatch({ control, name: "intervalDays" });
@@ -36,6 +36,7 @@ export function IntervalSheet({ property, onClose }: { property: Property; onClo
     <Sheet
       title={t("interval.title")}
       subtitle={property.name}
+      hasUnsavedEdits={formState.isDirty}
       onClose={onClose}
       footer={
         <SubmitButton

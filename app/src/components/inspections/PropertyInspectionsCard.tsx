@@ -79,8 +79,7 @@ export const PropertyInspectionsCard = memo(function PropertyInspectionsCard({
               count: property.inspectionIntervalDays ?? DEFAULT_INTERVAL_DAYS,
             })}
             subtitle={nextRoundText}
-            disabled={isOffline}
-            onPress={() => setIsEditingInterval(true)}
+            onPress={isOffline ? undefined : () => setIsEditingInterval(true)}
           />
         ) : null}
         {isEnabled && schedule ? <RoundProgress schedule={schedule} /> : null}

@@ -1,24 +1,29 @@
+import { getLocalDate } from "@commonkeep/domain/common/time";
 import { isChecklist } from "@commonkeep/domain/inspections/checklist";
 import type { Inspection } from "@commonkeep/domain/inspections/documents";
 import { isInspectionOverdue } from "@commonkeep/domain/inspections/schedule";
-import { formatDate, formatInstant, joinDetails } from "../../i18n/formatters";
+import { formatDate, joinDetails } from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
 import type { ChipProps } from "../ui/Chip";
 
 const t = i18n.getFixedT(null, "inspections");
 
+/** Formats a `yyyy-mm-dd` date as "Jan 9", with the year if it is not the current one in `timeZone`. */
+function formatLocalDate(date: string, timeZone: string, now: Date): string {
+  const isThisYear = date.slice(0, 4) === getLocalDate(now, timeZone).slice(0, 4);
+  return formatDate(date, isThisYear ? "monthDay" : "full");
+}
+
 /** "Due Jan 24" or "Was due Jan 8". */
 export function formatDueDate(inspection: Inspection, now: Date): string {
-  const isThisYear = inspection.dueAt.startsWith(String(now.getFullYear()));
   return t(isInspectionOverdue(inspection, now) ? "status.wasDueOn" : "status.dueOn", {
-    date: formatDate(inspection.dueAt, isThisYear ? "monthDay" : "full"),
+    date: formatLocalDate(inspection.dueAt, inspection.timeZone, now),
   });
 }
 
 /** "Jan 9", with the year if it is not that of `now`. */
 export function formatShortDate(instant: Date, timeZone: string, now: Date): string {
-  const style = instant.getFullYear() === now.getFullYear() ? "monthDay" : "full";
-  return formatInstant(instant, style, timeZone);
+  return formatLocalDate(getLocalDate(instant, timeZone), timeZone, now);
 }
 
 /** "Submitted Jan 9 · 4 photos", or the due date. */

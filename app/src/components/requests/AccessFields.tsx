@@ -53,6 +53,7 @@ export function AccessFields({ form }: { form: RequestFormApi }) {
           label={t("form.phone")}
           keyboardType="phone-pad"
           autoComplete="tel"
+          returnKeyType="done"
         />
       ) : null}
       <FormTextField

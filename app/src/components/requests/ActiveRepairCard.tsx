@@ -19,6 +19,7 @@ import { formatRating } from "../dispatch/formatters";
 import { PressableCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
+import { ListGroup, ListRow } from "../ui/ListRow";
 import { StepProgress } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 import { describeNextStep } from "./requestLabels";
@@ -39,13 +40,27 @@ function findActiveRepair(requests: readonly MaintenanceRequest[]) {
 
 /** The resident's repair in progress and its next step. Renders nothing without one. */
 export function ActiveRepairCard() {
-  const { t } = useTranslation("requests");
+  const { t } = useTranslation(["requests", "common"]);
   const navigation = useNavigation();
   const { membership } = useCommunity();
   const now = useNow();
   const query = useLiveQuery(selectOwnRequests(membership, OPEN_STATUSES, CANDIDATE_PAGE_SIZE));
   const repair = findActiveRepair(query.data);
   useAutoLoadMore(query, !repair);
+  if (query.status === "error") {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="refresh"
+          tone="danger"
+          title={t("activeRepair.loadFailed")}
+          subtitle={t("common:retry")}
+          hideChevron
+          onPress={query.retry}
+        />
+      </ListGroup>
+    );
+  }
   if (!repair) return null;
 
   const { request, stage, milestoneCount } = repair;

@@ -1,5 +1,6 @@
 import type { MaintenanceRequest } from "@commonkeep/domain/requests/documents";
 import { isRequestOpen } from "@commonkeep/domain/requests/requestState";
+import { useTranslation } from "react-i18next";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
 import { DiagnosisCard } from "../diagnosis/DiagnosisCard";
@@ -8,6 +9,7 @@ import { RelatedRequests } from "../diagnosis/RelatedRequests";
 import { RequestOffersCard } from "../dispatch/RequestOffersCard";
 import { RequestJobCard } from "../jobs/RequestJobCard";
 import { PhotoStrip } from "../photos/PhotoStrip";
+import { SectionHeader } from "../ui/SectionHeader";
 import { Text } from "../ui/Text";
 import { ExternalHandlingCard } from "./ExternalHandlingCard";
 import { RequestChips } from "./RequestChips";
@@ -18,6 +20,7 @@ import { RequestTimeline } from "./RequestTimeline";
 
 /** The cards of the request detail. A manager reads the diagnosis first, a resident the progress. */
 export function RequestContent({ request }: { request: MaintenanceRequest }) {
+  const { t } = useTranslation("requests");
   const { uid, isManager } = useCommunity();
   const now = useNow();
   const view = { request, now, audience: isManager ? "manager" : "resident" } as const;
@@ -41,9 +44,10 @@ export function RequestContent({ request }: { request: MaintenanceRequest }) {
           <RequestOffersCard request={request} />
           <DiagnosisCard request={request} />
           <RelatedRequests request={request} />
+          <SectionHeader title={t("detail.facts")} />
           <RequestFacts request={request} />
           <RequestTimeline {...view} />
-          <RequestNotes requestId={request.id} />
+          <RequestNotes request={request} />
         </>
       ) : (
         <>

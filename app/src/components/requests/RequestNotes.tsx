@@ -1,4 +1,4 @@
-import type { RequestNote } from "@commonkeep/domain/requests/documents";
+import type { MaintenanceRequest, RequestNote } from "@commonkeep/domain/requests/documents";
 import { noteTextSchema } from "@commonkeep/domain/requests/operations";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { selectRequestNotes } from "../../api/requests";
-import { useDiscardGuard } from "../../hooks/useDiscardGuard";
+import { confirmDiscard, useDiscardGuard } from "../../hooks/useDiscardGuard";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -14,6 +14,8 @@ import { useCommunity } from "../../hooks/useSession";
 import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { showDialog } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
+import { ActionRow } from "../ui/ActionRow";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -26,7 +28,7 @@ import { FormTextField } from "../ui/TextField";
 
 const noteFormSchema = z.object({ text: noteTextSchema });
 
-function NoteRow({ requestId, note }: { requestId: string; note: RequestNote }) {
+function NoteRow({ request, note }: { request: MaintenanceRequest; note: RequestNote }) {
   const { t } = useTranslation("requests");
   const { uid } = useCommunity();
   const isOffline = useIsOffline();
@@ -39,7 +41,7 @@ function NoteRow({ requestId, note }: { requestId: string; note: RequestNote }) 
       tone: "danger",
       confirmLabel: t("notes.delete"),
     });
-    if (isConfirmed) await deleteRequestNote({ requestId, noteId: note.id });
+    if (isConfirmed) await deleteRequestNote({ requestId: request.id, noteId: note.id });
   }
 
   return (
@@ -47,7 +49,7 @@ function NoteRow({ requestId, note }: { requestId: string; note: RequestNote }) 
       <Column gap="none" fill>
         <Text selectable>{note.text}</Text>
         <Text variant="detail" color="textSecondary">
-          {joinDetails(note.authorName, formatDayAndTime(note.createdAt))}
+          {joinDetails(note.authorName, formatDayAndTime(note.createdAt, request.timeZone))}
         </Text>
       </Column>
       {note.authorId === uid ? (
@@ -63,30 +65,38 @@ function NoteRow({ requestId, note }: { requestId: string; note: RequestNote }) 
   );
 }
 
-function NoteForm({ requestId, onSaved }: { requestId: string; onSaved(): void }) {
-  const { t } = useTranslation("requests");
+function NoteForm({ requestId, onClose }: { requestId: string; onClose(): void }) {
+  const { t } = useTranslation(["requests", "common"]);
   const addRequestNote = useOperation("addRequestNote");
   const [noteId] = useState(() => randomUUID());
   const { control, handleSubmit } = useSchemaForm(noteFormSchema, { text: "" });
-  useDiscardGuard(useWatch({ control, name: "text" }).trim() !== "");
+  const hasText = useWatch({ control, name: "text" }).trim() !== "";
+  useDiscardGuard(hasText);
 
   const saveNote = handleSubmit(async ({ text }) => {
     await addRequestNote({ requestId, noteId, text });
-    onSaved();
+    onClose();
   });
+
+  async function cancelNote() {
+    if (!hasText || (await confirmDiscard())) onClose();
+  }
 
   return (
     <>
       <FormTextField control={control} name="text" label={t("notes.field")} multiline autoFocus />
-      <SubmitButton compact variant="tinted" label={t("notes.save")} onPress={saveNote} />
+      <ActionRow gap="sm">
+        <Button compact variant="secondary" label={t("common:cancel")} onPress={cancelNote} />
+        <SubmitButton fill compact variant="tinted" label={t("notes.save")} onPress={saveNote} />
+      </ActionRow>
     </>
   );
 }
 
 /** The managers' notes on a request, newest first. Neither residents nor technicians can read them. */
-export function RequestNotes({ requestId }: { requestId: string }) {
+export function RequestNotes({ request }: { request: MaintenanceRequest }) {
   const { t } = useTranslation("requests");
-  const query = useLiveQuery(selectRequestNotes(requestId));
+  const query = useLiveQuery(selectRequestNotes(request.id));
   const [isWriting, setIsWriting] = useState(false);
   return (
     <Card>
@@ -103,11 +113,11 @@ export function RequestNotes({ requestId }: { requestId: string }) {
       </Row>
       {query.status === "error" ? <QueryFallback compact query={query} /> : null}
       {query.data.map((note) => (
-        <NoteRow key={note.id} requestId={requestId} note={note} />
+        <NoteRow key={note.id} request={request} note={note} />
       ))}
       {query.hasMore ? <ShowMoreButton onPress={query.loadMore} /> : null}
       {isWriting ? (
-        <NoteForm requestId={requestId} onSaved={() => setIsWriting(false)} />
+        <NoteForm requestId={request.id} onClose={() => setIsWriting(false)} />
       ) : (
         <SubmitButton
           compact

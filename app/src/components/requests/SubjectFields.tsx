@@ -39,6 +39,7 @@ function ContactFields({ form }: { form: RequestFormApi }) {
         name="contactPhone"
         label={t("form.contactPhone")}
         keyboardType="phone-pad"
+        returnKeyType="done"
       />
     </>
   );

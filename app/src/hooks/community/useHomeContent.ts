@@ -10,6 +10,8 @@ import { useEvents } from "./useEvents";
 
 const MAX_PINNED_COUNT = 2;
 const MAX_UNPINNED_COUNT = 2;
+/** Keeps "Coming up" within one scroll. */
+const UNPINNED_COUNT_BESIDE_PINNED = 1;
 const MAX_EVENT_COUNT = 4;
 const MAX_BOOKING_COUNT = 3;
 
@@ -26,9 +28,9 @@ export function useHomeContent() {
   const bookings = useUpcomingBookings(MAX_BOOKING_COUNT);
 
   // The listeners update one at a time, so a newly pinned announcement is briefly in both.
-  const unpinnedItems = unpinned.data.filter(
-    ({ id }) => !pinned.data.some((item) => item.id === id),
-  );
+  const unpinnedItems = unpinned.data
+    .filter(({ id }) => !pinned.data.some((item) => item.id === id))
+    .slice(0, pinned.data.length > 0 ? UNPINNED_COUNT_BESIDE_PINNED : MAX_UNPINNED_COUNT);
   const agendaItems: AgendaItem[] = [...events.data, ...bookings.data]
     .filter(({ endsAt }) => endsAt > now)
     .sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime());

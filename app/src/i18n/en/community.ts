@@ -1,6 +1,7 @@
 export const communityStrings = {
   title: "Community",
   memberTitle: "News and events",
+  timeZoneHint: "Times are local to the property.",
   create: {
     button: "Post to the community",
     announcement: "New announcement",
@@ -92,6 +93,9 @@ export const communityStrings = {
     canceledTitle: "This event was canceled",
     ended: "This event has ended",
     timeChanged: "Time changed from {{from}}",
+    endChanged: "End time changed from {{from}}",
+    startsAt: "Starts {{time}}",
+    endsAt: "Ends {{time}}",
     placeChanged: "Place changed from {{from}}",
     changedAt: "Edited {{age}}",
     seeHistory: "See history",
@@ -118,6 +122,7 @@ export const communityStrings = {
     empty: { yes: "Nobody has said yes yet", no: "Nobody has said no" },
     emptyHint: "Names appear here as people answer.",
     formerResident: "Former resident",
+    nameUnavailable: "Name not available right now",
     manager: "Manager",
   },
   history: {
@@ -140,7 +145,7 @@ export const communityStrings = {
     endTime: "Ends",
     endDate: "Last day",
     multiDay: "Ends on a later day",
-    timeZoneHint: "Times are in the {{city}} time zone.",
+
     place: "Place",
     placePlaceholder: "Where to meet",
     description: "Description",

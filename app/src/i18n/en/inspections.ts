@@ -80,8 +80,8 @@ export const inspectionStrings = {
     dueOn: "Due {{date}}",
     wasDueOn: "Was due {{date}}",
     submittedOn: "Submitted {{date}}",
-    photos_one: "{{count}} photo",
-    photos_other: "{{count}} photos",
+    photos_one: "{{count}}\u00A0photo",
+    photos_other: "{{count}}\u00A0photos",
   },
   properties: {
     toggle: "Self-inspections at {{name}}",

@@ -65,6 +65,7 @@ export const requestStrings = {
   } satisfies Record<ActiveStage, string>,
   activeRepair: {
     label: "Your repair · {{title}}",
+    loadFailed: "We couldn't check your repairs",
     askIfFixed: "The work is done. Is it fixed?",
     willNotify: "We'll tell you as soon as there's news",
   },
@@ -154,9 +155,10 @@ export const requestStrings = {
   },
   detail: {
     title: "Request",
+    facts: "Details",
     approve: "Approve",
     approved: "Approved. Now match a technician.",
-    approveHint: "You can approve once it has a category and a trade.",
+    approveHint: "Classify it first, then approve.",
     reject: "Reject",
     match: "Match",
     matchHint: "Approve the request first.",

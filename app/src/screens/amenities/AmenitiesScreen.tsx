@@ -12,6 +12,7 @@ import { Screen } from "../../components/ui/Screen";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
+import { useIsOffline } from "../../stores/sessionStore";
 
 export function AmenitiesScreen() {
   const { t } = useTranslation("amenities");
@@ -19,6 +20,7 @@ export function AmenitiesScreen() {
   const { orgId, organization } = useCommunity();
   const amenities = useLiveQuery(selectManagedAmenities(orgId));
   const now = useNow();
+  const isOffline = useIsOffline();
   const renderAmenity = useCallback(
     (amenity: Amenity) => <AmenityCard amenity={amenity} now={now} />,
     [now],
@@ -39,6 +41,7 @@ export function AmenitiesScreen() {
                 label={t("editor.createTitle")}
                 icon="add"
                 variant="primary"
+                disabled={isOffline}
                 onPress={openEditor}
               />
             </>

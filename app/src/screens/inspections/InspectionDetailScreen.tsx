@@ -52,7 +52,7 @@ export function InspectionDetailScreen() {
       }
       footer={isManager ? renderManagerAction() : null}
     >
-      <QueryView query={query} skeleton="detail">
+      <QueryView query={query} skeleton="list">
         {(data) =>
           data.status === "due" ? (
             <PendingInspection inspection={data} />
