@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   "@expo",
   "@react-navigation",
   "@shopify/flash-list",
+  "@firebase/firestore/dist/index.rn",
   "superjson",
   "copy-anything",
   "is-what",

@@ -13,6 +13,7 @@ import { SessionNavigator } from "./navigation/SessionNavigator";
 import type { AppServices } from "./services/types";
 import { ServicesContext } from "./services/useServices";
 import { INITIAL_OVERLAY_STATE, useOverlayStore } from "./stores/overlayStore";
+import { usePreferencesStore } from "./stores/preferencesStore";
 import { useSessionStore } from "./stores/sessionStore";
 import { useAppFonts } from "./theme/useAppFonts";
 import { useTheme } from "./theme/useTheme";
@@ -47,8 +48,10 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 export function App({ services }: { services: AppServices }) {
   const { colors, scheme } = useTheme();
   const areFontsReady = useAppFonts();
+  const theme = usePreferencesStore((preferences) => preferences.theme);
 
   useEffect(() => resetOverlays, []);
+  useEffect(() => services.setNativeTheme(theme), [services, theme]);
   useEffect(() => {
     if (areFontsReady) hide();
   }, [areFontsReady]);

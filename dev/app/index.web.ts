@@ -37,6 +37,9 @@ const services: AppServices = {
   pushRegistrar: browserPushRegistrar,
   documentSharing: browserDocumentSharing,
   calendar: browserCalendar,
+  setNativeTheme(theme) {
+    document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+  },
   MapView: BrowserMapView,
   DateTimePicker: BrowserDateTimePicker,
 };

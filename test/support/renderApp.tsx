@@ -1,5 +1,6 @@
 import { App } from "@commonkeep/app/src/App";
 import { createServerMediaStore } from "@commonkeep/app/src/services/createServerMediaStore";
+import { setPhoneTheme } from "@commonkeep/app/src/services/setPhoneTheme";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render } from "@testing-library/react-native";
 import { signInWithEmailAndPassword } from "firebase/auth";
@@ -71,6 +72,7 @@ export async function renderApp(
     pushRegistrar: createFakePushRegistrar(),
     documentSharing: createFakeDocumentSharing(),
     calendar: createFakeCalendar(),
+    setNativeTheme: setPhoneTheme,
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,
     ...overrides,

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `onBack` is defined, Android's back button calls it and does nothing else. The newest handler wins. */
 export function useBackHandler(onBack: (() => void) | undefined): void {
-  const isEnabled = onBack !== undefined;
+  const isEnabled = Platform.OS === "android" && onBack !== undefined;
   const handleBackPress = useEffectEvent(() => {
     onBack?.();
     return true;

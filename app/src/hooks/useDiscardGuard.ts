@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { i18n } from "../i18n/i18n";
 import { showDialog } from "../stores/overlayStore";
+import { useTrackUnsavedEdits } from "../stores/unsavedEdits";
 
 /** Resolves to whether the user agrees to lose what they typed. */
 export function confirmDiscard(): Promise<boolean> {
@@ -19,6 +20,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
+  useTrackUnsavedEdits(hasUnsavedEdits);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
     if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);

@@ -77,7 +77,7 @@ export function RootNavigator({ accountRoute }: { accountRoute: AccountRoute }) 
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <OverlayHost>
+      <OverlayHost banner={Tabs ? <NotificationListener /> : null}>
         <Stack.Navigator
           initialRouteName={INITIAL_ROUTE_NAMES[accountRoute]}
           screenOptions={{ headerShown: false }}
@@ -87,7 +87,6 @@ export function RootNavigator({ accountRoute }: { accountRoute: AccountRoute }) 
             <Stack.Screen key={name} name={name as keyof RootParams} component={route.component} />
           ))}
         </Stack.Navigator>
-        {Tabs ? <NotificationListener /> : null}
       </OverlayHost>
     </NavigationContainer>
   );

@@ -7,6 +7,7 @@ import { PhoneMapView } from "./PhoneMapView";
 import { phoneNetworkMonitor } from "./phoneNetworkMonitor";
 import { phonePhotoPicker } from "./phonePhotoPicker";
 import { phonePushRegistrar } from "./phonePushRegistrar";
+import { setPhoneTheme } from "./setPhoneTheme";
 import type { AppServices } from "./types";
 
 interface PhoneSettings {
@@ -28,6 +29,7 @@ export function createPhoneServices(
     pushRegistrar: phonePushRegistrar,
     documentSharing: phoneDocumentSharing,
     calendar: phoneCalendar,
+    setNativeTheme: setPhoneTheme,
     MapView: PhoneMapView,
     DateTimePicker: PhoneDateTimePicker,
   };

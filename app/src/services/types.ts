@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import type { FirebaseClient } from "../api/client";
+import type { ThemePreference } from "../stores/preferencesStore";
 import type { Calendar } from "./calendar";
 import type { MediaStore } from "./mediaStore";
 import type { PhotoPicker } from "./photoPicker";
@@ -46,6 +47,8 @@ export interface AppServices {
   pushRegistrar: PushRegistrar;
   documentSharing: DocumentSharing;
   calendar: Calendar;
+  /** Applies `theme` to what the system draws for the app, such as Android's date dialog. */
+  setNativeTheme(theme: ThemePreference): void;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;
   /** Open for as long as it is mounted. */

@@ -25,3 +25,9 @@ export const useNotificationStore = create<NotificationState>(() => ({
 export function openNotification(tap: NotificationTap): void {
   useNotificationStore.setState({ pendingTap: tap });
 }
+
+/** Clears `tap`, unless a newer tap has replaced it. */
+export function clearPendingTap(tap: NotificationTap): void {
+  if (useNotificationStore.getState().pendingTap === tap)
+    useNotificationStore.setState({ pendingTap: null });
+}

@@ -20,9 +20,16 @@ export interface ToastOptions {
   tone?: "primary" | "danger";
 }
 
+interface Layer {
+  id: string;
+  content: ReactNode;
+  /** A hidden layer stays mounted, and so keeps its state. */
+  isVisible: boolean;
+}
+
 interface OverlayState {
   /** Sheets and other content drawn above the navigator, lowest first. */
-  layers: { id: string; content: ReactNode }[];
+  layers: Layer[];
   /** Dialogs appear one at a time, in order. */
   dialogs: (DialogOptions & { resolve(isConfirmed: boolean): void })[];
   toast: ToastOptions | null;
@@ -32,11 +39,11 @@ export const INITIAL_OVERLAY_STATE: OverlayState = { layers: [], dialogs: [], to
 
 export const useOverlayStore = create<OverlayState>(() => INITIAL_OVERLAY_STATE);
 
-export function setLayer(id: string, content: ReactNode): void {
+export function setLayer(layer: Layer): void {
   useOverlayStore.setState(({ layers }) => ({
-    layers: layers.some((layer) => layer.id === id)
-      ? layers.map((layer) => (layer.id === id ? { id, content } : layer))
-      : [...layers, { id, content }],
+    layers: layers.some(({ id }) => id === layer.id)
+      ? layers.map((other) => (other.id === layer.id ? layer : other))
+      : [...layers, layer],
   }));
 }
 
@@ -58,6 +65,11 @@ export function showDialog(options: DialogOptions): Promise<boolean> {
     };
     useOverlayStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
   });
+}
+
+/** Answers every queued dialog as its cancel button would. */
+export function cancelDialogs(): void {
+  for (const dialog of useOverlayStore.getState().dialogs) dialog.resolve(false);
 }
 
 export function showToast(message: string, tone: ToastOptions["tone"] = "primary"): void {

@@ -6,6 +6,7 @@ import { getAuth } from "firebase-admin/auth";
 import { randomUUID } from "node:crypto";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
+import { Appearance } from "react-native";
 import { createRequest } from "../../factories/maintenance";
 import { createInviteCode } from "../../factories/organizations";
 import { addMember, createCommunity } from "../../factories/people";
@@ -211,6 +212,17 @@ describe("account", () => {
       displayName: "Maya <b>Lopez</b>",
       phone: "(512) 555-0142",
     });
+  });
+
+  it("the chosen theme also applies to system dialogs, until Automatic is chosen", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    await renderApp((await createCommunity(server)).member, { path: "account" });
+
+    await pressControl("Dark", "radio");
+    expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+
+    await pressControl("Automatic", "radio");
+    expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
   });
 
   it("a member deletes their account and returns to sign-in", async () => {

@@ -27,6 +27,7 @@ const TEXT_PAIRS = [
     [foreground, background],
     ["text", background],
   ]),
+  ["text", "surfaceRaised"],
   ["onPrimary", "primary"],
   ["onBrandSurface", "brandSurface"],
   ["onBrandSurfaceSecondary", "brandSurface"],

@@ -5,11 +5,14 @@ import neighborhoodImage from "../../../assets/neighborhood.svg";
 import { spacing } from "../../theme/scales";
 import { Screen, useContentBottomPadding } from "../ui/Screen";
 
+/** These forms have no footer: this much keeps the submit button below the last field above the keyboard. */
+const KEYBOARD_CLEARANCE = 140;
+
 /** The cream frame of the signed-out screens, with the street illustration along the bottom edge. */
 export function AuthScreen({ header, children }: { header?: ReactNode; children: ReactNode }) {
   const bottomPadding = useContentBottomPadding();
   return (
-    <Screen background="authBackground" header={header}>
+    <Screen background="authBackground" header={header} keyboardClearance={KEYBOARD_CLEARANCE}>
       {children}
       <View aria-hidden style={[styles.street, { marginBottom: -bottomPadding }]}>
         <Image source={neighborhoodImage} style={styles.image} />

@@ -10,6 +10,7 @@ import { showToast } from "../../stores/overlayStore";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { FormTextField } from "../ui/TextField";
+import { DisplayNameField } from "./CredentialFields";
 
 const formSchema = z.object({ displayName: displayNameSchema, phone: optionalPhoneSchema });
 
@@ -33,12 +34,9 @@ export function ContactDetailsSheet({ user, onClose }: { user: User; onClose(): 
       onClose={onClose}
       footer={<SubmitButton label={t("details.save")} onPress={saveDetails} />}
     >
-      <FormTextField
+      <DisplayNameField
         control={control}
         name="displayName"
-        label={t("name")}
-        autoComplete="name"
-        autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("phone")}

@@ -8,10 +8,17 @@ import { FormTextField, type TextFieldProps } from "../ui/TextField";
 
 interface CredentialFieldProps<Values extends FieldValues, Output> extends Pick<
   TextFieldProps,
-  "hint" | "returnKeyType" | "onSubmitEditing"
+  "hint" | "returnKeyType" | "submitBehavior" | "onSubmitEditing"
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+}
+
+export function DisplayNameField<Values extends FieldValues, Output>(
+  props: CredentialFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation("accounts");
+  return <FormTextField label={t("name")} autoComplete="name" autoCapitalize="words" {...props} />;
 }
 
 export function EmailField<Values extends FieldValues, Output>(

@@ -17,15 +17,23 @@ import { ReportMessageSheet } from "./ReportMessageSheet";
 
 const VISIT_STATUSES: Job["status"][] = ["assigned", "scheduled", "in_progress"];
 
-/** The messages and the composer of one thread, inside a `ChatFrame`. Give it the thread's id as its `key`. */
-export function Conversation({ job, ...source }: ChatSource & { job?: Job }) {
+interface ConversationProps extends ChatSource {
+  job?: Job;
+  /** Unmounts the messages and the composer, which then read the draft and the outbox again. */
+  isSuspended?: boolean;
+}
+
+function ActiveConversation({
+  job,
+  onReport,
+  ...source
+}: ConversationProps & { onReport(messageId: string): void }) {
   const { t } = useTranslation("messages");
   const { uid } = useSession();
   const { threadId, thread } = source;
   const { query, addMessage, retryMessage, discardMessage } = useChat(source);
   const promptForPush = usePushPrompt();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [reportedId, setReportedId] = useState<string | null>(null);
   const selectedRow = query.data.find(({ message }) => message.id === selectedId);
   const isResident = !thread || thread.memberId === uid;
   const expectsVisit = job && VISIT_STATUSES.includes(job.status) && !job.cancelledAt;
@@ -71,14 +79,24 @@ export function Conversation({ job, ...source }: ChatSource & { job?: Job }) {
         <MessageActionsSheet
           row={selectedRow}
           thread={thread}
-          onReport={() => setReportedId(selectedRow.message.id)}
+          onReport={() => onReport(selectedRow.message.id)}
           onDiscard={() => discardMessage(selectedRow.message.id)}
           onClose={() => setSelectedId(null)}
         />
       ) : null}
+    </>
+  );
+}
+
+/** The messages and the composer of one thread, inside a `ChatFrame`. Give it the thread's id as its `key`. */
+export function Conversation({ isSuspended, ...props }: ConversationProps) {
+  const [reportedId, setReportedId] = useState<string | null>(null);
+  return (
+    <>
+      {isSuspended ? null : <ActiveConversation {...props} onReport={setReportedId} />}
       {reportedId ? (
         <ReportMessageSheet
-          threadId={threadId}
+          threadId={props.threadId}
           messageId={reportedId}
           onClose={() => setReportedId(null)}
         />

@@ -56,14 +56,15 @@ export function MemberChat() {
     >
       {threads.status === "ready" ? null : (
         <Column style={styles.fallback}>
-          <QueryFallback query={threads} />
+          <QueryFallback query={threads} skeleton="chat" />
         </Column>
       )}
-      {/* The Chat screen can show the same thread; remounting here picks up its draft and outbox. */}
-      {threads.status === "ready" && isFocused ? (
+      {/* The Chat screen can show the same thread; resuming here picks up its draft and outbox. */}
+      {threads.status === "ready" ? (
         <Conversation
           threadId={threadId}
           thread={thread}
+          isSuspended={!isFocused}
           createThread={() => getOrCreateThread({ orgId })}
         />
       ) : null}

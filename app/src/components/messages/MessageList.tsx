@@ -48,7 +48,7 @@ export function MessageList({
   if (!newestRow) {
     return (
       <ScrollView style={styles.fill} contentContainerStyle={styles.fallback}>
-        <QueryFallback query={query} empty={empty} compact />
+        <QueryFallback query={query} empty={empty} skeleton="chat" compact />
       </ScrollView>
     );
   }

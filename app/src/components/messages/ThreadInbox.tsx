@@ -52,6 +52,7 @@ export function ThreadInbox() {
       message: t(`emptyList.${role}.message`),
       action: {
         label: t(`emptyList.${role}.action`),
+        requiresNetwork: organization !== undefined,
         onPress: () => (organization ? setIsPickerOpen(true) : openTab("Offers")),
       },
     };

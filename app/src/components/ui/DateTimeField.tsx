@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useIsInFront } from "../../hooks/useIsInFront";
 import { formatDate, formatTimeOfDay } from "../../i18n/formatters";
 import type { DateTimePickerProps } from "../../services/types";
 import { useServices } from "../../services/useServices";
@@ -31,6 +32,7 @@ export function DateTimeField({
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const isInFront = useIsInFront();
   const isDate = mode === "date";
   const formatValue = () => (isDate ? formatDate(value, "full") : formatTimeOfDay(value));
 
@@ -46,7 +48,7 @@ export function DateTimeField({
           setIsOpen(true);
         }}
       />
-      {isOpen ? (
+      {isOpen && isInFront ? (
         <DateTimePicker
           title={fieldProps.label}
           mode={mode}

@@ -5,6 +5,7 @@ import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { IconBox } from "./IconBox";
 import { Column } from "./Layout";
+import { SubmitButton } from "./SubmitButton";
 import { Text } from "./Text";
 
 export interface EmptyStateProps {
@@ -12,7 +13,7 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
-  action?: { label: string; onPress(): unknown };
+  action?: { label: string; requiresNetwork?: boolean; onPress(): unknown };
   /** For one section of a screen. */
   compact?: boolean;
 }
@@ -25,6 +26,7 @@ export function EmptyState({
   action,
   compact,
 }: EmptyStateProps) {
+  const ActionButton = action?.requiresNetwork ? SubmitButton : Button;
   return (
     <Column
       gap={compact ? "md" : "lg"}
@@ -40,7 +42,11 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action ? <Button compact {...action} /> : null}
+      {action ? (
+        <Column style={styles.action}>
+          <ActionButton compact label={action.label} onPress={action.onPress} />
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -48,5 +54,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   full: { paddingTop: spacing.xxxl * 2, paddingBottom: spacing.xxl, paddingHorizontal: spacing.lg },
   compact: { padding: spacing.lg },
+  action: { minWidth: 200 },
   texts: { maxWidth: 320 },
 });

@@ -4,27 +4,31 @@ import { useOverlayStore } from "../../stores/overlayStore";
 import { Dialog } from "./Dialog";
 import { Toast } from "./Toast";
 
-/** Draws sheets, then the first queued dialog, then the toast above `children`. Screen readers reach only the top layer. */
-export function OverlayHost({ children }: { children: ReactNode }) {
+/**
+ * Draws sheets, then the first queued dialog, then `banner` and the toast above `children`.
+ * Screen readers reach nothing below the top sheet or dialog.
+ */
+export function OverlayHost({ banner, children }: { banner: ReactNode; children: ReactNode }) {
   const { layers, dialogs, toast } = useOverlayStore();
   const dialog = dialogs[0];
+  const topLayer = layers.filter(({ isVisible }) => isVisible).at(-1);
   return (
     <>
       <View
-        aria-hidden={layers.length > 0 || dialog !== undefined}
+        aria-hidden={topLayer !== undefined || dialog !== undefined}
         collapsable={false}
         style={styles.content}
       >
         {children}
       </View>
-      {layers.map(({ id, content }, index) => (
+      {layers.map((layer) => (
         <View
-          key={id}
-          aria-hidden={index < layers.length - 1 || dialog !== undefined}
+          key={layer.id}
+          aria-hidden={layer !== topLayer || dialog !== undefined}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, !layer.isVisible && styles.hidden]}
         >
-          {content}
+          {layer.content}
         </View>
       ))}
       {dialog ? (
@@ -32,9 +36,10 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           <Dialog {...dialog} />
         </View>
       ) : null}
+      {banner}
       {toast ? <Toast toast={toast} /> : null}
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: "none" } });

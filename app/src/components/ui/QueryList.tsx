@@ -9,6 +9,7 @@ import type { EmptyStateProps } from "./EmptyState";
 import { Column, Divider } from "./Layout";
 import { QueryFallback, useMirrorAge } from "./QueryView";
 import { useContentBottomPadding } from "./Screen";
+import type { SkeletonShape } from "./Skeleton";
 
 interface QueryListProps<Item> {
   /** To show derived rows, pass `{ ...query, data: rows }`. */
@@ -20,6 +21,8 @@ interface QueryListProps<Item> {
   header?: ReactNode;
   /** Draws the rows inside one card, with dividers, in place of spaced cards. */
   grouped?: boolean;
+  /** The loading shape of a list that is not `grouped`. */
+  skeleton?: SkeletonShape;
 }
 
 function getItemKey(item: { id: string }): string {
@@ -33,6 +36,7 @@ export function QueryList<Item extends { id: string }>({
   empty,
   header,
   grouped,
+  skeleton,
 }: QueryListProps<Item>) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -72,7 +76,14 @@ export function QueryList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       ListHeaderComponent={header ? <Column style={styles.spacedRow}>{header}</Column> : null}
-      ListEmptyComponent={<QueryFallback query={query} empty={empty} />}
+      ListEmptyComponent={
+        <QueryFallback
+          query={query}
+          empty={empty}
+          compact={empty.compact}
+          skeleton={grouped ? "group" : skeleton}
+        />
+      }
       ListFooterComponent={
         canLoadMore ? <ActivityIndicator color={colors.primary} style={styles.spinner} /> : null
       }

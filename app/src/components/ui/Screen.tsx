@@ -23,6 +23,8 @@ interface ScreenProps {
   /** False for content that scrolls itself, such as a `QueryList`; that content gets no padding. */
   scroll?: boolean;
   background?: ColorName;
+  /** The space that stays visible between the focused field and the keyboard or the footer. */
+  keyboardClearance?: number;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function Screen({
   footer,
   scroll = true,
   background = "background",
+  keyboardClearance = spacing.xxl,
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
@@ -48,7 +51,7 @@ export function Screen({
         <OfflineBanner mirroredAt={mirroredAt} />
         {scroll ? (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+            bottomOffset={(footer ? footerHeight : 0) + keyboardClearance}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             style={styles.fill}

@@ -58,5 +58,5 @@ const useStyles = createStyles((colors) => ({
     justifyContent: "center",
     borderRadius: radius.tile,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

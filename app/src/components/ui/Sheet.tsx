@@ -1,17 +1,22 @@
 import { useEffect, useId, useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, TextInput, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { confirmDiscard } from "../../hooks/useDiscardGuard";
+import { IsSheetInFrontContext, useIsInFront } from "../../hooks/useIsInFront";
 import { removeLayer, setLayer } from "../../stores/overlayStore";
+import { useTrackUnsavedEdits } from "../../stores/unsavedEdits";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
 import { Backdrop } from "./Backdrop";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
+import { OfflineBanner } from "./OfflineBanner";
 import { Text } from "./Text";
+import { useDragToDismiss } from "./useDragToDismiss";
 
 /** The space that stays visible above the focused input, for its label. */
 const FOCUSED_INPUT_OFFSET = spacing.xxxl;
@@ -56,6 +61,8 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isInFront = useIsInFront();
+  const { gesture, dragStyle } = useDragToDismiss(dismissSheet);
 
   async function dismissSheet() {
     if (!hasUnsavedEdits || (await confirmDiscard())) onClose();
@@ -63,37 +70,52 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
 
   return (
     <>
-      <Backdrop onDismiss={dismissSheet} />
+      {isInFront ? <Backdrop onDismiss={dismissSheet} /> : null}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-Math.max(insets.bottom - spacing.md, 0)}
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
-        <Animated.View
-          entering={SlideInDown.duration(240)}
-          onAccessibilityEscape={dismissSheet}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-        >
-          <View style={styles.handle} />
-          <Row style={styles.header}>
-            <Column gap="none" fill>
-              <Text role="heading" variant="heading" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="detail" color="textSecondary">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
-            <IconButton label={t("close")} icon="close" variant="plain" onPress={dismissSheet} />
-          </Row>
-          <SheetContent>{children}</SheetContent>
-          {footer ? (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          ) : null}
+        <Animated.View entering={SlideInDown.duration(240)} style={styles.shrinking}>
+          <Animated.View
+            onAccessibilityEscape={dismissSheet}
+            style={[
+              styles.sheet,
+              { paddingBottom: Math.max(insets.bottom, spacing.md) },
+              dragStyle,
+            ]}
+          >
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false}>
+                <View style={styles.handle} />
+                <Row style={styles.header}>
+                  <Column gap="none" fill>
+                    <Text role="heading" variant="heading" numberOfLines={2}>
+                      {title}
+                    </Text>
+                    {subtitle ? (
+                      <Text variant="detail" color="textSecondary">
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </Column>
+                  <IconButton
+                    label={t("close")}
+                    icon="close"
+                    variant="plain"
+                    onPress={dismissSheet}
+                  />
+                </Row>
+              </View>
+            </GestureDetector>
+            {footer ? <OfflineBanner mirroredAt={null} /> : null}
+            <SheetContent>{children}</SheetContent>
+            {footer ? (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            ) : null}
+          </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -103,20 +125,27 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
 /**
  * A bottom sheet, open for as long as it is mounted. It is drawn by `OverlayHost`, not in a native
  * modal, because iOS presents only one of those at a time. Its children can use the services, the
- * session and `useNavigation`, but no context of the screen that opened it.
+ * session and `useNavigation`, but no context of the screen that opened it. While another screen
+ * covers that one, the sheet is hidden and keeps its state.
  */
 export function Sheet(props: SheetProps) {
   const id = useId();
-  useLayoutEffect(() => setLayer(id, <SheetFrame {...props} />));
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => removeLayer(id);
-  }, [id]);
+  const isInFront = useIsInFront();
+  const content = (
+    <IsSheetInFrontContext value={isInFront}>
+      <SheetFrame {...props} />
+    </IsSheetInFrontContext>
+  );
+  useTrackUnsavedEdits(props.hasUnsavedEdits === true);
+  useLayoutEffect(() => setLayer({ id, content, isVisible: isInFront }));
+  useLayoutEffect(() => () => removeLayer(id), [id]);
+  useLayoutEffect(() => Keyboard.dismiss(), [isInFront]);
   return null;
 }
 
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  shrinking: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.card,

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type DimensionValue } from "react-native";
 import Animated, {
@@ -7,12 +7,13 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { radius, spacing } from "../../theme/scales";
+import { radius, sizes, spacing } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 import { Card } from "./Card";
-import { Column, Row } from "./Layout";
+import { Column, Divider, Row } from "./Layout";
 
 const PULSE_DURATION_MS = 700;
+const BUBBLE_WIDTHS = ["62%", "48%", "74%", "36%"] as const;
 
 function Block({ width = "100%", height }: { width?: DimensionValue; height: number }) {
   const { colors } = useTheme();
@@ -21,6 +22,7 @@ function Block({ width = "100%", height }: { width?: DimensionValue; height: num
       style={{
         width,
         height,
+        flexShrink: 1,
         borderRadius: height > 20 ? radius.control : radius.pill,
         backgroundColor: colors.border,
       }}
@@ -28,31 +30,80 @@ function Block({ width = "100%", height }: { width?: DimensionValue; height: num
   );
 }
 
-function RowPlaceholder() {
+function RowPlaceholder({ iconSize }: { iconSize: number }) {
   return (
-    <Card>
-      <Row>
-        <Block width={56} height={56} />
-        <Column gap="sm" fill>
-          <Block width="70%" height={14} />
-          <Block width="45%" height={12} />
-        </Column>
-      </Row>
-    </Card>
+    <Row>
+      <Block width={iconSize} height={iconSize} />
+      <Column gap="sm" fill>
+        <Block width="70%" height={14} />
+        <Block width="45%" height={12} />
+      </Column>
+    </Row>
   );
 }
 
-function TextPlaceholder() {
-  return (
-    <Card>
-      <Block width="40%" height={14} />
-      <Block height={12} />
-      <Block width="80%" height={12} />
-    </Card>
-  );
+function repeatElement(count: number, renderElement: (index: number) => ReactNode) {
+  return Array.from({ length: count }, (_, index) => (
+    <Column key={index}>{renderElement(index)}</Column>
+  ));
 }
 
-export type SkeletonShape = "list" | "row" | "card" | "detail";
+const ROW_CARD = (
+  <Card>
+    <RowPlaceholder iconSize={56} />
+  </Card>
+);
+
+const TEXT_CARD = (
+  <Card>
+    <Block width="40%" height={14} />
+    <Block height={12} />
+    <Block width="80%" height={12} />
+  </Card>
+);
+
+const SHAPES = {
+  row: ROW_CARD,
+  card: TEXT_CARD,
+  list: repeatElement(4, () => ROW_CARD),
+  group: (
+    <Card>
+      {repeatElement(4, (index) => (
+        <>
+          {index > 0 ? <Divider /> : null}
+          <RowPlaceholder iconSize={sizes.touchTarget} />
+        </>
+      ))}
+    </Card>
+  ),
+  detail: (
+    <>
+      <Block height={140} />
+      {TEXT_CARD}
+      {ROW_CARD}
+    </>
+  ),
+  form: repeatElement(3, () => (
+    <Column gap="sm">
+      <Block width="30%" height={14} />
+      <Block height={sizes.field} />
+    </Column>
+  )),
+  grid: repeatElement(3, () => (
+    <Row gap="sm">
+      <Block height={sizes.field} />
+      <Block height={sizes.field} />
+      <Block height={sizes.field} />
+    </Row>
+  )),
+  chat: repeatElement(BUBBLE_WIDTHS.length, (index) => (
+    <Column align={index % 2 === 0 ? "flex-start" : "flex-end"}>
+      <Block width={BUBBLE_WIDTHS[index]} height={sizes.touchTarget} />
+    </Column>
+  )),
+};
+
+export type SkeletonShape = keyof typeof SHAPES;
 
 /** A pulsing placeholder in the shape of the content that is loading. */
 export function Skeleton({ shape }: { shape: SkeletonShape }) {
@@ -71,10 +122,7 @@ export function Skeleton({ shape }: { shape: SkeletonShape }) {
       aria-label={t("states.loading")}
       style={[{ gap: spacing.md }, pulseStyle]}
     >
-      {shape === "list" ? [0, 1, 2, 3].map((index) => <RowPlaceholder key={index} />) : null}
-      {shape === "detail" ? <Block height={140} /> : null}
-      {shape === "detail" || shape === "card" ? <TextPlaceholder /> : null}
-      {shape === "detail" || shape === "row" ? <RowPlaceholder /> : null}
+      {SHAPES[shape]}
     </Animated.View>
   );
 }

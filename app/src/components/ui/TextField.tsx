@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { getFieldErrorMessage } from "../../i18n/getErrorMessage";
 import { sizes, spacing, typography } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 import { FieldFrame, useFieldStyles } from "./FieldFrame";
@@ -58,6 +59,7 @@ export function TextField({
         {prefix ? <Text color="textSecondary">{prefix}</Text> : null}
         <TextInput
           aria-label={label}
+          accessibilityHint={getFieldErrorMessage(error) ?? hint}
           {...appearance}
           {...inputProps}
           onFocus={(event) => {

@@ -7,11 +7,15 @@ import { getAccountRoute } from "../../navigation/getAccountRoute";
 import { ROUTES } from "../../navigation/routes";
 import { useServices } from "../../services/useServices";
 import {
+  clearPendingTap,
   openNotification,
   useNotificationStore,
   type NotificationTap,
 } from "../../stores/notificationStore";
+import { cancelDialogs } from "../../stores/overlayStore";
 import { setActiveOrganization } from "../../stores/preferencesStore";
+import { hasAnyUnsavedEdits } from "../../stores/unsavedEdits";
+import { confirmDiscard } from "../useDiscardGuard";
 import { useSession } from "../useSession";
 
 /** The screen of each target type, and the parameter that takes the target's id. Null opens the tabs. */
@@ -60,7 +64,7 @@ export function useNotificationRouting(): void {
       !destination ||
       !ROUTES[destination.name].accountRoutes.includes(getAccountRoute(session))
     ) {
-      navigation.navigate("Tabs", undefined, { pop: true });
+      if (!hasAnyUnsavedEdits()) navigation.navigate("Tabs", undefined, { pop: true });
       return;
     }
     const params = destination.idParam ? { [destination.idParam]: id } : undefined;
@@ -70,17 +74,26 @@ export function useNotificationRouting(): void {
     navigation.dispatch(StackActions.push(destination.name, params));
   }
 
-  const handleTap = useEffectEvent(({ userId, orgId, target, unreadIds }: NotificationTap) => {
+  /** Replaces the navigator and every form in it. The tap stays pending for the new navigator. */
+  async function switchOrganization(orgId: string, tap: NotificationTap): Promise<void> {
+    if (hasAnyUnsavedEdits() && !(await confirmDiscard())) clearPendingTap(tap);
+    else setActiveOrganization(session.uid, orgId);
+  }
+
+  const handleTap = useEffectEvent((tap: NotificationTap) => {
+    const { userId, orgId, target, unreadIds } = tap;
     const { uid, organization, memberships } = session;
-    const isOwnTap = userId === uid;
-    const membership = memberships.find((candidate) => candidate.orgId === orgId);
-    if (isOwnTap && membership && membership.orgId !== organization?.id) {
-      // The tap stays pending, and the other organization's navigator handles it.
-      setActiveOrganization(uid, membership.orgId);
+    if (userId !== uid) {
+      clearPendingTap(tap);
       return;
     }
-    useNotificationStore.setState({ pendingTap: null });
-    if (!isOwnTap) return;
+    cancelDialogs();
+    const membership = memberships.find((candidate) => candidate.orgId === orgId);
+    if (membership && membership.orgId !== organization?.id) {
+      void switchOrganization(membership.orgId, tap);
+      return;
+    }
+    clearPendingTap(tap);
     openTarget(target);
     // After a failure the notification merely stays unread.
     markNotificationsRead(firebase, uid, unreadIds).catch(() => undefined);

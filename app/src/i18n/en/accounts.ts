@@ -64,6 +64,8 @@ export const accountStrings = {
     communities: "Your communities",
     appearance: "Appearance",
     themes: { system: "Automatic", light: "Light", dark: "Dark" },
+    general: "Notifications and help",
+    help: "Help",
     notifications: "Notification settings",
     support: "Help and support",
     privacy: "Privacy policy",

@@ -57,6 +57,7 @@ export function AccountScreen() {
   const accountRoute = getAccountRoute(session);
   const isInCommunity = accountRoute === "manager" || accountRoute === "member";
   const isActiveProvider = accountRoute === "provider";
+  const hasNotifications = isInCommunity || isActiveProvider;
 
   return (
     <Screen header={<StackHeader title={t("common:account")} />}>
@@ -91,8 +92,9 @@ export function AccountScreen() {
         value={theme}
         onChange={setThemePreference}
       />
+      <SectionHeader title={t(hasNotifications ? "account.general" : "account.help")} />
       <ListGroup>
-        {isInCommunity || isActiveProvider ? (
+        {hasNotifications ? (
           <ListRow
             icon="notifications-outline"
             title={t("account.notifications")}

@@ -1,6 +1,7 @@
 import { accountOperations } from "@commonkeep/domain/accounts/operations";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { DisplayNameField } from "../../components/accounts/CredentialFields";
 import { RoleCard } from "../../components/accounts/RoleCard";
 import { Button } from "../../components/ui/Button";
 import { FieldFrame } from "../../components/ui/FieldFrame";
@@ -9,7 +10,6 @@ import { Column } from "../../components/ui/Layout";
 import { StepProgress } from "../../components/ui/ProgressBar";
 import { Screen } from "../../components/ui/Screen";
 import { SubmitButton } from "../../components/ui/SubmitButton";
-import { FormTextField } from "../../components/ui/TextField";
 import { useSignOut } from "../../hooks/accounts/useSignOut";
 import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -45,14 +45,7 @@ export function ProfileSetupScreen() {
       }
     >
       <StepProgress completedCount={2} stepCount={3} />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t("name")}
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <DisplayNameField control={control} name="displayName" returnKeyType="done" />
       <FieldFrame
         label={t("profile.role")}
         error={roleState.error ? t("profile.roleRequired") : undefined}

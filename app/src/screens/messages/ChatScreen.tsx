@@ -49,5 +49,5 @@ export function ChatScreen() {
   const { threadId } = useRouteParams<"Chat">();
   const thread = useLiveDocument(selectThread(threadId));
   if (thread.data) return <ThreadChat key={threadId} thread={thread.data} />;
-  return <QueryFallbackScreen title={t("title")} query={thread} />;
+  return <QueryFallbackScreen title={t("title")} query={thread} skeleton="chat" />;
 }

@@ -54,6 +54,7 @@ export function NotificationsScreen() {
     >
       <QueryList
         query={{ ...notifications, data: days }}
+        skeleton="group"
         header={<PushPermissionNotice />}
         empty={{
           icon: "notifications-outline",

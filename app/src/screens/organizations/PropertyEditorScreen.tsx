@@ -10,7 +10,7 @@ export function PropertyEditorScreen() {
   const propertyId = useRouteParams<"PropertyEditor">()?.propertyId;
   const property = useLiveDocument(propertyId ? selectProperty(propertyId) : null);
   if (propertyId && !property.data) {
-    return <QueryFallbackScreen title={t("properties.edit")} query={property} skeleton="detail" />;
+    return <QueryFallbackScreen title={t("properties.edit")} query={property} skeleton="form" />;
   }
   return <PropertyForm key={propertyId} property={property.data} />;
 }
