@@ -23,7 +23,7 @@ async function enableInspections(
 }
 
 /** Submits the due inspection of `tenantId` with every item fine, except those in `overrides`. */
-async function submitInspection(
+export async function submitInspection(
   seed: SeedContext,
   tenantId: string,
   overrides: Partial<Answers> = {},

@@ -20,6 +20,11 @@ async function selectAmenity(page: Page, name: string) {
   await selectTomorrow(page);
 }
 
+function getInstantTomorrow(time: string): string {
+  const tomorrow = addDays(getLocalDate(new Date(), SEED_TIME_ZONE), 1);
+  return resolveLocalTime(tomorrow, time, SEED_TIME_ZONE).toISOString();
+}
+
 /** Adds an amenity with very long texts to the tenant's property, with one booking tomorrow. */
 async function addLongAmenity(seed: SeedContext): Promise<string> {
   const amenityId = "long-text";
@@ -37,11 +42,11 @@ async function addLongAmenity(seed: SeedContext): Promise<string> {
       12,
     ),
   });
-  const tomorrow = addDays(getLocalDate(new Date(), SEED_TIME_ZONE), 1);
+
   await seed.call("landlord", "createBooking", {
     bookingId: "long-text",
     amenityId,
-    startsAt: resolveLocalTime(tomorrow, "10:30", SEED_TIME_ZONE).toISOString(),
+    startsAt: getInstantTomorrow("10:30"),
     unit: "Penthouse North Tower 1204-B Annex",
   });
   return amenityId;
@@ -70,14 +75,30 @@ export const amenityScreenshots: Screenshot[] = [
       await clickButton(page, "10:00 AM, Free");
     },
   },
+  {
+    name: "book-closure",
+    login: "member",
+    path: "book",
+    async interact(page) {
+      await page.getByRole("radio", { name: "Grill patio" }).click();
+      await page.getByRole("radiogroup", { name: "Day" }).getByRole("radio").nth(3).click();
+    },
+  },
   { name: "book-empty", login: "newMember", path: "book" },
   { name: "book-as-resident", login: "boardMember", path: "my-home/book" },
   { name: "my-bookings", login: "member", path: "my-bookings" },
+  {
+    name: "my-bookings-past",
+    login: "member",
+    path: "my-bookings",
+    interact: (page) => page.getByRole("radio", { name: "Past" }).click(),
+  },
   { name: "my-bookings-empty", login: "newMember", path: "my-bookings" },
   { name: "list", login: "manager", path: "amenities" },
   { name: "list-empty", login: "newManager", path: "amenities" },
   { name: "schedule", login: "manager", path: "amenities/tennis-court", interact: selectTomorrow },
   { name: "schedule-closed", login: "manager", path: "amenities/grill" },
+  { name: "book-for-unit-blank", login: "manager", path: "amenities/pool/book" },
   {
     name: "book-for-unit",
     login: "manager",
@@ -108,6 +129,27 @@ export const amenityScreenshots: Screenshot[] = [
     login: "landlord",
     path: async (seed) => `amenities/${await addLongAmenity(seed)}`,
     interact: selectTomorrow,
+  },
+  {
+    name: "list-long-text",
+    login: "landlord",
+    async path(seed) {
+      await addLongAmenity(seed);
+      return "amenities";
+    },
+  },
+  {
+    name: "my-bookings-long-text",
+    login: "aisha",
+    async path(seed) {
+      const amenityId = await addLongAmenity(seed);
+      await seed.call("aisha", "createBooking", {
+        bookingId: "long-text-own",
+        amenityId,
+        startsAt: getInstantTomorrow("10:30"),
+      });
+      return "my-bookings";
+    },
   },
   {
     name: "book-long-text",

@@ -31,11 +31,27 @@ async function createLongEvent(seed: SeedContext) {
   return `events/${input.eventId}`;
 }
 
+/** Addressed to Ravi's property, so that it appears on no other resident's screens. */
+async function postLongAnnouncement(seed: SeedContext) {
+  const { orgId, propertyId } = await seed.getMembership("ravi");
+  const announcementId = "long-text";
+  await seed.call("landlord", "saveAnnouncement", {
+    orgId,
+    propertyId,
+    announcementId,
+    pinned: true,
+    title: LONG_TITLE,
+    body: `Plans: https://example.com/${"renovation-".repeat(6)}plans\n\n${"The <b>façade</b> work starts on Monday 🙂 ".repeat(12)}`,
+  });
+  return `announcements/${announcementId}`;
+}
+
 export const communityScreenshots: Screenshot[] = [
   { name: "home", login: "member", path: "home" },
   { name: "home-tenant", login: "tenant", path: "home" },
   { name: "home-new-member", login: "newMember", path: "home" },
   { name: "news-events", login: "member", path: "news?filter=events" },
+  { name: "news-empty", login: "newMember", path: "news" },
   { name: "feed", login: "manager", path: "community" },
   { name: "feed-empty", login: "newManager", path: "community" },
   { name: "announcement", login: "manager", path: getAnnouncementPath },
@@ -77,5 +93,20 @@ export const communityScreenshots: Screenshot[] = [
     name: "event-guests",
     login: "manager",
     path: async (seed) => `events/${await findEventId(seed)}/guests`,
+  },
+  {
+    name: "event-guests-empty",
+    login: "manager",
+    path: async (seed) => `events/${await findEventId(seed, "Garden clean-up")}/guests`,
+    interact: (page) => page.getByRole("radio", { name: /^Not going/ }).click(),
+  },
+  { name: "announcement-long-text", login: "ravi", path: postLongAnnouncement },
+  {
+    name: "home-long-text",
+    login: "ravi",
+    async path(seed) {
+      await postLongAnnouncement(seed);
+      return "home";
+    },
   },
 ];

@@ -20,6 +20,8 @@ async function copyRequest(seed: SeedContext, description: string, fields: objec
     ...source.data(),
     description: `${description} Thank you.`,
     searchTokens: [],
+    // Sorts the copy to the end of the lists in other screenshots.
+    urgencyRank: -1,
     requestNumber: source.get("requestNumber") + 100,
     ...fields,
   });

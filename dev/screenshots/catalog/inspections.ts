@@ -1,5 +1,8 @@
 import type { SeedContext } from "../../seed/seedContext";
+import { submitInspection } from "../../seed/seedInspections";
 import type { Screenshot } from "../types";
+
+const LONG_NOTE = "The painters covered it in June and said they would be back. ".repeat(5);
 
 /** Opens the current inspection of the unit that `tenantId` lives in. */
 function createInspectionPath(tenantId: string) {
@@ -42,4 +45,16 @@ export const inspectionScreenshots: Screenshot[] = [
   },
   { name: "own-report", login: "ben", path: createInspectionPath("ben") },
   { name: "own-list", login: "tenant", path: "my-inspections" },
+  { name: "own-list-empty", login: "felix", path: "my-inspections" },
+  {
+    name: "report-long-text",
+    login: "landlord",
+    async path(seed) {
+      const { inspectionId } = await submitInspection(seed, "devon", {
+        walls_ceilings: { result: "issue", note: LONG_NOTE },
+        smoke_alarms: { result: "not_applicable", note: LONG_NOTE },
+      });
+      return `inspections/${inspectionId}`;
+    },
+  },
 ];

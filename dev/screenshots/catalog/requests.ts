@@ -5,6 +5,8 @@ import type { Screenshot } from "../types";
 
 const LONG_DESCRIPTION = `The <b>"café"</b> side of the building 🙂 has a noise we can't place.\n\n${"It starts around midnight, stops for a while, and comes back whenever someone runs water. ".repeat(8)}`;
 
+const LONG_LOCATION = "The storage room behind the laundry, next to the service elevator";
+
 export function findRequestPath(fields: Record<string, unknown>) {
   return async (seed: SeedContext) => `requests/${await seed.findId("requests", fields)}`;
 }
@@ -19,7 +21,7 @@ async function createLongRequestPath(seed: SeedContext): Promise<string> {
     unit: "Building 12, Penthouse North-East 1204B",
     contactName: "Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz",
     contactPhone: "+1 (512) 555-0177 ext. 204",
-    locationInUnit: "The storage room behind the laundry, next to the service elevator",
+    locationInUnit: LONG_LOCATION,
     description: LONG_DESCRIPTION,
     entryNotes: "Ring twice, wait for the dog to calm down, then use the side entrance. ".repeat(3),
   });
@@ -52,9 +54,30 @@ export const requestScreenshots: Screenshot[] = [
       await tapControl(page, "Oakline Lofts", "radio");
     },
   },
+  {
+    name: "manager-search-empty",
+    login: "manager",
+    path: "requests",
+    async interact(page) {
+      await tapControl(page, "Search requests");
+      await page.getByLabel("Number, unit or word").fill("chimney");
+      await page.getByText("Nothing found").waitFor();
+    },
+  },
   { name: "member-list", login: "member", path: "requests" },
   { name: "member-list-empty", login: "newMember", path: "requests" },
   { name: "my-requests", login: "boardMember", path: "my-requests" },
+  { name: "my-requests-empty", login: "newManager", path: "my-requests" },
+  { name: "new-request-blank", login: "tenant", path: "new-request" },
+  {
+    name: "new-request-errors",
+    login: "member",
+    path: "new-request",
+    async interact(page) {
+      await page.getByLabel("What is wrong?").fill("Leak");
+      await tapControl(page, "Send request");
+    },
+  },
   {
     name: "new-request",
     login: "member",
@@ -81,6 +104,15 @@ export const requestScreenshots: Screenshot[] = [
   },
   { name: "detail-overdue-with-notes", login: "manager", path: overdueRequest },
   {
+    name: "detail-new-note",
+    login: "manager",
+    path: overdueRequest,
+    async interact(page) {
+      await tapControl(page, "Add a note");
+      await page.getByRole("button", { name: "Save note" }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "detail-handle-externally",
     login: "manager",
     path: overdueRequest,
@@ -92,5 +124,22 @@ export const requestScreenshots: Screenshot[] = [
     login: "member",
     path: findRequestPath({ reporterId: "member", status: "rejected" }),
   },
+  {
+    name: "detail-fixed",
+    login: "member",
+    path: findRequestPath({ reporterId: "member", closedAsFixed: true }),
+  },
   { name: "detail-long-text", login: "landlord", path: createLongRequestPath },
+  {
+    name: "member-list-long-text",
+    login: "june",
+    async path(seed) {
+      await fileRequest(seed, {
+        reporter: "june",
+        locationInUnit: LONG_LOCATION,
+        description: LONG_DESCRIPTION,
+      });
+      return "requests";
+    },
+  },
 ];

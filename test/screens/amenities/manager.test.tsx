@@ -196,3 +196,20 @@ it("a manager archives an amenity and restores it", async () => {
   await expectText("Tennis court can be booked again");
   expect((await server.read("amenities", amenity.id))?.isArchived).toBe(false);
 });
+
+it("a manager is asked before leaving an unsaved amenity", async () => {
+  await openNewAmenityForm(await createCommunity(server));
+
+  await pressControl("Back");
+
+  await expectText("Discard your changes?");
+});
+
+it("a manager cannot start a new amenity while offline", async () => {
+  const app = await renderApp((await createCommunity(server)).manager, { path: "amenities" });
+  await expectText("No amenities yet");
+
+  await app.setOffline(true);
+
+  expect(await screen.findByRole("button", { name: "New amenity" })).toBeDisabled();
+});

@@ -1,8 +1,11 @@
 import { getMembershipId } from "@commonkeep/domain/organizations/documents";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { DateTime } from "luxon";
 import { bookSlot, buildClosurePeriod, createAmenity } from "../../factories/amenities";
 import { addMember, createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
+import { setPhoneTimeZone } from "../../support/setPhoneTimeZone";
+
 import { expectNoText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 import { bookPastSlot, findSlot, listConfirmedBookings, pickBookingDay } from "./bookingActions";
 
@@ -130,3 +133,45 @@ it("a manager who lives in the community books for their own unit", async () => 
   await expectText(/^Booked for /);
   expect(await listConfirmedBookings(amenity)).toMatchObject([{ userId: manager.id, unit: "9C" }]);
 });
+
+it("a member cannot pick a day beyond the advance limit", async () => {
+  const { member, amenity } = await setUpAmenity({ advanceDays: 2 });
+  await renderApp(member, { path: "book" });
+
+  await pickDateTime("Pick a date", amenity.getDate(3));
+
+  const days = within(await screen.findByLabelText("Day")).getAllByRole("radio");
+  expect(days).toHaveLength(3);
+  expect(days[2]).toBeChecked();
+});
+
+it("a member finds their bookings after an offline start, and cannot cancel one", async () => {
+  const { member, amenity } = await setUpAmenity();
+  await bookSlot(server, member, amenity);
+  await renderApp(member, { path: "my-bookings" });
+  await expectText("Cancel booking");
+
+  await renderApp(member, { path: "my-bookings", isOffline: true });
+
+  expect(await screen.findByRole("button", { name: /^Cancel Tennis court/ })).toBeDisabled();
+});
+
+it.each(["Asia/Tokyo", "Pacific/Honolulu"])(
+  "a member whose phone is in %s books the picked date at the property's time",
+  async (phoneTimeZone) => {
+    setPhoneTimeZone(phoneTimeZone);
+    const { member, amenity } = await setUpAmenity();
+    await renderApp(member, { path: "book" });
+    await pickBookingDay(amenity);
+    await expectText("Times are local to the property.");
+
+    await pressControl("10:00 AM, Free");
+    const day = DateTime.fromISO(amenity.getDate(2)).toFormat("ccc, LLL d", { locale: "en-US" });
+    await pressControl(`Book ${day} at 10:00 AM`);
+
+    await expectText(/^Booked for /);
+    expect(await listConfirmedBookings(amenity)).toMatchObject([
+      { date: amenity.getDate(2), startsAt: new Date(amenity.getInstant("10:00")) },
+    ]);
+  },
+);

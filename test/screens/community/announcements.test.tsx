@@ -65,6 +65,15 @@ describe("a manager", () => {
     expect(await countBroadcasts(orgId)).toBe(1);
   });
 
+  it("is asked before leaving an unsent announcement", async () => {
+    await renderApp((await createCommunity(server)).manager, { path: "announcement-editor" });
+    await enterText("Title", "Pool closed Monday");
+
+    await pressControl("Back");
+
+    await expectText("Discard your changes?");
+  });
+
   it("unpins an announcement", async () => {
     const community = await createCommunity(server);
     const { announcementId } = await postAnnouncement(server, community, { pinned: true });
@@ -121,6 +130,19 @@ describe("a member's Home", () => {
 
     await expectText("Water off Thursday");
     await expectNoText("Annex only");
+  });
+
+  it("shows only the newest announcement beside a pinned one", async () => {
+    const community = await createCommunity(server);
+    await postAnnouncement(server, community, { title: "Pool rules", pinned: true });
+    await postAnnouncement(server, community, { title: "Older news" });
+    await postAnnouncement(server, community, { title: "Newest news" });
+
+    await renderApp(community.member);
+
+    await expectText("Pool rules");
+    await expectText("Newest news");
+    await expectNoText("Older news");
   });
 
   it("leads to an announcement whose link opens", async () => {

@@ -2,6 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createEvent, createRsvp } from "../../factories/community";
 import { createCommunity } from "../../factories/people";
 import { renderApp, server } from "../../support/renderApp";
+import { setPhoneTimeZone } from "../../support/setPhoneTimeZone";
+
 import { enterText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 
 async function setUpEvent() {
@@ -94,6 +96,30 @@ describe("a member", () => {
     expect(screen.getByRole("radio", { name: "Not going" })).toBeChecked();
   });
 
+  it.each([
+    ["start", { startsAt: "2099-01-21T18:30:00-06:00" }, "Time changed from 6:00 PM"],
+    ["end", { endsAt: "2099-01-21T21:00:00-06:00" }, "End time changed from 8:00 PM"],
+  ])("reads the former time of a moved %s", async (_name, change, expectedText) => {
+    const community = await createCommunity(server);
+    const event = await createEvent(server, community);
+    await server.call(community.manager, "saveEvent", { ...event, ...change });
+
+    await renderApp(community.member, { path: `events/${event.eventId}` });
+
+    await expectText(expectedText);
+  });
+
+  it("opens an event from Home after an offline start", async () => {
+    const { member } = await setUpEvent();
+    await renderApp(member);
+    await expectText("Board meeting");
+    await renderApp(member, { isOffline: true });
+
+    await pressControl(/^Board meeting/);
+
+    await expectText("6:00 – 8:00 PM");
+  });
+
   it("cannot answer while offline", async () => {
     const { member, path } = await setUpEvent();
     const app = await renderApp(member, { path });
@@ -117,5 +143,38 @@ describe("a member", () => {
         startsAt: new Date("2099-01-21T18:00:00-06:00"),
       }),
     );
+  });
+});
+
+describe.each(["Asia/Tokyo", "Pacific/Honolulu"])("on a phone in %s", (phoneTimeZone) => {
+  /** It starts on July 9 in Honolulu and ends on July 11 in Tokyo. */
+  const JULY_10 = { startsAt: "2099-07-10T01:00:00-05:00", endsAt: "2099-07-10T23:00:00-05:00" };
+
+  beforeEach(() => setPhoneTimeZone(phoneTimeZone));
+
+  it("a member reads an event's date and hours at the property", async () => {
+    const community = await createCommunity(server);
+    const { eventId } = await createEvent(server, community, JULY_10);
+
+    await renderApp(community.member, { path: `events/${eventId}` });
+
+    await expectText("Jul 10, 2099");
+    await expectText("1:00 AM – 11:00 PM");
+    await expectText("Times are local to the property.");
+  });
+
+  it("a manager who changes the start time keeps the date and the end", async () => {
+    const community = await createCommunity(server);
+    const { eventId } = await createEvent(server, community, JULY_10);
+    await renderApp(community.manager, { path: `event-editor?eventId=${eventId}` });
+
+    await pickDateTime("Starts", "02:00");
+    await pressControl("Save changes");
+
+    await expectText("Changes saved");
+    expect(await server.read("events", eventId)).toMatchObject({
+      startsAt: new Date("2099-07-10T02:00:00-05:00"),
+      endsAt: new Date(JULY_10.endsAt),
+    });
   });
 });

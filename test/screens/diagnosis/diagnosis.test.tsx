@@ -98,6 +98,16 @@ describe("a manager's diagnosis card", () => {
     await expectText("The description sounds dangerous");
   });
 
+  it("asks before a changed urgency is dropped", async () => {
+    await openRequest("manager");
+    await pressControl("Edit diagnosis");
+    await pressControl("Low", "radio");
+
+    await pressControl("Close");
+
+    await expectText("Discard your changes?");
+  });
+
   it("names the missing category when classifying by hand", async () => {
     await openRequest("manager", {}, createUndiagnosedRequest);
     await pressControl("Classify");

@@ -1,3 +1,4 @@
+import { CHECKLIST_ITEM_IDS } from "@commonkeep/domain/inspections/checklist";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
   createDueInspection,
@@ -5,7 +6,10 @@ import {
   listInspections,
 } from "../../factories/inspections";
 import { createCommunity } from "../../factories/people";
+import { createPhoto } from "../../factories/photos";
 import { renderApp, server } from "../../support/renderApp";
+import { setPhoneTimeZone } from "../../support/setPhoneTimeZone";
+
 import {
   enterText,
   expectNoText,
@@ -145,3 +149,56 @@ it("an association's manager sees no Inspections", async () => {
   await screen.findByRole("button", { name: /^Properties/ });
   await expectNoText("Inspections");
 });
+
+it("a manager who taps a submitted inspection sees its answers and photos", async () => {
+  const community = await createLandlord();
+  const photoKeys = [await createPhoto(server, community.member)];
+  await createSubmittedInspection(server, community, {
+    smoke_alarms: { result: "fine", note: "New battery", photoKeys },
+  });
+  await renderApp(community.manager, { path: "inspections" });
+
+  await pressControl(/^Unit 4B · All good/);
+
+  await expectText("New battery");
+  expect(screen.getAllByText("Fine")).toHaveLength(CHECKLIST_ITEM_IDS.length);
+  expect(screen.getByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+});
+
+it("a manager changes the interval of a property whose inspections are on", async () => {
+  const community = await createLandlord();
+  await createDueInspection(server, community);
+  await renderApp(community.manager, { path: "inspections" });
+
+  await pressControl(/^Every 180 days/);
+  await enterText("Days between inspections", "45");
+  await pressControl("Save");
+
+  await expectText("Every 45 days");
+});
+
+it("a manager opens a listed inspection after an offline start, and cannot review it", async () => {
+  const community = await createLandlord();
+  await createSubmittedInspection(server, community);
+  await renderApp(community.manager, { path: "inspections" });
+  await expectText("All good");
+  await renderApp(community.manager, { path: "inspections", isOffline: true });
+
+  await pressControl(/^Unit 4B · All good/);
+
+  expect(await screen.findByRole("button", { name: "Mark as reviewed" })).toBeDisabled();
+});
+
+it.each(["Asia/Tokyo", "Pacific/Honolulu"])(
+  "a tenant whose phone is in %s reads the due date unchanged",
+  async (phoneTimeZone) => {
+    setPhoneTimeZone(phoneTimeZone);
+    const community = await createLandlord();
+    const { id } = await createDueInspection(server, community);
+    await server.firestore.doc(`inspections/${id}`).update({ dueAt: "2099-07-10" });
+
+    await renderApp(community.member);
+
+    await expectText(/^Due Jul 10, 2099/);
+  },
+);

@@ -168,6 +168,19 @@ describe("photos", () => {
     expect(await listRequests(community)).toMatchObject([{ photoKeys: [expect.any(String)] }]);
   });
 
+  it("only the camera's permission is asked for, and only once Take photo is tapped", async () => {
+    const { services } = await renderApp((await createCommunity(server)).member, FORM);
+    const { cameraPermission, libraryPermission } = services.photoPicker;
+    await screen.findByLabelText("What is wrong?");
+    expect(cameraPermission.request).not.toHaveBeenCalled();
+
+    await pressControl("Take photo");
+
+    await expectText("1 of 8");
+    expect(cameraPermission.request).toHaveBeenCalledTimes(1);
+    expect(libraryPermission.request).not.toHaveBeenCalled();
+  });
+
   it("a failed upload can be retried", async () => {
     const app = await renderApp((await createCommunity(server)).member, FORM);
     jest.spyOn(app.services.mediaStore, "put").mockRejectedValueOnce(new Error("Network failure"));

@@ -46,6 +46,28 @@ describe("a manager", () => {
     await expectText("Fixtures are the owner's to replace.");
   });
 
+  it("cannot reject with a reason of fewer than 5 characters", async () => {
+    const { manager, detail } = await arrangeRequest();
+    await renderApp(manager, detail);
+    await pressControl("Reject");
+    await enterText("Reason", " Nope ");
+
+    await pressControl("Reject request");
+
+    await expectText(/at least 5 characters/);
+  });
+
+  it("is asked before a typed note is dropped", async () => {
+    const { manager, detail } = await arrangeRequest();
+    await renderApp(manager, detail);
+    await pressControl("Add a note");
+    await enterText("New note", "Third leak this year.");
+
+    await pressControl("Cancel");
+
+    await expectText("Discard your changes?");
+  });
+
   it("cannot approve a request that has no diagnosis", async () => {
     const { manager, detail } = await arrangeRequest({
       status: "submitted",
@@ -117,6 +139,15 @@ describe("a member", () => {
     await pressControl("Cancel request");
 
     await expectText("This request is closed");
+  });
+
+  it("reads their description as they typed it", async () => {
+    const description = '<b>=1+1</b> "café" 🙂\nIt drips.';
+    const { member, detail } = await arrangeRequest({ description });
+
+    await renderApp(member, detail);
+
+    await expectText(description);
   });
 
   it("cannot open a neighbor's request", async () => {

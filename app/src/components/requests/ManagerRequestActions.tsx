@@ -80,7 +80,6 @@ export function ManagerRequestActions(props: ManagerRequestActionsProps) {
       return (
         <ActionRow gap="sm">
           <SubmitButton
-            fill
             variant="secondary"
             label={t("external.shortAction")}
             onPress={() => onOpenSheet("external")}
