@@ -182,6 +182,16 @@ describe("a resident's list", () => {
     await expectRowTitles(["My oven"]);
   });
 
+  it("says when the technician is coming", async () => {
+    const community = await createCommunity(server);
+    const provider = await createProvider(server, community.property);
+    await createJob(server, community, provider, { status: "scheduled" });
+
+    await renderApp(community.member, { path: "requests" });
+
+    await expectText(/^(Today|Tomorrow) at/);
+  });
+
   it("is summed up on Home by the repair that is furthest along", async () => {
     const community = await createCommunity(server);
     const provider = await createProvider(server, community.property);

@@ -17,7 +17,7 @@ import { Chip } from "../ui/Chip";
 import { Column, Row } from "../ui/Layout";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { AmenityCover } from "./AmenityCover";
+import { AmenityThumbnail } from "./AmenityCover";
 import { formatOpeningHours } from "./bookingFormatters";
 import { OccupancyBar } from "./OccupancyBar";
 
@@ -82,7 +82,7 @@ export const AmenityCard = memo(function AmenityCard({
       onPress={() => navigation.navigate("AmenitySchedule", { amenityId })}
     >
       <Row>
-        <AmenityCover cover={amenity} style={[styles.cover, isArchived && styles.archived]} />
+        <AmenityThumbnail cover={amenity} style={[styles.cover, isArchived && styles.archived]} />
         <Column gap="none" fill align="flex-start">
           <Text variant="subheading" numberOfLines={2}>
             {name}

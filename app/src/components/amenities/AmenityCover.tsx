@@ -1,5 +1,6 @@
 import type { Amenity, CoverArt } from "@commonkeep/domain/amenities/documents";
 import { Image } from "expo-image";
+import type { ComponentProps } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import clubhouse from "../../../assets/covers/clubhouse.svg";
 import grill from "../../../assets/covers/grill.svg";
@@ -7,6 +8,7 @@ import gym from "../../../assets/covers/gym.svg";
 import pool from "../../../assets/covers/pool.svg";
 import rooftop from "../../../assets/covers/rooftop.svg";
 import tennisCourt from "../../../assets/covers/tennis-court.svg";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { radius } from "../../theme/scales";
 import { Photo } from "../photos/Photo";
 
@@ -45,6 +47,11 @@ export function AmenityCover({ cover, style }: { cover: Cover; style?: StyleProp
       )}
     </View>
   );
+}
+
+/** The cover beside an amenity's details. Renders nothing with large text, which needs the width. */
+export function AmenityThumbnail(props: ComponentProps<typeof AmenityCover>) {
+  return useIsTextLarge() ? null : <AmenityCover {...props} />;
 }
 
 const styles = StyleSheet.create({

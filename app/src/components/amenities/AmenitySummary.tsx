@@ -9,7 +9,7 @@ import { Column, Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
-import { AmenityCover } from "./AmenityCover";
+import { AmenityThumbnail } from "./AmenityCover";
 import { formatClosurePeriod, formatOpeningHours, formatSlotLength } from "./bookingFormatters";
 import { ClosureNotice } from "./ClosureNotice";
 
@@ -58,7 +58,7 @@ export function AmenitySummary({ amenity, now }: { amenity: ZonedAmenity; now: D
       {" "}
       <Card>
         <Row>
-          <AmenityCover cover={amenity} style={styles.cover} />
+          <AmenityThumbnail cover={amenity} style={styles.cover} />
           <Column gap="none" fill>
             <Text variant="bodyStrong">{formatOpeningHours(amenity)}</Text>
             {rules.map((rule) => (

@@ -14,7 +14,7 @@ import { Notice } from "../ui/Notice";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
-import { AmenityCover } from "./AmenityCover";
+import { AmenityThumbnail } from "./AmenityCover";
 
 /** Whom a manager books for: a member, or a unit without one. */
 export interface Beneficiary {
@@ -91,7 +91,7 @@ export function ConfirmBookingSheet({
       }
     >
       <Row>
-        <AmenityCover cover={amenity} style={styles.cover} />
+        <AmenityThumbnail cover={amenity} style={styles.cover} />
         <Column gap="none" fill>
           <Text variant="subheading">{amenity.name}</Text>
           <Text color="textSecondary">{formatDay(slot.startsAt, timeZone)}</Text>

@@ -14,7 +14,7 @@ import { SlotPicker } from "./SlotPicker";
 function AmenitySlots({ amenity, unitKey }: { amenity: Amenity | undefined; unitKey: string }) {
   const promptForPush = usePushPrompt();
   return (
-    <QueryView query={useLocatedAmenity(amenity)} skeleton="card" compact>
+    <QueryView query={useLocatedAmenity(amenity)} skeleton="grid" compact>
       {(locatedAmenity) => (
         <SlotPicker amenity={locatedAmenity} unitKey={unitKey} onBooked={promptForPush} />
       )}
@@ -43,7 +43,7 @@ export function ResidentBooking() {
   return (
     <QueryView
       query={amenities}
-      skeleton="detail"
+      skeleton="grid"
       empty={{
         icon: "calendar-outline",
         title: t("book.emptyTitle"),

@@ -2,6 +2,7 @@ import type { Booking } from "@commonkeep/domain/amenities/documents";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatTimeRange } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { Chip } from "../ui/Chip";
@@ -19,6 +20,8 @@ interface ScheduleRowProps {
 /** One booking of the manager's day schedule. */
 export const ScheduleRow = memo(function ScheduleRow({ booking, now, onCancel }: ScheduleRowProps) {
   const { t } = useTranslation(["amenities", "common"]);
+  const isTextLarge = useIsTextLarge();
+  const Container = isTextLarge ? Column : Row;
   const { cancellation } = booking;
   const time = formatTimeRange(booking, booking.timeZone);
   const party = formatBookingParty(booking);
@@ -29,8 +32,8 @@ export const ScheduleRow = memo(function ScheduleRow({ booking, now, onCancel }:
     : booking.createdById !== booking.userId && t("schedule.bookedByOffice");
 
   return (
-    <Row style={styles.row}>
-      <Column gap="none" fill>
+    <Container align={isTextLarge ? "flex-start" : "center"} style={styles.row}>
+      <Column gap="none" fill={!isTextLarge}>
         <Text
           variant="bodyStrong"
           color={isActive ? "text" : "textSecondary"}
@@ -55,8 +58,8 @@ export const ScheduleRow = memo(function ScheduleRow({ booking, now, onCancel }:
           accessibleName={t("cancel.accessibleName", { name: party, time })}
           onPress={() => onCancel(booking)}
         />
-      ) : null}
-    </Row>
+      ) : null}{" "}
+    </Container>
   );
 });
 

@@ -99,7 +99,7 @@ export function SlotPicker({
       {closures.map((closure) => (
         <ClosureNotice key={closure.id} closure={closure} timeZone={timeZone} />
       ))}
-      <QueryView query={query} skeleton="card" compact>
+      <QueryView query={query} skeleton="grid" compact>
         {({ slots }) => (
           <>
             <SlotGrid amenity={amenity} slots={slots} isAtLimit={isAtLimit} onSelect={selectSlot} />

@@ -69,7 +69,7 @@ export function CommunityFeed({ initialFilter }: { initialFilter?: FeedFilter })
     icon: filter === "events" ? "calendar-outline" : "megaphone-outline",
     title: t(`feed.empty.${view}`),
     message: t(`feed.${isManager ? "managerHint" : "memberHint"}.${view}`),
-    action: isManager && view !== "past" ? createAction : undefined,
+    action: isManager && view !== "past" ? { ...createAction, requiresNetwork: true } : undefined,
   };
 
   return (

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 import { radius, spacing } from "../../theme/scales";
+import { Chip } from "../ui/Chip";
 import { Row } from "../ui/Layout";
 import { Touchable } from "../ui/Touchable";
 import { Photo } from "./Photo";
 import { PhotoViewer } from "./PhotoViewer";
 
-/** More photos than this scroll sideways. */
+/** More photos than this scroll sideways, and the first one shows their count. */
 const MAX_FITTED_COUNT = 2;
 
 function getTileStyle(index: number, photoCount: number): ViewStyle {
@@ -33,6 +34,11 @@ export function PhotoStrip({ photoKeys }: { photoKeys: readonly string[] }) {
         size={index === 0 ? "full" : "thumbnail"}
         style={[styles.photo, photoKeys.length === 1 && styles.onlyPhoto]}
       />
+      {index === 0 && photoKeys.length > MAX_FITTED_COUNT ? (
+        <View style={styles.count}>
+          <Chip icon="images" label={String(photoKeys.length)} />
+        </View>
+      ) : null}
     </Touchable>
   ));
 
@@ -64,6 +70,7 @@ export function PhotoStrip({ photoKeys }: { photoKeys: readonly string[] }) {
 const styles = StyleSheet.create({
   photo: { height: 140, borderRadius: radius.control },
   onlyPhoto: { height: 190 },
+  count: { position: "absolute", left: spacing.sm, bottom: spacing.sm },
   scroll: { flexGrow: 0, borderRadius: radius.control },
   scrollContent: { gap: spacing.sm },
 });

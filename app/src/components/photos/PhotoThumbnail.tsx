@@ -16,7 +16,7 @@ export function PhotoThumbnail({
   size,
   fallbackIcon = "construct-outline",
 }: PhotoThumbnailProps) {
-  if (!photoKey) return <IconBox icon={fallbackIcon} size={size} />;
+  if (!photoKey) return <IconBox icon={fallbackIcon} tone="primary" size={size} />;
   return (
     <Photo
       photoKey={photoKey}

@@ -7,6 +7,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useViewerGestures } from "../../hooks/photos/useViewerGestures";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsInFront } from "../../hooks/useIsInFront";
 import { radius, sizes, spacing } from "../../theme/scales";
 import { createStyles, useTheme } from "../../theme/useTheme";
 import { Icon, type IconName } from "../ui/Icon";
@@ -68,6 +69,8 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerPro
     onClose,
   });
   useAnnouncement(t("photo", { number: index + 1, count }));
+  // A native modal would cover the screen that a tapped notification opens.
+  if (!useIsInFront()) return null;
 
   return (
     <Modal

@@ -14,7 +14,7 @@ import { useAutoLoadMore } from "../../hooks/requests/useAutoLoadMore";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useNow } from "../../hooks/useNow";
 import { useCommunity } from "../../hooks/useSession";
-import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
+import { joinDetails } from "../../i18n/formatters";
 import { formatRating } from "../dispatch/formatters";
 import { PressableCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -22,7 +22,7 @@ import { Column, Row } from "../ui/Layout";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { StepProgress } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { describeNextStep } from "./requestLabels";
+import { describeNextStep, formatUpcomingVisit } from "./requestLabels";
 
 const CANDIDATE_PAGE_SIZE = 5;
 
@@ -64,17 +64,17 @@ export function ActiveRepairCard() {
   if (!repair) return null;
 
   const { request, stage, milestoneCount } = repair;
-  const { job, externalHandling, timeZone } = request;
+  const { job } = request;
   const label = t("activeRepair.label", { title: getRequestTitle(request) });
   const needsAnswer = stage === "completed" && !job?.residentFeedback;
   const headline = needsAnswer ? t("activeRepair.askIfFixed") : describeNextStep(request, stage);
-  const externalVisitAt = stage === "external" ? externalHandling?.visitAt : null;
+
   const detail =
     joinDetails(
       job?.providerName,
       job?.businessName,
       job?.ratingAvg ? formatRating(job.ratingAvg) : null,
-      externalVisitAt && formatDayAndTime(externalVisitAt, timeZone, now),
+      stage === "external" && formatUpcomingVisit(request, now),
     ) || t("activeRepair.willNotify");
 
   return (
@@ -84,7 +84,7 @@ export function ActiveRepairCard() {
       onPress={() => navigation.navigate("RequestDetail", { requestId: request.id })}
     >
       <Row gap="sm">
-        <Text variant="caption" color="onBrandSurfaceSecondary" numberOfLines={1} fill>
+        <Text variant="caption" color="onBrandSurfaceSecondary" numberOfLines={2} fill>
           {label}
         </Text>
         <Icon name="chevron-forward" size={18} color="onBrandSurfaceSecondary" />

@@ -4,6 +4,7 @@ import { getRequestState } from "@commonkeep/domain/requests/requestState";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useOperation } from "../../hooks/useOperation";
 import { showToast } from "../../stores/overlayStore";
 import { ActionRow } from "../ui/ActionRow";
@@ -26,6 +27,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
   const navigation = useNavigation();
   const approveRequest = useOperation("approveRequest");
   const promptForPush = usePushPrompt();
+  const isTextLarge = useIsTextLarge();
   const requestId = request.id;
   const isClassified = request.status === "diagnosed";
 
@@ -56,6 +58,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
         />
         <Button
           disabled
+          fill={isTextLarge}
           label={t("detail.match")}
           hint={t("detail.matchHint")}
           onPress={() => navigation.navigate("Match", { requestId })}

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatAge, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
@@ -12,7 +13,12 @@ import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { CATEGORY_ICONS } from "./categoryIcons";
 import { RequestChips, type RequestViewProps } from "./RequestChips";
-import { formatRequestLocation, getManagerStatus, getResidentStatus } from "./requestLabels";
+import {
+  formatRequestLocation,
+  formatUpcomingVisit,
+  getManagerStatus,
+  getResidentStatus,
+} from "./requestLabels";
 
 export const RequestRow = memo(function RequestRow({
   showsProperty = false,
@@ -20,6 +26,7 @@ export const RequestRow = memo(function RequestRow({
 }: RequestViewProps & { showsProperty?: boolean }) {
   const { t } = useTranslation(["requests", "common"]);
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { request, audience, now } = props;
   const isManager = audience === "manager";
   const title = getRequestTitle(request);
@@ -29,11 +36,13 @@ export const RequestRow = memo(function RequestRow({
     formatRequestLocation(request),
     duplicateCount > 0 && t("similarReports", { count: duplicateCount }),
   );
+  const visitText = isManager ? undefined : formatUpcomingVisit(request, now);
   const labelParts = [
     title,
     details,
     isManager && request.urgency && t(`common:urgencies.${request.urgency}`),
     (isManager ? getManagerStatus(request) : getResidentStatus(request)).label,
+    visitText,
     isManager && isRequestOverdue(request, now) && t("overdue"),
     formatAge(request.createdAt, now, true),
   ];
@@ -45,11 +54,13 @@ export const RequestRow = memo(function RequestRow({
       style={styles.card}
     >
       <Row align="flex-start">
-        <PhotoThumbnail
-          photoKey={request.photoKeys[0]}
-          size={72}
-          fallbackIcon={CATEGORY_ICONS[request.diagnosis?.category ?? "other"]}
-        />
+        {isTextLarge ? null : (
+          <PhotoThumbnail
+            photoKey={request.photoKeys[0]}
+            size={72}
+            fallbackIcon={CATEGORY_ICONS[request.diagnosis?.category ?? "other"]}
+          />
+        )}
         <Column gap="sm" fill>
           <Column gap="none">
             <Row gap="sm" align="baseline">
@@ -61,8 +72,9 @@ export const RequestRow = memo(function RequestRow({
               </Text>
             </Row>
             <Text variant="detail" color="textSecondary" numberOfLines={2}>
-              {details}
+              {details}{" "}
             </Text>
+            {visitText ? <Text variant="label">{visitText}</Text> : null}
           </Column>
           <RequestChips {...props} />
         </Column>

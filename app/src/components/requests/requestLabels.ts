@@ -69,6 +69,14 @@ export function describeNextStep(request: MaintenanceRequest, stage: ActiveStage
   });
 }
 
+/** "Tomorrow at 10:00 AM" while a visit is arranged and the work has not started. */
+export function formatUpcomingVisit(request: MaintenanceRequest, now: Date): string | undefined {
+  const stage = getRequestStage(request);
+  if (stage !== "scheduled" && stage !== "revisit" && stage !== "external") return undefined;
+  const visitAt = stage === "external" ? request.externalHandling?.visitAt : request.job?.visitAt;
+  return visitAt ? formatDayAndTime(visitAt, request.timeZone, now) : undefined;
+}
+
 export function formatRequestNumber({ requestNumber }: MaintenanceRequest): string | undefined {
   return requestNumber === undefined ? undefined : t("number", { number: requestNumber });
 }

@@ -220,7 +220,7 @@ export const requestStrings = {
     shortAction: "Do it in-house",
     subtitle: "The resident will see who is coming and when.",
     handler: "Who will fix it?",
-    handlerExample: "Joe, our super",
+    handlerExample: "Such as “Joe, our super”",
     date: "Date (optional)",
     time: "Time",
     clearVisit: "Remove the date",

@@ -56,7 +56,7 @@ export function AmenitiesScreen() {
           icon: "calendar-outline",
           title: t("list.emptyTitle"),
           message: t("list.emptyMessage"),
-          action: { label: t("list.add"), onPress: openEditor },
+          action: { label: t("list.add"), requiresNetwork: true, onPress: openEditor },
         }}
       />
     </Screen>

@@ -132,7 +132,7 @@ export function AmenityClosureScreen() {
   const { t } = useTranslation("amenities");
   const { amenityId, date } = useRouteParams<"AmenityClosure">();
   return (
-    <AmenityScreenLoader amenityId={amenityId} title={t("closure.title")}>
+    <AmenityScreenLoader amenityId={amenityId} title={t("closure.title")} skeleton="form">
       {(amenity) => <ClosureForm amenity={amenity} date={dateSchema.safeParse(date).data} />}
     </AmenityScreenLoader>
   );

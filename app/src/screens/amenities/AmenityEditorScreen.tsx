@@ -93,7 +93,7 @@ function NewAmenityForm() {
   if (firstProperty.data)
     return <AmenityForm property={firstProperty.hasSeveral ? undefined : firstProperty.data} />;
   return (
-    <QueryFallbackScreen title={t("editor.createTitle")} query={firstProperty} skeleton="detail" />
+    <QueryFallbackScreen title={t("editor.createTitle")} query={firstProperty} skeleton="form" />
   );
 }
 
@@ -102,7 +102,7 @@ export function AmenityEditorScreen() {
   const amenityId = useRouteParams<"AmenityEditor">()?.amenityId;
   if (!amenityId) return <NewAmenityForm />;
   return (
-    <AmenityScreenLoader amenityId={amenityId} title={t("editor.editTitle")}>
+    <AmenityScreenLoader amenityId={amenityId} title={t("editor.editTitle")} skeleton="form">
       {(amenity) => (
         <AmenityForm
           amenity={amenity}

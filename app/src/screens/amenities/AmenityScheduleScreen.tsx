@@ -94,7 +94,7 @@ export function AmenityScheduleScreen() {
   const { t } = useTranslation("amenities");
   const { amenityId } = useRouteParams<"AmenitySchedule">();
   return (
-    <AmenityScreenLoader amenityId={amenityId} title={t("schedule.title")}>
+    <AmenityScreenLoader amenityId={amenityId} title={t("schedule.title")} skeleton="list">
       {(amenity) => <Schedule amenity={amenity} />}
     </AmenityScreenLoader>
   );

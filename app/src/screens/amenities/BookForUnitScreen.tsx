@@ -99,7 +99,7 @@ export function BookForUnitScreen() {
   const { t } = useTranslation("amenities");
   const { amenityId, date } = useRouteParams<"BookForUnit">();
   return (
-    <AmenityScreenLoader amenityId={amenityId} title={t("onBehalf.title")}>
+    <AmenityScreenLoader amenityId={amenityId} title={t("onBehalf.title")} skeleton="form">
       {(amenity) => <BookingForm amenity={amenity} date={dateSchema.safeParse(date).data} />}
     </AmenityScreenLoader>
   );

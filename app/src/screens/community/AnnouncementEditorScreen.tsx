@@ -11,6 +11,6 @@ export function AnnouncementEditorScreen() {
   const query = useLiveDocument(announcementId ? selectAnnouncement(announcementId) : null);
   if (!announcementId || query.data) return <AnnouncementForm existing={query.data} />;
   return (
-    <QueryFallbackScreen title={t("announcementEditor.editTitle")} query={query} skeleton="card" />
+    <QueryFallbackScreen title={t("announcementEditor.editTitle")} query={query} skeleton="form" />
   );
 }

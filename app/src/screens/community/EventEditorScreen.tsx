@@ -18,7 +18,7 @@ export function EventEditorScreen() {
     <QueryFallbackScreen
       title={t(eventId ? "event.edit" : "create.event")}
       query={timeZoneSource}
-      skeleton="card"
+      skeleton="form"
     />
   );
 }

@@ -52,7 +52,7 @@ export function InspectionDetailScreen() {
       }
       footer={isManager ? renderManagerAction() : null}
     >
-      <QueryView query={query} skeleton="list">
+      <QueryView query={query} skeleton="group">
         {(data) =>
           data.status === "due" ? (
             <PendingInspection inspection={data} />

@@ -89,7 +89,7 @@ function DraftedRequestForm({ prefill }: { prefill: RequestPrefill | undefined }
   if (!isLoaded) {
     return (
       <Screen header={<NewRequestHeader />}>
-        <Skeleton shape="card" />
+        <Skeleton shape="form" />
       </Screen>
     );
   }
