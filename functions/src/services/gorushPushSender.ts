@@ -9,6 +9,7 @@ const DEFAULT_IOS_TOPIC = "com.commonkeep.app";
 
 const responseSchema = z.object({
   success: z.literal("ok"),
+  counts: z.number(),
   logs: z.array(z.object({ type: z.string() })).nullish(),
 });
 
@@ -31,7 +32,7 @@ function buildPlatformFields(
   return { platform: 2, android: { priority: "high", notification: { channel_id: channelId } } };
 }
 
-/** gorush has no authentication of its own; credentials in the URL are for a proxy in front of it. */
+/** Credentials in the URL are sent as basic authentication, for a proxy in front of gorush. */
 function buildEndpoint(baseUrl: string) {
   const url = new URL(`${baseUrl.replace(/\/+$/, "")}/api/push`);
   const headers = new Headers({ "content-type": "application/json" });
@@ -43,16 +44,23 @@ function buildEndpoint(baseUrl: string) {
   return { url, headers };
 }
 
-/** gorush answers 200 even when its queue is full or, in sync mode, a send fails; `logs` then has one entry per failed token. */
-async function requireAcceptance(response: Response, deviceCount: number): Promise<void> {
+/**
+ * gorush answers 200 even when it sends nothing. `counts` omits the tokens of a disabled platform,
+ * and `logs` has one entry per token that a full queue or, in sync mode, the platform refused.
+ */
+async function requireAcceptance(response: Response): Promise<void> {
   const body: unknown = await response.json().catch(() => null);
   if (!response.ok)
     throw createRefusal("service_unavailable", `gorush answered HTTP ${response.status}`);
   const result = responseSchema.safeParse(body).data;
   if (!result) throw createRefusal("service_unavailable", "The response is not a gorush result");
   const failures = (result.logs ?? []).filter(({ type }) => type === "failed-push");
-  if (failures.length >= deviceCount)
-    throw createRefusal("service_unavailable", `gorush failed for all ${deviceCount} device(s)`);
+  if (failures.length >= result.counts) {
+    throw createRefusal(
+      "service_unavailable",
+      `gorush accepted no token: counts is ${result.counts}, with ${failures.length} failure(s)`,
+    );
+  }
 }
 
 /** Sends through the gorush relay at `PUSH_RELAY_URL`. `PUSH_IOS_TOPIC` is the app's bundle identifier. */
@@ -85,7 +93,7 @@ export function createGorushPushSender(
         body: JSON.stringify({ notifications }),
         signal: AbortSignal.timeout(timeoutMs),
       });
-      await requireAcceptance(response, options.devices.length);
+      await requireAcceptance(response);
     },
   };
 }

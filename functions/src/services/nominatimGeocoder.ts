@@ -22,7 +22,13 @@ type Place = z.infer<typeof placeSchema>;
 function formatAddress({ address }: Place): string {
   const isInUnitedStates = address.country_code === "us";
   const street = [address.house_number, address.road ?? address.place];
-  const city = address.city ?? address.town ?? address.village ?? address.hamlet ?? address.county;
+  const city =
+    address.city ??
+    address.town ??
+    address.village ??
+    address.hamlet ??
+    address.municipality ??
+    address.county;
   const state = isInUnitedStates ? address["ISO3166-2-lvl4"]?.replace("US-", "") : undefined;
   const region = [state ?? address.state, address.postcode];
   return [street, [city], region, isInUnitedStates ? [] : [address.country]]
@@ -34,6 +40,7 @@ function formatAddress({ address }: Place): string {
 function isSameBuilding(first: Place, second: Place): boolean {
   return (
     first.address.house_number === second.address.house_number &&
+    first.address.road === second.address.road &&
     distanceBetween([first.lat, first.lon], [second.lat, second.lon]) <= SAME_BUILDING_RADIUS_KM
   );
 }
@@ -42,7 +49,8 @@ async function convertPlace(place: Place): Promise<ResolvedAddress> {
   const { find: findTimeZones } = await import("geo-tz");
   const { osm_type: objectType, osm_id: objectId, lat, lon: lng } = place;
   return {
-    // `place_id` changes with each import, and an interpolated house number may have no OSM object.
+    // `place_id` changes with each import. An interpolated house number has the id of its street
+    // or of its address range, so this id is not unique to a building.
     placeId: objectType && objectId ? `${objectType}:${objectId}` : `point:${lat},${lng}`,
     address: formatAddress(place),
     lat,

@@ -136,6 +136,7 @@ describe("the reply", () => {
 
   it.each([
     ["a refusal", { content: null, refusal: "I cannot help with that." }, "stop"],
+    ["empty", { content: "" }, "stop"],
     ["filtered", { content: VALID_CONTENT }, "content_filter"],
     ["truncated", { content: VALID_CONTENT.slice(0, 40) }, "length"],
     ["valid JSON that hit the token limit", { content: VALID_CONTENT }, "length"],
@@ -148,6 +149,12 @@ describe("the reply", () => {
     const { diagnose } = await startModel((response) =>
       sendCompletion(response, message, finishReason),
     );
+
+    expect(await diagnose()).toEqual({ failure: "model_error" });
+  });
+
+  it("is a failure when it has no choices", async () => {
+    const { diagnose } = await startModel((response) => sendJson(response, 200, { choices: [] }));
 
     expect(await diagnose()).toEqual({ failure: "model_error" });
   });

@@ -42,6 +42,7 @@ it("posts a payout with the bearer secret and the amount as a string", async () 
 it.each([
   ["insufficient_funds", "insufficient_funds"],
   ["a_cause_of_its_own", "declined"],
+  [undefined, "declined"],
 ])("reports a failure with cause %s as %s", async (cause, expectedCause) => {
   const { sendPayout } = await startGateway({ status: "failed", cause });
 
@@ -50,6 +51,7 @@ it.each([
 
 it.each([
   ["HTTP 500", { status: "failed", cause: "declined" }, 500],
+  ["an empty body", undefined, 200],
   ["a success without a paymentId", { status: "paid" }, 200],
 ])("rejects on %s, since the outcome is unknown", async (_name, body, statusCode) => {
   const { sendPayout } = await startGateway(body, statusCode);

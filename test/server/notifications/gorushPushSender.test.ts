@@ -13,10 +13,10 @@ const OPTIONS: PushOptions = {
   data: { notificationId: "n", userId: "u", orgId: "o", targetType: "job", targetId: "j" },
 };
 
-function startRelay(statusCode = 200, failureCount = 0) {
+function startRelay(statusCode = 200, failureCount = 0, counts = OPTIONS.devices.length) {
   const logs = Array(failureCount).fill({ type: "failed-push", error: "max capacity reached" });
   return startHttpServer((_request, response) =>
-    response.writeHead(statusCode).end(JSON.stringify({ counts: 3, logs, success: "ok" })),
+    response.writeHead(statusCode).end(JSON.stringify({ counts, logs, success: "ok" })),
   );
 }
 
@@ -91,6 +91,12 @@ it("fails on an HTTP error", async () => {
 
 it("fails when the relay reports a failure for every device", async () => {
   const { url } = await startRelay(200, OPTIONS.devices.length);
+
+  await expectRefusal(sendPush(url), "service_unavailable");
+});
+
+it("fails when the relay has every device's platform disabled", async () => {
+  const { url } = await startRelay(200, 0, 0);
 
   await expectRefusal(sendPush(url), "service_unavailable");
 });

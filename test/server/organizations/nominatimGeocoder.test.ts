@@ -76,6 +76,21 @@ it("calls the same number in two cities ambiguous", async () => {
   await expectRefusal(geocodeFromResponse([BUILDING, dallasBuilding]), "address_ambiguous");
 });
 
+it("calls the same number on two adjacent streets ambiguous", async () => {
+  const address = { ...BUILDING.address, road: "North Maple Court" };
+  const neighbor = { ...BUILDING, osm_id: 43, lat: "30.2505", address };
+
+  await expectRefusal(geocodeFromResponse([BUILDING, neighbor]), "address_ambiguous");
+});
+
+it("names the municipality of an address that has no city", async () => {
+  const address = { ...BUILDING.address, city: undefined, municipality: "Lake Township" };
+
+  const result = await geocodeFromResponse([{ ...BUILDING, address }]);
+
+  expect(result.address).toBe("1200 Maple Court, Lake Township, TX 78704");
+});
+
 it.each([
   ["no result", []],
   ["a street without a house number", [{ ...BUILDING, address: { road: "Maple Court" } }]],
