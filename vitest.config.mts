@@ -8,6 +8,7 @@ export default defineConfig({
     silent: "passed-only",
     projects: [
       { test: { name: "domain", include: ["domain/**/*.test.ts"], testTimeout: 30_000 } },
+      { test: { name: "release", include: ["test/release/**/*.test.ts"], hookTimeout: 120_000 } },
       // Some rules tests listen, and test/support/jestSetup.js explains why those need a retry.
       {
         test: {

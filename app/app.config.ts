@@ -30,6 +30,8 @@ const config: ExpoConfig = {
       "android.permission.READ_CALENDAR",
       "android.permission.WRITE_CALENDAR",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // expo-network needs this only for the IP address, which the app does not read.
+      "android.permission.ACCESS_WIFI_STATE",
     ],
   },
   plugins: [
@@ -59,7 +61,14 @@ const config: ExpoConfig = {
     ],
     [
       "expo-calendar",
-      { calendarPermission: "Commonkeep adds the community events you choose to your calendar." },
+      {
+        // Only iOS 16 asks for this; from iOS 17 on, the event editor needs no permission.
+        calendarPermission: "Commonkeep adds the community events you choose to your calendar.",
+        // Together these omit the full-access and write-only descriptions of iOS 17.
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
+      },
     ],
     [
       "react-native-maps",

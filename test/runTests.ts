@@ -5,6 +5,7 @@ import { runCommand, runMain } from "../scripts/processes";
 /** `npm test` runs every suite; `npm test -- <suite> [runner arguments]` runs one. */
 const SUITES = {
   domain: { runner: ["vitest", "run", "--project", "domain"], needs: "nothing" },
+  release: { runner: ["vitest", "run", "--project", "release"], needs: "nothing" },
   rules: { runner: ["vitest", "run", "--project", "rules"], needs: "firestore" },
   server: { runner: ["vitest", "run", "--project", "server"], needs: "firestore" },
   browser: { runner: ["vitest", "run", "--project", "browser"], needs: "functions" },
