@@ -1,7 +1,9 @@
 import { existsSync } from "node:fs";
 import { copyFile, rm } from "node:fs/promises";
+import path from "node:path";
+import { checkAndroidSize, measureAndroidExport } from "./androidSize";
 import { bundleFunctions } from "./bundleFunctions";
-import { checkRelease, describeAndroidSize } from "./checkRelease";
+import { checkRelease } from "./checkRelease";
 import { resolveFromRoot } from "./paths";
 import { runCommandOrThrow, runMain } from "./processes";
 
@@ -26,10 +28,26 @@ async function buildApp(): Promise<void> {
   });
 }
 
+/** Prunes a copy of the repository's lock file, so that a deployment installs the tested versions. */
+async function writeLockFile(packageDirectory: string): Promise<void> {
+  await copyFile(
+    resolveFromRoot("package-lock.json"),
+    path.join(packageDirectory, "package-lock.json"),
+  );
+  await runCommandOrThrow(
+    "npm",
+    ["install", "--package-lock-only", "--no-audit", "--loglevel=error"],
+    {
+      cwd: packageDirectory,
+    },
+  );
+}
+
 async function buildFunctions(): Promise<void> {
   const outputDirectory = resolveFromRoot("functions/dist");
   await rm(outputDirectory, { recursive: true, force: true });
   await bundleFunctions(resolveFromRoot("functions/src/index.ts"), outputDirectory);
+  await writeLockFile(outputDirectory);
   // The Firebase CLI reads the settings from the directory that it deploys.
   const settingsPath = resolveFromRoot("functions/.env");
   if (existsSync(settingsPath))
@@ -40,9 +58,13 @@ async function main(): Promise<number> {
   await buildFunctions();
   await runCommandOrThrow("npx", ["vite", "build", "admin"]);
   await buildApp();
-  console.log(await describeAndroidSize());
+  const size = await measureAndroidExport();
+  console.log(
+    `Android export: ${size.codeBytes} bytes of code, ${size.totalBytes} bytes with assets.`,
+  );
 
-  const problems = await checkRelease();
+  const sizeProblems = CAN_COMPILE_BYTECODE ? checkAndroidSize(size) : [];
+  const problems = [...sizeProblems, ...(await checkRelease())];
   problems.forEach((problem) => console.error(problem));
   if (problems.length === 0)
     console.log("The bundles hold no stand-in, test login or emulator address.");

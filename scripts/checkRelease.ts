@@ -1,4 +1,4 @@
-import { readdir, readFile, stat } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { resolveFromRoot } from "./paths";
 
@@ -21,10 +21,6 @@ const DEV_MARKERS = [
 
 /** Matches a source path in one of the directories that a release must not include. */
 const TOOLING_SOURCE_PATTERN = /^(\/|(\.\.\/)*)(dev|test|bench|scripts)\//;
-
-interface ExportMetadata {
-  fileMetadata: { android: { bundle: string; assets: { path: string }[] } };
-}
 
 async function listFiles(directory: string): Promise<string[]> {
   const entries = await readdir(resolveFromRoot(directory), {
@@ -51,20 +47,6 @@ async function findDevContent(filePath: string): Promise<string[]> {
     TOOLING_SOURCE_PATTERN.test(source),
   );
   return [...markers, ...toolingSources].map((finding) => `${filePath} contains ${finding}`);
-}
-
-export async function describeAndroidSize(): Promise<string> {
-  const { fileMetadata } = JSON.parse(
-    await readFile(resolveFromRoot("app/dist/metadata.json"), "utf8"),
-  ) as ExportMetadata;
-  const { bundle, assets } = fileMetadata.android;
-  const filePaths = [bundle, ...new Set(assets.map((asset) => asset.path))];
-  const sizes = await Promise.all(
-    filePaths.map(async (filePath) => (await stat(resolveFromRoot("app/dist", filePath))).size),
-  );
-  const [bundleBytes = 0] = sizes;
-  const totalBytes = sizes.reduce((sum, size) => sum + size, 0);
-  return `Android export: ${bundleBytes} bytes of code, ${totalBytes} bytes with assets.`;
 }
 
 /** Inspects the built bundles and returns one message per problem. */

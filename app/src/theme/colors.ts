@@ -71,6 +71,9 @@ const darkColors: Colors = {
 
 export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };
 
+/** Scanners expect dark modules on a light ground, in either scheme. */
+export const QR_CODE_COLORS = { dark: "#000000", light: "#FFFFFF" };
+
 /** Each tone is a foreground color with the tinted background that it is legible on. */
 export const TONES = {
   neutral: { foreground: "textSecondary", background: "surfaceMuted" },

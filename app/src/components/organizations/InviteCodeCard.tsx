@@ -1,24 +1,20 @@
 import type { InviteCode } from "@commonkeep/domain/organizations/documents";
 import { buildJoinLink, formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
-import { renderQrCode } from "@commonkeep/domain/organizations/renderQrCode";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Share, StyleSheet, View } from "react-native";
-import { SvgXml } from "react-native-svg";
+import { Share, StyleSheet } from "react-native";
 import { usePushPrompt } from "../../hooks/notifications/usePushPrompt";
 import { useOperation } from "../../hooks/useOperation";
 import { useCommunity } from "../../hooks/useSession";
 import { formatInstant } from "../../i18n/formatters";
 import { copyText } from "../../services/copyText";
 import { showDialog, showToast } from "../../stores/overlayStore";
-import { radius } from "../../theme/scales";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { MenuButton } from "../ui/MenuButton";
 import { Text } from "../ui/Text";
-
-const QR_CODE_SIZE = 184;
+import { QrCode } from "./QrCode";
 
 function CodeMenuButton({ inviteCode }: { inviteCode: InviteCode }) {
   const { t } = useTranslation("organizations");
@@ -93,9 +89,7 @@ export const InviteCodeCard = memo(function InviteCodeCard({
   return (
     <Card gap="lg">
       <Column gap="sm" align="center">
-        <View accessible role="img" aria-label={t("invites.qrLabel")} style={styles.qrCode}>
-          <SvgXml xml={renderQrCode(link)} width={QR_CODE_SIZE} height={QR_CODE_SIZE} />
-        </View>
+        <QrCode text={link} label={t("invites.qrLabel")} />
         <Text
           selectable
           variant="title"
@@ -126,6 +120,5 @@ export const InviteCodeCard = memo(function InviteCodeCard({
 });
 
 const styles = StyleSheet.create({
-  qrCode: { borderRadius: radius.tile, overflow: "hidden" },
   code: { letterSpacing: 2 },
 });
