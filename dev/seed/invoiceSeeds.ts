@@ -95,7 +95,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     propertyName: "Elm Street Duplex",
     description: "The outdoor faucet by the driveway drips at the handle.",
     lines: [
-      ["Call-out fee", "1", "65.00"],
+      ["Trip charge", "1", "65.00"],
       ["Labor", "2", "95.00"],
       ["Hose bibb", "1", "42.15"],
     ],
@@ -227,7 +227,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
     title: "Bathroom faucet",
     description: "The bathroom faucet drips from the base when it is running.",
     lines: [
-      ["Call-out fee", "1", "65.00"],
+      ["Trip charge", "1", "65.00"],
       ["Labor", "1", "95.00"],
       ["Faucet", "1", "84.60"],
     ],
@@ -258,7 +258,7 @@ export const INVOICE_SEEDS: InvoiceSeed[] = [
       ["Trap washer kit", "1", "10.00"],
     ],
     notes: "The old washer had split. The new one has a one-year warranty.",
-    artName: "sink-leak",
+    artName: "sink-repaired",
     capAmount: "100.00",
     rating: 5,
     outcome: "submitted",

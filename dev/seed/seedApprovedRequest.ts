@@ -35,6 +35,7 @@ export async function seedApprovedRequest(
 
   const urgency = classification?.urgency ?? request.urgency ?? "normal";
   const isClassified =
+    request.diagnosis?.category === classification?.category &&
     request.diagnosis?.suggestedTrade === classification?.suggestedTrade &&
     request.urgency === urgency;
   if (classification && !isClassified)

@@ -49,6 +49,7 @@ async function seedLandlordOffer(seed: SeedContext): Promise<void> {
     title: "Shower drains slowly",
     locationInUnit: "Bathroom",
     description: "The shower drain is so slow that I stand in water after two minutes.",
+    artNames: ["faucet"],
     classification: { ...PLUMBING, urgency: "normal" },
   });
   await seed.call("landlord", "sendOffers", {

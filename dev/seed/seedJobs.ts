@@ -32,7 +32,7 @@ async function seedUpcomingJobs(seed: SeedContext): Promise<void> {
 }
 
 async function seedCapRequest(seed: SeedContext): Promise<void> {
-  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 0.75), {
+  const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 3), {
     ...MAPLE_COURT_JOB,
     status: "in_progress",
     reporter: "secondNeighbor",
@@ -43,7 +43,7 @@ async function seedCapRequest(seed: SeedContext): Promise<void> {
     entryPermitted: true,
     capAmount: "200.00",
   });
-  await backdateByWorkingHours(seed, 0.2).call("provider", "requestCapIncrease", {
+  await backdateByWorkingHours(seed, 2.5).call("provider", "requestCapIncrease", {
     jobId,
     amount: "1450.00",
     reason: "The tank has rusted through. It needs a new heater, not a washer.",
@@ -91,6 +91,20 @@ async function seedCompletedJobs(seed: SeedContext): Promise<void> {
   });
 }
 
+async function seedConfirmedJob(seed: SeedContext): Promise<void> {
+  await seedJobAtStatus(backdateByWorkingHours(seed, 10), {
+    ...OAKLINE_JOB,
+    status: "confirmed",
+    title: "Kitchen faucet is loose",
+    locationInUnit: "Kitchen",
+    description: "The kitchen faucet wobbles and drips from its base.",
+    artNames: ["faucet"],
+    capAmount: "180.00",
+    completionNotes: "Fitted a new gasket and tightened the mounting nut.",
+    rating: 5,
+  });
+}
+
 async function seedRevisit(seed: SeedContext): Promise<void> {
   const jobId = await seedJobAtStatus(backdateByWorkingHours(seed, 16), {
     ...OAKLINE_JOB,
@@ -125,6 +139,7 @@ async function seedCancelledJob(seed: SeedContext): Promise<void> {
     locationInUnit: "Courtyard",
     description:
       "The garden spigot in the courtyard keeps dripping, however hard we turn the faucet.",
+    artNames: ["faucet"],
   });
   await backdateByWorkingHours(seed, 3).call("provider", "cancelJob", {
     jobId,
@@ -134,6 +149,7 @@ async function seedCancelledJob(seed: SeedContext): Promise<void> {
 
 export async function seedJobs(seed: SeedContext): Promise<void> {
   await seedRevisit(seed);
+  await seedConfirmedJob(seed);
   await seedCompletedJobs(seed);
   await seedCancelledJob(seed);
   await seedCapRequest(seed);

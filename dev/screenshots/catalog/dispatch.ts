@@ -1,6 +1,7 @@
 import { seedApprovedRequest } from "../../seed/seedApprovedRequest";
 import type { SeedContext } from "../../seed/seedContext";
 import type { Screenshot } from "../types";
+import { createProvider, LONG_BUSINESS_NAME } from "./providers";
 
 const LONG_TEXT =
   "The pipe behind the access panel in the second-floor corridor of the north building drips";
@@ -45,6 +46,26 @@ async function createLongOfferPath(seed: SeedContext): Promise<string> {
   return `offers/${offerIds[0]}`;
 }
 
+/** Creates a roofer with a long name as the landlord's own technician, and returns the Match that lists them. */
+async function createLongMatchPath(seed: SeedContext): Promise<string> {
+  const providerId = "roofer";
+  await createProvider(seed, providerId, {
+    businessName: LONG_BUSINESS_NAME,
+    licenceNo: "TX-ROOFING-CONTRACTOR-2041700-A",
+  });
+  await seed.call(providerId, "createPayoutAccount", {});
+  const { orgId } = await seed.getMembership("landlord");
+  await seed.call("landlord", "setProviderPreferred", { orgId, providerId, isPreferred: true });
+  const requestId = await seedApprovedRequest(seed, {
+    reporter: "tenant",
+    manager: "landlord",
+    title: LONG_TEXT,
+    description: "Three shingles blew off the roof in the storm.",
+    classification: { category: "roofing", suggestedTrade: "roofer" },
+  });
+  return `requests/${requestId}/match`;
+}
+
 export const dispatchScreenshots: Screenshot[] = [
   { name: "match", login: "manager", path: findMatchPath },
   {
@@ -60,6 +81,12 @@ export const dispatchScreenshots: Screenshot[] = [
     },
   },
   { name: "match-nobody", login: "landlord", path: createUnmatchedRequestPath },
+  { name: "match-long-text", login: "landlord", path: createLongMatchPath },
+  {
+    name: "match-offers-out",
+    login: "manager",
+    path: async (seed) => `${await findRequestPath(seed, "Vanity drain drips")}/match`,
+  },
   {
     name: "request-offers",
     login: "manager",
@@ -91,7 +118,10 @@ export const dispatchScreenshots: Screenshot[] = [
     path: findOfferPath("Laundry room drain is clogged"),
   },
   { name: "offer-long-text", login: "secondProvider", path: createLongOfferPath },
+  { name: "offers-long-text", login: "secondProvider", path: "offers" },
   { name: "own-technicians", login: "manager", path: "technicians" },
   { name: "own-technicians-empty", login: "newManager", path: "technicians" },
+  { name: "own-technicians-long-text", login: "landlord", path: "technicians" },
   { name: "clients", login: "provider", path: "clients" },
+  { name: "clients-empty", login: "newProvider", path: "clients" },
 ];

@@ -69,6 +69,19 @@ export const invoiceScreenshots: Screenshot[] = [
     path: async (seed) =>
       `jobs/${await seed.findId("invoices", { title: "Main line clearing" })}/invoice`,
   },
+  {
+    name: "editor-draft",
+    login: "provider",
+    path: async (seed) =>
+      `jobs/${await seed.findId("jobs", { title: "Kitchen drain trap leak" })}/invoice`,
+  },
+  {
+    name: "editor-long-text",
+    login: "provider",
+    path: createEditorPath(LONG_TEXT.slice(0, 70)),
+    interact: createEditorInteraction([LONG_TEXT, "1234.125", "640.99"]),
+  },
+  { name: "detail-not-charged", login: "secondProvider", path: createInvoicePath("Dishwasher hose") },
   { name: "detail-disputed", login: "provider", path: createInvoicePath("Main line clearing") },
   { name: "review", login: "manager", path: submittedInvoicePath },
   {
@@ -84,6 +97,7 @@ export const invoiceScreenshots: Screenshot[] = [
     interact: (page) => pressButton(page, "Dispute"),
   },
   { name: "review-revised", login: "manager", path: createInvoicePath("Closet door") },
+  { name: "review-approved", login: "landlord", path: createInvoicePath("Window latch") },
   { name: "review-paying", login: "landlord", path: createInvoicePath("Oven igniter") },
   { name: "review-failed", login: "manager", path: createInvoicePath("Thermostat replacement") },
   { name: "review-paid", login: "manager", path: createInvoicePath("Toilet rebuild") },
@@ -96,6 +110,13 @@ export const invoiceScreenshots: Screenshot[] = [
     interact: (page) => pressButton(page, "Export payments"),
   },
   { name: "totals", login: "landlord", path: "payments/totals" },
+  {
+    name: "totals-by-property",
+    login: "landlord",
+    path: "payments/totals",
+    interact: (page) => page.getByRole("radio", { name: "Property" }).click(),
+  },
+  { name: "totals-empty", login: "newManager", path: "payments/totals" },
   {
     name: "review-long-text",
     login: "manager",
@@ -112,4 +133,6 @@ export const invoiceScreenshots: Screenshot[] = [
       return `invoices/${invoiceId}`;
     },
   },
+  { name: "list-long-text", login: "provider", path: "invoices" },
+  { name: "payments-long-text", login: "manager", path: "payments" },
 ];

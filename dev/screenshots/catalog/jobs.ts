@@ -57,6 +57,12 @@ export const jobScreenshots: Screenshot[] = [
     path: "jobs",
     interact: (page) => page.getByRole("radio", { name: "To invoice" }).click(),
   },
+  {
+    name: "agenda-done",
+    login: "provider",
+    path: "jobs",
+    interact: (page) => page.getByRole("radio", { name: "Done" }).click(),
+  },
   { name: "agenda-empty", login: "newProvider", path: "jobs" },
   {
     name: "schedule-visit",
@@ -74,6 +80,9 @@ export const jobScreenshots: Screenshot[] = [
   { name: "in-progress", login: "provider", path: findJobPath(CAP_REQUEST_JOB) },
   { name: "another-visit", login: "provider", path: findJobPath({ title: "Washer hookup leaks" }) },
   { name: "long-text", login: "secondProvider", path: createLongJobPath },
+  { name: "agenda-long-text", login: "secondProvider", path: "jobs" },
+  { name: "confirmed", login: "provider", path: findJobPath({ title: "Kitchen faucet is loose" }) },
+  { name: "manager-paid", login: "manager", path: findJobPath({ title: "Toilet rebuild" }) },
   { name: "manager-limit-request", login: "manager", path: findJobPath(CAP_REQUEST_JOB) },
   { name: "manager-not-fixed", login: "manager", path: findJobPath(UNFIXED_JOB) },
   {

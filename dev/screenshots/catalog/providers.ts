@@ -13,8 +13,11 @@ const PROFILE: OperationInput<"saveProviderProfile"> = {
   insuranceExpiry: "2099-06-30",
 };
 
+export const LONG_BUSINESS_NAME =
+  "Quinn, Featherstonehaugh & Daughters Roofing, Gutter and Chimney Specialists";
+
 /** Signs up the provider `uid`, and saves a profile if `overrides` is given. */
-async function createProvider(seed: SeedContext, uid: string, overrides?: Partial<typeof PROFILE>) {
+export async function createProvider(seed: SeedContext, uid: string, overrides?: Partial<typeof PROFILE>) {
   await seed.auth.createUser({ uid, email: `${uid}@example.com`, password: TEST_PASSWORD });
   await seed.call(uid, "createUserProfile", { role: "provider", displayName: "Riley Quinn" });
   if (overrides) await seed.call(uid, "saveProviderProfile", { ...PROFILE, ...overrides });
@@ -75,10 +78,12 @@ export const providerScreenshots: Screenshot[] = [
   defineSetupScreenshot("setup-payout", undefined, {}),
   { name: "profile", login: "provider", path: "business-profile" },
   { name: "profile-insurance-ending", login: "handyman", path: "business-profile" },
+  { name: "edit-business", login: "handyman", path: "business-profile/business" },
+  { name: "edit-credentials", login: "provider", path: "business-profile/credentials" },
   { name: "edit-service-area", login: "provider", path: "business-profile/serviceArea" },
   defineBlockedScreenshot("offers-blocked", "offers"),
   defineBlockedScreenshot("profile-blocked-long-text", "business-profile", {
-    businessName: "Quinn, Featherstonehaugh & Daughters Roofing, Gutter and Chimney Specialists",
+    businessName: LONG_BUSINESS_NAME,
     trades: ["roofer", "carpenter", "painter", "handyman", "pest_control", "landscaper", "hvac"],
   }),
 ];

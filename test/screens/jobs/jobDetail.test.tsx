@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { createInvoice, createInvoiceParties } from "../../factories/invoices";
 import { createJob } from "../../factories/maintenance";
+import { createPhoto } from "../../factories/photos";
 import { renderApp, server } from "../../support/renderApp";
 import { enterText, expectText, pickDateTime, pressControl } from "../../support/userActions";
 
@@ -39,6 +40,16 @@ describe("a visit", () => {
     await expectText("Mar 10, 2099 at 2:00 PM");
   });
 
+  it("has a time that the manager reads and cannot move", async () => {
+    const visitAt = new Date("2099-03-10T19:00:00Z");
+    const { manager, path } = await createJobWithParties({ status: "scheduled", visitAt });
+
+    await renderApp(manager, { path });
+
+    await expectText("Mar 10, 2099 at 2:00 PM");
+    expect(screen.queryByRole("button", { name: "Move the visit" })).toBeNull();
+  });
+
   it("has directions that open the platform's maps app", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
     const address = "12 Elm St #4, Austin";
@@ -54,6 +65,24 @@ describe("a visit", () => {
 
     await waitFor(() => expect(openUrl).toHaveBeenLastCalledWith(expectedUrl));
   });
+});
+
+it("a manager sees the technician's completion photos", async () => {
+  const completionPhotoKeys = [await createPhoto(server, { id: "technician" })];
+  const { manager, path } = await createJobWithParties({ status: "completed", completionPhotoKeys });
+
+  await renderApp(manager, { path });
+
+  expect(await screen.findByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+});
+
+it("a technician opens the chat from the job", async () => {
+  const { provider, path } = await createJobWithParties({ status: "scheduled" });
+  await renderApp(provider, { path });
+
+  await pressControl("Open chat");
+
+  expect(await screen.findByRole("button", { name: "View job: Kitchen sink leak" })).toBeOnTheScreen();
 });
 
 describe("a request for a higher limit", () => {

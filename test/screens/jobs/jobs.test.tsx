@@ -76,6 +76,18 @@ describe("a technician", () => {
     expect((await readJob()).visitAt.toISOString()).toBe(`${date}T19:30:00.000Z`);
   });
 
+  it("schedules a visit for tomorrow at 10 AM with two taps", async () => {
+    const { provider, jobLink } = await setUpJob();
+    await renderApp(provider, jobLink);
+
+    await pressControl("Schedule visit");
+    await pressControl("Tomorrow", "radio");
+    await pressControl("10:00 AM", "radio");
+    await pressControl("Save visit time");
+
+    await expectText("Tomorrow at 10:00 AM");
+  });
+
   it("starts the work and completes it with a photo and notes", async () => {
     const { provider, jobLink, readJob } = await setUpJob({ status: "scheduled" });
     await renderApp(provider, jobLink);

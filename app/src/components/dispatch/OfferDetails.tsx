@@ -1,9 +1,11 @@
+import { formatMoney } from "@commonkeep/domain/common/money";
 import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatDayAndTime } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { PhotoStrip } from "../photos/PhotoStrip";
+import { Statistic } from "../providers/Statistic";
 import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
@@ -12,9 +14,35 @@ import { MapPreview } from "../ui/MapPreview";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { UrgencyChip } from "../ui/UrgencyChip";
-import { formatCap, formatDistance } from "./formatters";
+import { formatDistance, formatDurationUntil, formatMiles } from "./formatters";
+import { OfferStatusChip } from "./OfferStatusChip";
 import { openDirections } from "./openDirections";
 import { ScopeCard } from "./ScopeCard";
+
+interface OfferDetailsProps {
+  offer: Offer;
+  now: Date;
+}
+
+/** The figures that decide whether a provider takes the job. */
+function TermsCard({ offer, now }: OfferDetailsProps) {
+  const { t } = useTranslation("dispatch");
+  const { capAmount, currency, distanceKm, expiresAt } = offer;
+  return (
+    <Card variant="brand">
+      <Row wrap align="flex-start" justify="space-between">
+        <Statistic
+          value={capAmount ? formatMoney(capAmount, currency) : t("offer.noCap")}
+          label={t("offer.terms.cap")}
+        />
+        <Statistic value={formatMiles(distanceKm)} label={t("offer.terms.distance")} />
+        {offer.status === "sent" ? (
+          <Statistic value={formatDurationUntil(expiresAt, now)} label={t("offer.terms.timeLeft")} />
+        ) : null}
+      </Row>
+    </Card>
+  );
+}
 
 function LocationCard({ offer: { address, lat, lng, distanceKm } }: { offer: Offer }) {
   const { t } = useTranslation("dispatch");
@@ -42,7 +70,7 @@ function LocationCard({ offer: { address, lat, lng, distanceKm } }: { offer: Off
 }
 
 /** The content of an offer that still has its work scope. */
-export function OfferDetails({ offer }: { offer: Offer }) {
+export function OfferDetails({ offer, now }: OfferDetailsProps) {
   const { t } = useTranslation(["dispatch", "common"]);
   return (
     <>
@@ -53,11 +81,10 @@ export function OfferDetails({ offer }: { offer: Offer }) {
         <Row gap="sm" wrap>
           {offer.urgency ? <UrgencyChip urgency={offer.urgency} /> : null}
           <Chip label={t(`common:categories.${offer.category}`)} />
-          {offer.capAmount ? (
-            <Chip label={formatCap(offer.capAmount, offer.currency)} tone="primary" />
-          ) : null}
+          {offer.status === "sent" ? null : <OfferStatusChip offer={offer} />}
         </Row>
       </Column>
+      <TermsCard offer={offer} now={now} />
       <PhotoStrip photoKeys={offer.photoKeys ?? []} />
       <ScopeCard work={offer} />
       <LocationCard offer={offer} />

@@ -7,6 +7,7 @@ import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { showToast } from "../../stores/overlayStore";
 import { Card } from "../ui/Card";
+import { Column } from "../ui/Layout";
 import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 import { FormTextField } from "../ui/TextField";
@@ -35,7 +36,10 @@ export function TechnicianCodeForm() {
 
   return (
     <Card>
-      <Text color="textSecondary">{t("organizations.intro")}</Text>
+      <Column gap="xs">
+        <Text role="heading" variant="subheading">{t("organizations.codeTitle")}</Text>
+        <Text variant="detail" color="textSecondary">{t("organizations.intro")}</Text>
+      </Column>
       <FormTextField
         control={control}
         name="code"

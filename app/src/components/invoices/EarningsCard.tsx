@@ -9,6 +9,7 @@ import { useToday } from "../../hooks/useToday";
 import { Card } from "../ui/Card";
 import { HeroAmount, HeroFootnote } from "./HeroAmount";
 import { formatCents, formatMonth } from "./invoiceFormatters";
+import { TotalsErrorCard } from "./TotalsErrorCard";
 
 /** What the signed-in provider was paid this month and is still owed. */
 export function EarningsCard() {
@@ -26,6 +27,7 @@ export function EarningsCard() {
     return amounts.join(" + ") || formatCents(0, totals.data[0]?.currency ?? DEFAULT_CURRENCY);
   }
 
+  if (totals.status === "error") return <TotalsErrorCard onRetry={totals.retry} />;
   return (
     <Card variant="brand">
       <HeroAmount

@@ -63,10 +63,11 @@ function LiveTotals({
   isCollapsed,
 }: EditorTotalsProps & { isCollapsed?: boolean }) {
   const { t } = useTranslation("invoices");
+  const totals = useLiveTotals(form);
   return (
     <Column gap="none" style={styles.totals}>
-      <TotalsTable totals={useLiveTotals(form)} currency={currency} isCollapsed={isCollapsed} />
-      {disputedInvoice && !isCollapsed ? (
+      <TotalsTable totals={totals} currency={currency} isCollapsed={isCollapsed} />
+      {disputedInvoice && disputedInvoice.total !== totals.total && !isCollapsed ? (
         <Text variant="detail" color="textSecondary" align="right">
           {t("earlierTotal", { amount: formatMoney(disputedInvoice.total, currency) })}
         </Text>

@@ -2,13 +2,14 @@ import type { Invoice, InvoiceLine } from "@commonkeep/domain/invoices/documents
 import { formatInvoiceNumber } from "@commonkeep/domain/invoices/invoiceFields";
 import type { Job } from "@commonkeep/domain/jobs/documents";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { InvoiceDraft } from "../../hooks/invoices/useInvoiceDraft";
 import { useInvoiceForm } from "../../hooks/invoices/useInvoiceForm";
 import { joinDetails } from "../../i18n/formatters";
 import { JobChatButton } from "../messages/JobChatButton";
 import { PhotoAttachments } from "../photos/PhotoAttachments";
+import { Card } from "../ui/Card";
 import { StackHeader } from "../ui/Headers";
+import { Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
@@ -39,7 +40,7 @@ export function InvoiceEditor({
   isDraftRestored,
   saveDraft,
 }: InvoiceEditorProps) {
-  const { t } = useTranslation(["invoices", "common"]);
+  const { t } = useTranslation("invoices");
   const form = useInvoiceForm(job.id, initialDraft, saveDraft);
   const { control, lines } = form;
   const isAwaitingConfirmation = job.status === "completed";
@@ -81,29 +82,34 @@ export function InvoiceEditor({
       ))}
       <AddLineChips form={form} recentLines={recentLines} />
       <EditorCapNotice form={form} job={job} />
-      <View style={styles.taxRate}>
+      <Card gap="lg">
+        <Row>
+          <Text aria-hidden variant="bodyStrong" fill>
+            {t("editor.taxRate")}
+          </Text>
+          <FormTextField
+            {...NUMBER_INPUT_PROPS}
+            fill
+            hideLabel
+            control={control}
+            name="taxPercent"
+            label={t("editor.taxRate")}
+            placeholder="0"
+            selectTextOnFocus
+            trailing={<Text color="textSecondary">%</Text>}
+          />
+        </Row>
         <FormTextField
-          {...NUMBER_INPUT_PROPS}
+          multiline
           control={control}
-          name="taxPercent"
-          label={t("editor.taxRate")}
-          placeholder="0"
-          selectTextOnFocus
-          trailing={<Text color="textSecondary">%</Text>}
+          name="notes"
+          label={t("notes")}
+          placeholder={t("editor.notesPlaceholder")}
         />
-      </View>
+        <PhotoAttachments attachments={form.receipts} label={t("receipts")} />
+      </Card>
       <EditorTotalsCard form={form} job={job} disputedInvoice={disputedInvoice} />
-      <FormTextField
-        multiline
-        control={control}
-        name="notes"
-        label={t("notes")}
-        placeholder={t("common:optional")}
-      />
-      <PhotoAttachments attachments={form.receipts} label={t("receipts")} />
       {isAwaitingConfirmation ? null : <CloseWithoutPaymentButton jobId={job.id} side="provider" />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ taxRate: { width: "50%" } });

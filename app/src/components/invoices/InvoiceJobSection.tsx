@@ -9,6 +9,7 @@ import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { formatUnit, joinDetails } from "../../i18n/formatters";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { ListGroup, ListRow } from "../ui/ListRow";
 import { SectionHeader } from "../ui/SectionHeader";
 import { Text } from "../ui/Text";
@@ -28,7 +29,7 @@ export function InvoiceJobSection({ invoice, side }: { invoice: Invoice; side: J
         <ListRow
           title={invoice.title}
           subtitle={joinDetails(invoice.propertyName, formatUnit(invoice.unit))}
-          leading={<PhotoThumbnail photoKey={photoKeys[0]} size={40} />}
+          leading={<PhotoThumbnail photoKey={photoKeys[0]} size={40} fallbackIcon={CATEGORY_ICONS[invoice.category]} />}
           onPress={() => navigation.navigate("JobDetail", { jobId }, { pop: true })}
         />
         <ListRow

@@ -12,15 +12,14 @@ export function InvoiceLinesCard({ invoice }: { invoice: Invoice }) {
   return (
     <Card>
       {lines.map(({ desc, qty, unitPrice }, index) => (
-        <Row key={index} accessible align="flex-start">
-          <Column gap="none" fill>
-            <Text variant="bodyStrong">{desc}</Text>
+        <Column key={index} accessible gap="none">
+          <Text variant="bodyStrong">{desc}</Text>
+          <Row wrap justify="space-between" gap="xs">
             <Text variant="detail" color="textSecondary">
               {`${qty} × ${formatMoney(unitPrice, currency)}`}
             </Text>
-          </Column>
           <Text>{formatMoney(lineTotals[index] ?? "0.00", currency)}</Text>
-        </Row>
+        </Row></Column>
       ))}
       <Divider />
       <TotalsTable totals={invoice} currency={currency} />

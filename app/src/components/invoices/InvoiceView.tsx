@@ -45,7 +45,7 @@ function InvoiceHeader({ invoice, side }: Omit<InvoiceViewProps, "mirroredAt">) 
       title={title}
       subtitle={joinDetails(
         side === "manager" ? businessName : orgName,
-        requestNumber !== null && t("detail.request", { number: requestNumber }),
+        requestNumber !== null && t("detail.requestNumber", { number: requestNumber }),
       )}
       actions={
         <IconButton
@@ -66,6 +66,7 @@ function InvoiceAmount({ invoice, side, mirroredAt }: InvoiceViewProps) {
   const { total, previousTotal, currency } = invoice;
   return (
     <Column gap="xs" align="center">
+      <Text color="textSecondary" align="center">{invoice.title}</Text>
       <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(total, currency)}
       </Text>

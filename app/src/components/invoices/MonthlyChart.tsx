@@ -14,10 +14,12 @@ interface MonthlyChartProps {
   months: readonly PaymentGroup[];
   /** The `yyyy-mm` to emphasize. Without it, every month with a payment is. */
   highlightedMonth?: string;
+  /** Draws no bars, so that unknown totals do not look like zero. */
+  isLoading: boolean;
 }
 
 /** Bars for a brand card. Decorative: the totals screen lists the same values as text. */
-export function MonthlyChart({ months, highlightedMonth }: MonthlyChartProps) {
+export function MonthlyChart({ months, highlightedMonth, isLoading }: MonthlyChartProps) {
   const styles = useStyles();
   const maxCents = Math.max(1, ...months.map(({ totalCents }) => totalCents));
   const isDense = months.length > MAX_LABELLED_COUNT;
@@ -29,7 +31,9 @@ export function MonthlyChart({ months, highlightedMonth }: MonthlyChartProps) {
         const isHighlighted = highlightedMonth ? month === highlightedMonth : totalCents > 0;
         return (
           <Column key={month} gap="xs" fill>
-            <View style={[styles.bar, isHighlighted && styles.highlighted, { height }]} />
+            <View style={styles.track}>
+              {isLoading ? null : <View style={[styles.bar, isHighlighted && styles.highlighted, { height }]} />}
+            </View>
             <Text
               variant="tab"
               color="onBrandSurfaceSecondary"
@@ -46,6 +50,7 @@ export function MonthlyChart({ months, highlightedMonth }: MonthlyChartProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  track: { height: MAX_BAR_HEIGHT, justifyContent: "flex-end" },
   bar: { borderRadius: 6, backgroundColor: colors.brandTrack },
   highlighted: { backgroundColor: colors.brandAccent },
 }));

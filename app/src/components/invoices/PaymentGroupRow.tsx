@@ -1,5 +1,4 @@
 import type { PaymentGroup } from "@commonkeep/domain/invoices/summarizePayments";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/scales";
@@ -20,7 +19,7 @@ interface PaymentGroupRowProps {
 }
 
 /** What was paid in one month, for one property or to one provider, and its share of the period. */
-export const PaymentGroupRow = memo(function PaymentGroupRow({
+export function PaymentGroupRow({
   group: { id, name, totalCents, invoiceCount },
   periodCents,
   currency,
@@ -59,7 +58,7 @@ export const PaymentGroupRow = memo(function PaymentGroupRow({
       {content}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.lg },

@@ -1,7 +1,9 @@
 import { getMonth, getPeriodRange } from "@commonkeep/domain/invoices/paymentPeriods";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { selectUnpaidTotal } from "../../api/invoices";
 import { usePaymentSummary } from "../../hooks/invoices/usePaymentSummary";
+import { useLiveDocument } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 import { useToday } from "../../hooks/useToday";
 import { PressableCard } from "../ui/Card";
@@ -10,32 +12,34 @@ import { Column, Row } from "../ui/Layout";
 import { HeroAmount, HeroFootnote } from "./HeroAmount";
 import { formatCents, formatMonth } from "./invoiceFormatters";
 import { MonthlyChart } from "./MonthlyChart";
+import { TotalsErrorCard } from "./TotalsErrorCard";
 
 interface PaymentsSummaryCardProps {
   routeName?: "Payments" | "PaymentTotals";
-  /** What the organization owes now; shown if given. */
-  unpaidCents?: number;
+  /** Adds what the organization owes now. */
+  showsUnpaid?: boolean;
 }
 
 /** This month's payments above a chart of six months. Until the totals are known it shows no amount. */
-export function PaymentsSummaryCard({
-  routeName = "Payments",
-  unpaidCents,
-}: PaymentsSummaryCardProps) {
+export function PaymentsSummaryCard({ routeName = "Payments", showsUnpaid }: PaymentsSummaryCardProps) {
   const { t } = useTranslation("invoices");
   const navigation = useNavigation();
-  const { currency } = useCommunity().organization;
+  const { id: orgId, currency } = useCommunity().organization;
   const today = useToday();
-  const { status, data: summary } = usePaymentSummary(getPeriodRange("last6Months", today));
+  const paid = usePaymentSummary(getPeriodRange("last6Months", today));
+  const unpaid = useLiveDocument(showsUnpaid ? selectUnpaidTotal(orgId, currency) : null);
+
+  const failedQueries = [paid, unpaid].filter(({ status }) => status === "error");
+  if (failedQueries.length > 0)
+    return <TotalsErrorCard onRetry={() => failedQueries.forEach(({ retry }) => retry())} />;
+
+  const isReady = paid.status === "ready" && unpaid.status === "ready";
+  const formatTotal = (cents = 0) => (isReady ? formatCents(cents, currency) : t("unknownAmount"));
   const label = t("payments.paidIn", { month: formatMonth(getMonth(today), "month") });
-  const amount =
-    status === "ready"
-      ? formatCents(summary.months.at(-1)?.totalCents ?? 0, currency)
-      : t("unknownAmount");
-  const footnote =
-    unpaidCents === undefined
-      ? null
-      : { label: t("payments.unpaid"), amount: formatCents(unpaidCents, currency) };
+  const amount = formatTotal(paid.data.months.at(-1)?.totalCents);
+  const footnote = showsUnpaid
+    ? { label: t("payments.unpaid"), amount: formatTotal(unpaid.data?.totalCents) }
+    : null;
 
   return (
     <PressableCard
@@ -50,7 +54,7 @@ export function PaymentsSummaryCard({
         </Column>
         <Icon name="chevron-forward" color="onBrandSurface" />
       </Row>
-      <MonthlyChart months={summary.months} highlightedMonth={getMonth(today)} />
+      <MonthlyChart months={paid.data.months} highlightedMonth={getMonth(today)} isLoading={!isReady} />
       {footnote ? <HeroFootnote {...footnote} /> : null}
     </PressableCard>
   );

@@ -1,5 +1,5 @@
 import type { Job, JobSide } from "@commonkeep/domain/jobs/documents";
-import { canScheduleJob, findPendingCapRequest, isJobOpen } from "@commonkeep/domain/jobs/jobState";
+import { canScheduleJob, findPendingCapRequest, isAwaitingConfirmation, isJobOpen } from "@commonkeep/domain/jobs/jobState";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDayAndTime, formatUnit, joinDetails } from "../../i18n/formatters";
@@ -11,23 +11,29 @@ import { SubmitButton } from "../ui/SubmitButton";
 import { RequestCapSheet } from "./CapSheets";
 import { ScheduleVisitSheet } from "./ScheduleVisitSheet";
 
-function VisitRow({ job, visitAt }: { job: Job; visitAt: Date }) {
+interface JobFactsProps {
+  job: Job;
+  side: JobSide;
+}
+
+function VisitRow({ job, side, visitAt }: JobFactsProps & { visitAt: Date }) {
   const { t } = useTranslation("jobs");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const canMove = side === "provider" && canScheduleJob(job);
   return (
     <>
       <ListRow
         icon="calendar"
         tone="primary"
         title={formatDayAndTime(visitAt, job.timeZone)}
-        subtitle={t("detail.visitDetail")}
+        subtitle={t(canMove ? "detail.visitDetail" : "detail.visit")}
         trailing={
-          <SubmitButton
+          canMove ? <SubmitButton
             variant="link"
             label={t("detail.reschedule")}
             accessibleName={t("detail.rescheduleName")}
             onPress={() => setIsSheetOpen(true)}
-          />
+          /> : null
         }
       />
       {isSheetOpen ? <ScheduleVisitSheet job={job} onClose={() => setIsSheetOpen(false)} /> : null}
@@ -35,18 +41,19 @@ function VisitRow({ job, visitAt }: { job: Job; visitAt: Date }) {
   );
 }
 
-function CapRow({ job, canRaise }: { job: Job; canRaise: boolean }) {
+function CapRow({ job, side }: JobFactsProps) {
   const { t } = useTranslation("jobs");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { capAmount } = job;
-  if (capAmount === null) return <ListRow icon="cash" tone="info" title={t("detail.noCap")} />;
+  const canRaise = side === "provider" && isJobOpen(job) && !findPendingCapRequest(job);
+  if (capAmount === null) return <ListRow icon="wallet" tone="info" title={t("detail.noCap")} />;
   return (
     <>
       <ListRow
-        icon="cash"
+        icon="wallet"
         tone="info"
         title={formatCap(capAmount, job.currency)}
-        subtitle={t("detail.capDetail")}
+        subtitle={t(`detail.capDetail.${side}`)}
         trailing={
           canRaise ? (
             <SubmitButton
@@ -65,13 +72,14 @@ function CapRow({ job, canRaise }: { job: Job; canRaise: boolean }) {
   );
 }
 
-/** Where the job is, when, how to get in, and how much may be spent. */
-export function JobFacts({ job, side }: { job: Job; side: JobSide }) {
+/** When the job is, where, how to get in, and how much may be spent. */
+export function JobFacts({ job, side }: JobFactsProps) {
   const { t } = useTranslation("jobs");
   const isOpen = isJobOpen(job);
-  const isOpenForProvider = isOpen && side === "provider";
+  const isEntryRelevant = isOpen && (!isAwaitingConfirmation(job) || job.noAccess);
   return (
     <ListGroup>
+      {job.visitAt && !job.cancelledAt ? <VisitRow job={job} side={side} visitAt={job.visitAt} /> : null}
       <ListRow
         icon="location"
         tone="primary"
@@ -81,7 +89,7 @@ export function JobFacts({ job, side }: { job: Job; side: JobSide }) {
           job.locationInUnit !== formatUnit(job.unit) && job.locationInUnit,
         )}
         trailing={
-          isOpenForProvider ? (
+          isOpen && side === "provider" ? (
             <IconButton
               label={t("detail.directions")}
               icon="navigate-outline"
@@ -90,10 +98,7 @@ export function JobFacts({ job, side }: { job: Job; side: JobSide }) {
           ) : null
         }
       />
-      {isOpenForProvider && job.visitAt && canScheduleJob(job) ? (
-        <VisitRow job={job} visitAt={job.visitAt} />
-      ) : null}
-      {isOpen && (job.unit || job.entryNotes) ? (
+      {isEntryRelevant && (job.unit || job.entryNotes) ? (
         <ListRow
           icon={job.entryPermitted ? "key" : "lock-closed"}
           tone="warning"
@@ -101,7 +106,7 @@ export function JobFacts({ job, side }: { job: Job; side: JobSide }) {
           subtitle={job.entryNotes}
         />
       ) : null}
-      <CapRow job={job} canRaise={isOpenForProvider && !findPendingCapRequest(job)} />
+      <CapRow job={job} side={side} />
     </ListGroup>
   );
 }

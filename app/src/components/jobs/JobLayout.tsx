@@ -37,7 +37,7 @@ interface JobLayoutProps extends JobViewProps {
   completionFields?: ReactNode;
 }
 
-function ReportCard({ job }: { job: Job }) {
+function ReportCard({ job, side }: { job: Job; side: JobSide }) {
   const { t } = useTranslation("jobs");
   const hasReport = job.noAccess || job.completionNotes || job.completionPhotoKeys.length > 0;
   if (!hasReport && !job.rating) return null;
@@ -45,7 +45,7 @@ function ReportCard({ job }: { job: Job }) {
     <Card>
       <Row gap="sm" wrap justify="space-between">
         <Text role="heading" variant="subheading">
-          {t("completion.reportTitle")}
+          {t(`completion.reportTitle.${side}`)}
         </Text>
         {job.rating ? (
           <Chip icon="star" tone="primary" label={t("detail.rated", { rating: job.rating })} />
@@ -59,11 +59,9 @@ function ReportCard({ job }: { job: Job }) {
 /** The job screen that both sides share. */
 export function JobLayout({ job, query, side, footer, completionFields }: JobLayoutProps) {
   const { t } = useTranslation(["jobs", "common"]);
-  const subtitle = joinDetails(
-    job.requestNumber !== null && `#${job.requestNumber}`,
-    job.propertyName,
-    formatUnit(job.unit),
-  );
+  const title =
+    job.requestNumber === null ? t("detail.title") : t("detail.numberedTitle", { number: job.requestNumber });
+  const subtitle = joinDetails(formatUnit(job.unit), job.propertyName);
   const actions = (
     <>
       <JobChatButton job={job} />
@@ -72,7 +70,7 @@ export function JobLayout({ job, query, side, footer, completionFields }: JobLay
   );
   return (
     <Screen
-      header={<StackHeader title={job.title} subtitle={subtitle} actions={actions} />}
+      header={<StackHeader title={title} subtitle={subtitle} actions={actions} />}
       footer={footer}
     >
       <QueryView query={query}>
@@ -80,7 +78,7 @@ export function JobLayout({ job, query, side, footer, completionFields }: JobLay
           <>
             <JobStatusCard job={job} side={side} />
             <JobNotices job={job} side={side} />
-            <ReportCard job={job} />
+            <ReportCard job={job} side={side} />
             <JobFacts job={job} side={side} />
             {completionFields}
             <JobContacts job={job} side={side}>
@@ -88,7 +86,7 @@ export function JobLayout({ job, query, side, footer, completionFields }: JobLay
                 <OwnTechnicianToggle job={job} />
               ) : null}
             </JobContacts>
-            <SectionHeader title={job.title} />
+            <SectionHeader title={t("detail.issue")} />
             <Row gap="sm" wrap>
               <UrgencyChip urgency={job.urgency} />
               <Chip label={t(`common:categories.${job.category}`)} />

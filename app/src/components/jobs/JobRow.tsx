@@ -8,7 +8,7 @@ import { formatDay, formatInstant, formatUnit, joinDetails } from "../../i18n/fo
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
+import { Column, Divider, Row } from "../ui/Layout";
 import { SectionHeader } from "../ui/SectionHeader";
 import { Text } from "../ui/Text";
 import { UrgencyChip } from "../ui/UrgencyChip";
@@ -19,18 +19,22 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
   const { t } = useTranslation("jobs");
   const navigation = useNavigation();
   const { visitAt, timeZone } = job;
+  const phase = getJobPhase(job);
   const isUpcoming = isJobOpen(job) && !isAwaitingConfirmation(job);
   const isUrgent = isUpcoming && (job.urgency === "high" || job.urgency === "emergency");
   const visitTime = isUpcoming && visitAt && formatInstant(visitAt, "time", timeZone);
   const details = isUpcoming
     ? joinDetails(job.propertyName, formatUnit(job.unit))
     : joinDetails(job.orgName, formatDay(visitAt ?? job.createdAt, timeZone));
+  const nextStep =
+    isAwaitingConfirmation(job) || phase === "confirmed" ? t(`phases.${phase}.provider`) : undefined;
 
   return (
     <Column gap="sm">
       {heading ? <SectionHeader title={heading} /> : null}
       <PressableCard
-        label={joinDetails(job.title, visitTime, details, t(`phases.${getJobPhase(job)}.chip`))}
+        label={joinDetails(job.title, visitTime, details, t(`phases.${phase}.chip`))}
+        accessibilityHint={nextStep}
         onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       >
         <Row>
@@ -59,6 +63,14 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
             </Row>
           </Column>
         </Row>
+        {nextStep ? (
+          <>
+            <Divider />
+            <Text variant="label" color={phase === "confirmed" ? "primary" : "textSecondary"}>
+              {nextStep}
+            </Text>
+          </>
+        ) : null}
       </PressableCard>
     </Column>
   );

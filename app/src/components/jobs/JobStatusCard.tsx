@@ -6,7 +6,6 @@ import {
   isJobTerminated,
 } from "@commonkeep/domain/jobs/jobState";
 import { useTranslation } from "react-i18next";
-import { formatDayAndTime } from "../../i18n/formatters";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Notice } from "../ui/Notice";
@@ -14,7 +13,7 @@ import { StepProgress } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 import { UrgencyChip } from "../ui/UrgencyChip";
 
-/** Where a job stands, and what `side` can expect next. */
+/** The title of a job, where it stands, and what `side` can expect next. */
 export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
   const { t } = useTranslation("jobs");
   const phase = getJobPhase(job);
@@ -27,6 +26,8 @@ export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
   if (isJobTerminated(job)) {
     const { termination } = job;
     return (
+      <>
+      <Text role="heading" variant="heading">{job.title}</Text>
       <Notice
         tone={job.cancelledAt ? "warning" : "neutral"}
         icon="close-circle"
@@ -38,7 +39,7 @@ export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
             {t("quote", { name: termination.actorName, text: termination.reason })}
           </Text>
         ) : null}
-      </Notice>
+      </Notice></>
     );
   }
   return (
@@ -49,13 +50,11 @@ export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
         </Row>
       ) : null}
       <Column gap="none">
-        <Text variant="caption" color="onBrandSurfaceSecondary">
-          {job.visitAt
-            ? t("detail.visit", { time: formatDayAndTime(job.visitAt, job.timeZone) })
-            : job.orgName}
+        <Text variant="bodyStrong" color="brandAccent">
+          {headline}
         </Text>
         <Text role="heading" variant="heading" color="onBrandSurface">
-          {headline}
+          {job.title}
         </Text>
       </Column>
       <StepProgress

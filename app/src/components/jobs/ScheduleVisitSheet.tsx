@@ -6,13 +6,15 @@ import { useTranslation } from "react-i18next";
 import { useNow } from "../../hooks/useNow";
 import { useOperation } from "../../hooks/useOperation";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { formatInstant } from "../../i18n/formatters";
+import { formatInstant, formatTimeOfDay } from "../../i18n/formatters";
 import { showToast } from "../../stores/overlayStore";
 import { ChoiceChip } from "../ui/ChoiceChips";
 import { FormDateTimeField } from "../ui/DateTimeField";
-import { Row } from "../ui/Layout";
+import { ScrollingRow } from "../ui/ScrollingRow";
 import { Sheet } from "../ui/Sheet";
 import { SubmitButton } from "../ui/SubmitButton";
+
+const COMMON_TIMES = ["08:00", "10:00", "13:00", "15:00"];
 
 /** Sets or moves the visit time of `job`, in the property's time zone. */
 export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void }) {
@@ -30,6 +32,7 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
     job.visitAt ? splitVisitTime(job.visitAt, timeZone) : { date: today, time: "" },
   );
   const { field: dateField } = useController({ control, name: "date" });
+  const { field: timeField } = useController({ control, name: "time" });
   const submitVisitTime = handleSubmit(async ({ visitAt }) => {
     await scheduleJob({ jobId: job.id, visitAt: visitAt.toISOString() });
     showToast(t("schedule.saved"));
@@ -44,12 +47,14 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
       hasUnsavedEdits={formState.isDirty}
       footer={<SubmitButton label={t("schedule.confirm")} onPress={submitVisitTime} />}
     >
-      <Row gap="sm" wrap>
-        <ChoiceChip
-          icon="flash-outline"
-          label={t("schedule.now")}
-          onPress={() => reset(splitVisitTime(new Date(), timeZone))}
-        />
+      <FormDateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t("schedule.date")}
+        minimumDate={today}
+      />
+      <ScrollingRow>
         <ChoiceChip
           role="radio"
           label={t("common:time.today")}
@@ -62,14 +67,12 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
           selected={dateField.value === tomorrow}
           onPress={() => dateField.onChange(tomorrow)}
         />
-      </Row>
-      <FormDateTimeField
-        control={control}
-        name="date"
-        mode="date"
-        label={t("schedule.date")}
-        minimumDate={today}
-      />
+        <ChoiceChip
+          icon="flash-outline"
+          label={t("schedule.now")}
+          onPress={() => reset(splitVisitTime(new Date(), timeZone))}
+        />
+      </ScrollingRow>
       <FormDateTimeField
         control={control}
         name="time"
@@ -81,6 +84,17 @@ export function ScheduleVisitSheet({ job, onClose }: { job: Job; onClose(): void
             : undefined
         }
       />
+      <ScrollingRow>
+        {COMMON_TIMES.map((time) => (
+          <ChoiceChip
+            key={time}
+            role="radio"
+            label={formatTimeOfDay(time)}
+            selected={timeField.value === time}
+            onPress={() => timeField.onChange(time)}
+          />
+        ))}
+      </ScrollingRow>
     </Sheet>
   );
 }

@@ -4,19 +4,7 @@ import { formatRating } from "../dispatch/formatters";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-
-function Statistic({ value, label }: { value: string; label: string }) {
-  return (
-    <Column accessible gap="none" fill>
-      <Text variant="title" color="onBrandSurface">
-        {value}
-      </Text>
-      <Text variant="caption" color="onBrandSurfaceSecondary">
-        {label}
-      </Text>
-    </Column>
-  );
-}
+import { Statistic } from "./Statistic";
 
 /** The business with the record that managers see. */
 export function BusinessCard({ profile }: { profile: ProviderProfile }) {
@@ -32,7 +20,7 @@ export function BusinessCard({ profile }: { profile: ProviderProfile }) {
           {profile.displayName}
         </Text>
       </Column>
-      <Row align="flex-start">
+      <Row wrap gap="xxxl" align="flex-start">
         <Statistic
           value={isRated ? formatRating(profile.ratingAvg) : t("profile.unrated")}
           label={

@@ -1,14 +1,15 @@
 import type { DispatchRefusalReason } from "@commonkeep/domain/dispatch/operations";
 
 export const dispatchStrings = {
-  distance: "{{miles}} mi ({{kilometers}} km)",
-  upTo: "Up to {{amount}}",
+  distance: "{{miles}}\u00A0mi\u00A0({{kilometers}}\u00A0km)",
+  miles: "{{miles}}\u00A0mi",
+  upTo: "Up\u00A0to\u00A0{{amount}}",
   rating: "★\u00A0{{rating}}",
   match: {
     title: "Match technicians",
-    summary_one: "{{count}} insured technician covers this property.",
+    summary_one: "One technician covers this property. Their license and insurance are self-reported.",
     summary_other:
-      "{{count}} insured technicians cover this property. Choose up to 3. The first to accept gets the job.",
+      "{{count}} technicians cover this property. Choose up to\u00A03; the first to accept gets the job. Licenses and insurance are self-reported.",
     shownCount: "Showing the best {{count}}.",
     ownFilter: "Only our own ({{count}})",
     addNote: "Add a note",
@@ -25,9 +26,9 @@ export const dispatchStrings = {
     own: "Our technician",
     new: "New",
     relatedTrade: "Related trade",
-    jobCount_one: "{{count}} job",
-    jobCount_other: "{{count}} jobs",
-    credentials: "Self-reported: license {{licenceNo}},\ninsured through {{date}}",
+    jobCount_one: "{{count}}\u00A0job",
+    jobCount_other: "{{count}}\u00A0jobs",
+    credentials: "License {{licenceNo}} · Insured through {{date}}",
     scoreName: "score {{score}} out of 100",
     terms: { trade: "Trade", distance: "Distance", rating: "Rating", jobs: "Jobs" },
     earlier: {
@@ -68,7 +69,8 @@ export const dispatchStrings = {
     expired: "Expired",
     withdrawn: "Withdrawn",
   },
-  timeLeft: { hours: "{{hours}}h {{minutes}}m left", minutes: "{{minutes}}m left" },
+  duration: { hours: "{{hours}}h {{minutes}}m", minutes: "{{minutes}}m" },
+  timeLeft: "{{duration}} left",
   offers: {
     title: "Offers",
     open: "Open",
@@ -81,6 +83,8 @@ export const dispatchStrings = {
   },
   offer: {
     title: "Job offer",
+    terms: { cap: "Spending limit", distance: "Away", timeLeft: "Left to answer" },
+    noCap: "None",
     scope: "Scope",
     likelyCause: "Likely cause: {{cause}}",
     noteFrom: "Note from {{name}}",
@@ -138,7 +142,7 @@ export const dispatchStrings = {
     title: "Our technicians",
     inviteTitle: "Invite a technician you trust",
     inviteMessage:
-      "They enter this code in their technician account. Match then selects them first.",
+      "They enter this code in their technician account. They are then selected first for your jobs.",
     codeName: "Invite code {{code}}",
     share: "Share",
     copy: "Copy",
@@ -157,9 +161,9 @@ export const dispatchStrings = {
     toggleDetail: "Selected first when you match",
   },
   organizations: {
-    title: "Clients",
-    intro:
-      "Got a code from an association or a landlord? Enter it to become one of their own technicians.",
+    title: "Your clients",
+    codeTitle: "Got a code from a client?",
+    intro: "An association or a landlord selects its own technicians first for new jobs.",
     code: "Invite code",
     codePlaceholder: "ABCDE-23456",
     join: "Join",

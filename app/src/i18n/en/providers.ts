@@ -53,7 +53,7 @@ export const providerStrings = {
     radius: "Within {{distance}} of {{address}}",
     insuredThrough: "Insured through {{date}}",
     insuranceEnded: "Insurance ended {{date}}",
-    organizations: "Clients",
+    organizations: "Your clients",
     organizationsSubtitle: "Communities you work with, and their codes",
   },
   readiness: {

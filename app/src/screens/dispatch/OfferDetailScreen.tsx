@@ -2,10 +2,10 @@ import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { getOfferStatus } from "@commonkeep/domain/dispatch/offerRules";
 import { useTranslation } from "react-i18next";
 import { selectOffer } from "../../api/dispatch";
-import { BlockOrganizationButton } from "../../components/dispatch/BlockOrganizationButton";
 import { OfferActions } from "../../components/dispatch/OfferActions";
 import { OfferDetails } from "../../components/dispatch/OfferDetails";
-import { COUNTDOWN_INTERVAL_MS, OfferStatusChip } from "../../components/dispatch/OfferStatusChip";
+import { OfferMenuButton } from "../../components/dispatch/OfferMenuButton";
+import { COUNTDOWN_INTERVAL_MS } from "../../components/dispatch/OfferStatusChip";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { StackHeader } from "../../components/ui/Headers";
@@ -26,7 +26,7 @@ function OfferContent({ offer, now }: { offer: Offer; now: Date }) {
   const { t } = useTranslation("dispatch");
   const openTab = useOpenTab();
   const status = getOfferStatus(offer, now);
-  if (status === "sent" || status === "accepted") return <OfferDetails offer={offer} />;
+  if (status === "sent" || status === "accepted") return <OfferDetails offer={offer} now={now} />;
   return (
     <EmptyState
       tone="neutral"
@@ -64,18 +64,13 @@ export function OfferDetailScreen() {
         <StackHeader
           title={t("offer.title")}
           subtitle={offer?.orgName}
-          actions={offer ? <OfferStatusChip offer={offer} /> : null}
+          actions={offer ? <OfferMenuButton offer={offer} /> : null}
         />
       }
       footer={renderFooter()}
     >
       <QueryView query={offerQuery} skeleton="detail">
-        {(loadedOffer) => (
-          <>
-            <OfferContent offer={loadedOffer} now={now} />
-            <BlockOrganizationButton offer={loadedOffer} />
-          </>
-        )}
+        {(loadedOffer) => <OfferContent offer={loadedOffer} now={now} />}
       </QueryView>
     </Screen>
   );

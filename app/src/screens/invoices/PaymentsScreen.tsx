@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import {
   selectFundingAccount,
   selectOrganizationInvoices,
-  selectUnpaidTotal,
   type PaymentFilter,
 } from "../../api/invoices";
 import { ExportButton } from "../../components/invoices/ExportButton";
@@ -31,7 +30,6 @@ export function PaymentsScreen() {
   const [filter, setFilter] = useState<PaymentFilter>("waiting");
   const invoices = useLiveQuery(selectOrganizationInvoices(orgId, filter));
   const funding = useLiveDocument(selectFundingAccount(orgId));
-  const unpaid = useLiveDocument(selectUnpaidTotal(orgId, organization.currency));
   const counts: Partial<Record<PaymentFilter, number>> = {
     waiting: useCount(selectOrganizationInvoices(orgId, "waiting"), invoices.data),
     failed: useCount(selectOrganizationInvoices(orgId, "failed"), invoices.data),
@@ -60,7 +58,7 @@ export function PaymentsScreen() {
           <>
             <PaymentsSummaryCard
               routeName="PaymentTotals"
-              unpaidCents={unpaid.status === "ready" ? (unpaid.data?.totalCents ?? 0) : undefined}
+              showsUnpaid
             />
             {funding.status === "ready" ? (
               <FundingAccountCard orgId={orgId} account={funding.data} />
