@@ -1,14 +1,14 @@
 import { DateTime } from "luxon";
 import { backdateSeed } from "./backdateSeed";
+import { SEED_TIME_ZONE } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 
-const DEMO_TIME_ZONE = "America/Chicago";
 const OPENING_HOUR = 8;
 const CLOSING_HOUR = 17;
 
 /** Returns the next time that the properties' clocks show `hour`. */
 export function findNextHour(hour: number): Date {
-  const now = DateTime.now().setZone(DEMO_TIME_ZONE);
+  const now = DateTime.now().setZone(SEED_TIME_ZONE);
   const today = now.set({ hour }).startOf("hour");
   return (today > now ? today : today.plus({ days: 1 })).toJSDate();
 }
@@ -32,6 +32,6 @@ function subtractWorkingHours(time: DateTime, hourCount: number): DateTime {
  * of day from 8 AM to 5 PM at the properties whenever the seed runs.
  */
 export function backdateByWorkingHours(seed: SeedContext, hourCount: number): SeedContext {
-  const now = DateTime.fromJSDate(seed.services.clock.now(), { zone: DEMO_TIME_ZONE });
+  const now = DateTime.fromJSDate(seed.services.clock.now(), { zone: SEED_TIME_ZONE });
   return backdateSeed(seed, now.diff(subtractWorkingHours(now, hourCount)).as("hours"));
 }

@@ -4,7 +4,26 @@ import { useTranslation } from "react-i18next";
 import type { ProviderForm } from "../../hooks/providers/useProviderForm";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { FieldFrame } from "../ui/FieldFrame";
+import type { IconName } from "../ui/Icon";
 import { FormTextField } from "../ui/TextField";
+
+/** A selected chip swaps its icon for a check mark, so it keeps its width and the rows do not reflow. */
+const TRADE_ICONS: Record<Trade, IconName> = {
+  plumber: "water-outline",
+  electrician: "flash-outline",
+  hvac: "thermometer-outline",
+  appliance: "cube-outline",
+  handyman: "construct-outline",
+  carpenter: "hammer-outline",
+  painter: "color-fill-outline",
+  roofer: "home-outline",
+  locksmith: "key-outline",
+  pest_control: "bug-outline",
+  landscaper: "leaf-outline",
+  pool: "help-buoy-outline",
+  elevator: "swap-vertical-outline",
+  cleaner: "sparkles-outline",
+};
 
 export function BusinessFields({ form: { control, clearErrors } }: { form: ProviderForm }) {
   const { t } = useTranslation(["providers", "common"]);
@@ -35,7 +54,7 @@ export function BusinessFields({ form: { control, clearErrors } }: { form: Provi
         error={fieldState.error?.message}
       />
       <ChoiceChips
-        options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`) }))}
+        options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`), icon: TRADE_ICONS[value] }))}
         selection={trades.value}
         onSelect={toggleTrade}
       />

@@ -3,7 +3,7 @@ import { countInsuredDaysLeft } from "@commonkeep/domain/providers/readiness";
 import { useTranslation } from "react-i18next";
 import type { ProfileSection } from "../../hooks/providers/useProviderForm";
 import { useNow } from "../../hooks/useNow";
-import { formatDate, joinDetails } from "../../i18n/formatters";
+import { formatDate } from "../../i18n/formatters";
 import { formatDistance } from "../dispatch/formatters";
 import { ListGroup, ListRow } from "../ui/ListRow";
 
@@ -39,10 +39,10 @@ export function ProfileSummary({ profile, onEdit }: ProfileSummaryProps) {
         onPress={() => onEdit("serviceArea")}
       />
       <ListRow
-        icon="shield-checkmark"
+        icon={isInsured ? "shield-checkmark" : "alert-circle"}
         tone={isInsured ? "primary" : "danger"}
         title={t("sections.credentials.title")}
-        subtitle={joinDetails(profile.licenceNo, insuranceText)}
+        subtitle={`${profile.licenceNo}\n${insuranceText}`}
         onPress={() => onEdit("credentials")}
       />
     </ListGroup>

@@ -6,7 +6,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ProviderForm } from "../../hooks/providers/useProviderForm";
 import { useSession } from "../../hooks/useSession";
-import { formatDistance } from "../dispatch/formatters";
+import { formatMiles } from "../dispatch/formatters";
 import { AddressField } from "../organizations/AddressField";
 import { ChoiceChips } from "../ui/ChoiceChips";
 import { ListGroup } from "../ui/ListRow";
@@ -52,7 +52,7 @@ export function ServiceAreaFields({ form: { control }, onLocatedChange }: Servic
       <ListGroup>
         <Stepper
           title={t("fields.radius")}
-          subtitle={formatDistance(radius.value)}
+          subtitle={t("fields.radiusInMiles", { miles: formatMiles(radius.value) })}
           value={radius.value}
           minimum={MIN_RADIUS_KM}
           maximum={MAX_RADIUS_KM}

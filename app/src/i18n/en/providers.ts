@@ -16,7 +16,7 @@ export const providerStrings = {
     serviceArea: {
       title: "Service area",
       heading: "Where do you work?",
-      message: "You only get offers from properties inside your area.",
+      message: "Set your base and how far you travel. Offers come only from inside that area.",
     },
     credentials: {
       title: "License and insurance",
@@ -35,6 +35,7 @@ export const providerStrings = {
     tradesHint: "Choose all that you do.",
     address: "Base address",
     radius: "Radius in km",
+    radiusInMiles: "About {{miles}}",
     radiusOption: "{{value}} km",
     licenseNumber: "License number",
     insuranceExpiry: "Insurance expiration date",
@@ -54,7 +55,7 @@ export const providerStrings = {
     insuredThrough: "Insured through {{date}}",
     insuranceEnded: "Insurance ended {{date}}",
     organizations: "Your clients",
-    organizationsSubtitle: "Communities you work with, and their codes",
+    organizationsSubtitle: "Enter a code, or block a client",
   },
   readiness: {
     readyTitle: "You're open for offers",
