@@ -81,7 +81,11 @@ export const invoiceScreenshots: Screenshot[] = [
     path: createEditorPath(LONG_TEXT.slice(0, 70)),
     interact: createEditorInteraction([LONG_TEXT, "1234.125", "640.99"]),
   },
-  { name: "detail-not-charged", login: "secondProvider", path: createInvoicePath("Dishwasher hose") },
+  {
+    name: "detail-not-charged",
+    login: "secondProvider",
+    path: createInvoicePath("Dishwasher hose"),
+  },
   { name: "detail-disputed", login: "provider", path: createInvoicePath("Main line clearing") },
   { name: "review", login: "manager", path: submittedInvoicePath },
   {

@@ -17,7 +17,11 @@ export const LONG_BUSINESS_NAME =
   "Quinn, Featherstonehaugh & Daughters Roofing, Gutter and Chimney Specialists";
 
 /** Signs up the provider `uid`, and saves a profile if `overrides` is given. */
-export async function createProvider(seed: SeedContext, uid: string, overrides?: Partial<typeof PROFILE>) {
+export async function createProvider(
+  seed: SeedContext,
+  uid: string,
+  overrides?: Partial<typeof PROFILE>,
+) {
   await seed.auth.createUser({ uid, email: `${uid}@example.com`, password: TEST_PASSWORD });
   await seed.call(uid, "createUserProfile", { role: "provider", displayName: "Riley Quinn" });
   if (overrides) await seed.call(uid, "saveProviderProfile", { ...PROFILE, ...overrides });

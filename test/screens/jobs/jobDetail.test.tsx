@@ -69,7 +69,10 @@ describe("a visit", () => {
 
 it("a manager sees the technician's completion photos", async () => {
   const completionPhotoKeys = [await createPhoto(server, { id: "technician" })];
-  const { manager, path } = await createJobWithParties({ status: "completed", completionPhotoKeys });
+  const { manager, path } = await createJobWithParties({
+    status: "completed",
+    completionPhotoKeys,
+  });
 
   await renderApp(manager, { path });
 
@@ -82,7 +85,9 @@ it("a technician opens the chat from the job", async () => {
 
   await pressControl("Open chat");
 
-  expect(await screen.findByRole("button", { name: "View job: Kitchen sink leak" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "View job: Kitchen sink leak" }),
+  ).toBeOnTheScreen();
 });
 
 describe("a request for a higher limit", () => {

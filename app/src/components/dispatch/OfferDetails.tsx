@@ -37,7 +37,10 @@ function TermsCard({ offer, now }: OfferDetailsProps) {
         />
         <Statistic value={formatMiles(distanceKm)} label={t("offer.terms.distance")} />
         {offer.status === "sent" ? (
-          <Statistic value={formatDurationUntil(expiresAt, now)} label={t("offer.terms.timeLeft")} />
+          <Statistic
+            value={formatDurationUntil(expiresAt, now)}
+            label={t("offer.terms.timeLeft")}
+          />
         ) : null}
       </Row>
     </Card>

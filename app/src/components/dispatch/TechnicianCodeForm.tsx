@@ -37,8 +37,12 @@ export function TechnicianCodeForm() {
   return (
     <Card>
       <Column gap="xs">
-        <Text role="heading" variant="subheading">{t("organizations.codeTitle")}</Text>
-        <Text variant="detail" color="textSecondary">{t("organizations.intro")}</Text>
+        <Text role="heading" variant="subheading">
+          {t("organizations.codeTitle")}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {t("organizations.intro")}
+        </Text>
       </Column>
       <FormTextField
         control={control}

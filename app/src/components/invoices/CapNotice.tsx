@@ -27,7 +27,10 @@ export function CapNotice({ invoice, side, approval }: CapNoticeProps) {
   if (!capAmount) return null;
   const cap = formatMoney(capAmount, currency);
   const overrun = calculateOverrun(total, capAmount);
-  if (!overrun) return <Notice tone="neutral" icon="checkmark-circle" title={t(`cap.within.${side}`, { cap })} />;
+  if (!overrun)
+    return (
+      <Notice tone="neutral" icon="checkmark-circle" title={t(`cap.within.${side}`, { cap })} />
+    );
 
   const title = t(`cap.over.${side}`, { overrun: formatMoney(overrun, currency), cap });
   const approverName = history.find(({ event }) => event === "approved")?.actorName;

@@ -29,7 +29,13 @@ export function InvoiceJobSection({ invoice, side }: { invoice: Invoice; side: J
         <ListRow
           title={invoice.title}
           subtitle={joinDetails(invoice.propertyName, formatUnit(invoice.unit))}
-          leading={<PhotoThumbnail photoKey={photoKeys[0]} size={40} fallbackIcon={CATEGORY_ICONS[invoice.category]} />}
+          leading={
+            <PhotoThumbnail
+              photoKey={photoKeys[0]}
+              size={40}
+              fallbackIcon={CATEGORY_ICONS[invoice.category]}
+            />
+          }
           onPress={() => navigation.navigate("JobDetail", { jobId }, { pop: true })}
         />
         <ListRow

@@ -18,8 +18,9 @@ export function InvoiceLinesCard({ invoice }: { invoice: Invoice }) {
             <Text variant="detail" color="textSecondary">
               {`${qty} × ${formatMoney(unitPrice, currency)}`}
             </Text>
-          <Text>{formatMoney(lineTotals[index] ?? "0.00", currency)}</Text>
-        </Row></Column>
+            <Text>{formatMoney(lineTotals[index] ?? "0.00", currency)}</Text>
+          </Row>
+        </Column>
       ))}
       <Divider />
       <TotalsTable totals={invoice} currency={currency} />

@@ -66,7 +66,9 @@ function InvoiceAmount({ invoice, side, mirroredAt }: InvoiceViewProps) {
   const { total, previousTotal, currency } = invoice;
   return (
     <Column gap="xs" align="center">
-      <Text color="textSecondary" align="center">{invoice.title}</Text>
+      <Text color="textSecondary" align="center">
+        {invoice.title}
+      </Text>
       <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(total, currency)}
       </Text>

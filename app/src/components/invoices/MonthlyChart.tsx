@@ -32,7 +32,9 @@ export function MonthlyChart({ months, highlightedMonth, isLoading }: MonthlyCha
         return (
           <Column key={month} gap="xs" fill>
             <View style={styles.track}>
-              {isLoading ? null : <View style={[styles.bar, isHighlighted && styles.highlighted, { height }]} />}
+              {isLoading ? null : (
+                <View style={[styles.bar, isHighlighted && styles.highlighted, { height }]} />
+              )}
             </View>
             <Text
               variant="tab"

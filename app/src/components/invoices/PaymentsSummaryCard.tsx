@@ -21,7 +21,10 @@ interface PaymentsSummaryCardProps {
 }
 
 /** This month's payments above a chart of six months. Until the totals are known it shows no amount. */
-export function PaymentsSummaryCard({ routeName = "Payments", showsUnpaid }: PaymentsSummaryCardProps) {
+export function PaymentsSummaryCard({
+  routeName = "Payments",
+  showsUnpaid,
+}: PaymentsSummaryCardProps) {
   const { t } = useTranslation("invoices");
   const navigation = useNavigation();
   const { id: orgId, currency } = useCommunity().organization;
@@ -54,7 +57,11 @@ export function PaymentsSummaryCard({ routeName = "Payments", showsUnpaid }: Pay
         </Column>
         <Icon name="chevron-forward" color="onBrandSurface" />
       </Row>
-      <MonthlyChart months={paid.data.months} highlightedMonth={getMonth(today)} isLoading={!isReady} />
+      <MonthlyChart
+        months={paid.data.months}
+        highlightedMonth={getMonth(today)}
+        isLoading={!isReady}
+      />
       {footnote ? <HeroFootnote {...footnote} /> : null}
     </PressableCard>
   );

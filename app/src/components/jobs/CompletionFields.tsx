@@ -13,18 +13,19 @@ export function CompletionFields({ form }: { form: CompletionForm }) {
     <Card gap="lg">
       <PhotoAttachments attachments={form.attachments} label={t("completion.photos")} />
       <Column gap="sm">
-      {/* The hint stands above the input, where neither the footer nor the keyboard covers it. */}
-      <FieldFrame label={t("completion.notes")} hint={t("completion.notesHint")} />
-      <TextField
-        hideLabel
-        label={t("completion.notes")}
-        accessibilityHint={t("completion.notesHint")}
-        placeholder={t("completion.notesPlaceholder")}
-        value={form.notes}
-        onChangeText={form.changeNotes}
-        maxLength={MAX_COMPLETION_NOTES_LENGTH}
-        multiline
-      />
-</Column>    </Card>
+        {/* The hint stands above the input, where neither the footer nor the keyboard covers it. */}
+        <FieldFrame label={t("completion.notes")} hint={t("completion.notesHint")} />
+        <TextField
+          hideLabel
+          label={t("completion.notes")}
+          accessibilityHint={t("completion.notesHint")}
+          placeholder={t("completion.notesPlaceholder")}
+          value={form.notes}
+          onChangeText={form.changeNotes}
+          maxLength={MAX_COMPLETION_NOTES_LENGTH}
+          multiline
+        />
+      </Column>{" "}
+    </Card>
   );
 }

@@ -1,5 +1,10 @@
 import type { Job, JobSide } from "@commonkeep/domain/jobs/documents";
-import { canScheduleJob, findPendingCapRequest, isAwaitingConfirmation, isJobOpen } from "@commonkeep/domain/jobs/jobState";
+import {
+  canScheduleJob,
+  findPendingCapRequest,
+  isAwaitingConfirmation,
+  isJobOpen,
+} from "@commonkeep/domain/jobs/jobState";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDayAndTime, formatUnit, joinDetails } from "../../i18n/formatters";
@@ -28,12 +33,14 @@ function VisitRow({ job, side, visitAt }: JobFactsProps & { visitAt: Date }) {
         title={formatDayAndTime(visitAt, job.timeZone)}
         subtitle={t(canMove ? "detail.visitDetail" : "detail.visit")}
         trailing={
-          canMove ? <SubmitButton
-            variant="link"
-            label={t("detail.reschedule")}
-            accessibleName={t("detail.rescheduleName")}
-            onPress={() => setIsSheetOpen(true)}
-          /> : null
+          canMove ? (
+            <SubmitButton
+              variant="link"
+              label={t("detail.reschedule")}
+              accessibleName={t("detail.rescheduleName")}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          ) : null
         }
       />
       {isSheetOpen ? <ScheduleVisitSheet job={job} onClose={() => setIsSheetOpen(false)} /> : null}
@@ -79,7 +86,9 @@ export function JobFacts({ job, side }: JobFactsProps) {
   const isEntryRelevant = isOpen && (!isAwaitingConfirmation(job) || job.noAccess);
   return (
     <ListGroup>
-      {job.visitAt && !job.cancelledAt ? <VisitRow job={job} side={side} visitAt={job.visitAt} /> : null}
+      {job.visitAt && !job.cancelledAt ? (
+        <VisitRow job={job} side={side} visitAt={job.visitAt} />
+      ) : null}
       <ListRow
         icon="location"
         tone="primary"

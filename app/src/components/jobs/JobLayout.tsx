@@ -60,7 +60,9 @@ function ReportCard({ job, side }: { job: Job; side: JobSide }) {
 export function JobLayout({ job, query, side, footer, completionFields }: JobLayoutProps) {
   const { t } = useTranslation(["jobs", "common"]);
   const title =
-    job.requestNumber === null ? t("detail.title") : t("detail.numberedTitle", { number: job.requestNumber });
+    job.requestNumber === null
+      ? t("detail.title")
+      : t("detail.numberedTitle", { number: job.requestNumber });
   const subtitle = joinDetails(formatUnit(job.unit), job.propertyName);
   const actions = (
     <>

@@ -27,7 +27,9 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
     ? joinDetails(job.propertyName, formatUnit(job.unit))
     : joinDetails(job.orgName, formatDay(visitAt ?? job.createdAt, timeZone));
   const nextStep =
-    isAwaitingConfirmation(job) || phase === "confirmed" ? t(`phases.${phase}.provider`) : undefined;
+    isAwaitingConfirmation(job) || phase === "confirmed"
+      ? t(`phases.${phase}.provider`)
+      : undefined;
 
   return (
     <Column gap="sm">

@@ -27,19 +27,22 @@ export function JobStatusCard({ job, side }: { job: Job; side: JobSide }) {
     const { termination } = job;
     return (
       <>
-      <Text role="heading" variant="heading">{job.title}</Text>
-      <Notice
-        tone={job.cancelledAt ? "warning" : "neutral"}
-        icon="close-circle"
-        title={headline}
-        message={nextStep}
-      >
-        {termination ? (
-          <Text variant="detail">
-            {t("quote", { name: termination.actorName, text: termination.reason })}
-          </Text>
-        ) : null}
-      </Notice></>
+        <Text role="heading" variant="heading">
+          {job.title}
+        </Text>
+        <Notice
+          tone={job.cancelledAt ? "warning" : "neutral"}
+          icon="close-circle"
+          title={headline}
+          message={nextStep}
+        >
+          {termination ? (
+            <Text variant="detail">
+              {t("quote", { name: termination.actorName, text: termination.reason })}
+            </Text>
+          ) : null}
+        </Notice>
+      </>
     );
   }
   return (

@@ -54,7 +54,11 @@ export function BusinessFields({ form: { control, clearErrors } }: { form: Provi
         error={fieldState.error?.message}
       />
       <ChoiceChips
-        options={TRADES.map((value) => ({ value, label: t(`common:trades.${value}`), icon: TRADE_ICONS[value] }))}
+        options={TRADES.map((value) => ({
+          value,
+          label: t(`common:trades.${value}`),
+          icon: TRADE_ICONS[value],
+        }))}
         selection={trades.value}
         onSelect={toggleTrade}
       />

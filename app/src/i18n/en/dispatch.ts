@@ -7,7 +7,8 @@ export const dispatchStrings = {
   rating: "★\u00A0{{rating}}",
   match: {
     title: "Match technicians",
-    summary_one: "One technician covers this property. Their license and insurance are self-reported.",
+    summary_one:
+      "One technician covers this property. Their license and insurance are self-reported.",
     summary_other:
       "{{count}} technicians cover this property. Choose up to\u00A03; the first to accept gets the job. Licenses and insurance are self-reported.",
     shownCount: "Showing the best {{count}}.",

@@ -74,13 +74,17 @@ export function PaymentTotalsScreen() {
               value={period.label}
               onChange={selectPeriod}
             />
-            {result.status === "error" ? null : <Card variant="brand">
-              <HeroAmount
-                label={t("totals.paid")}
-                amount={isReady ? formatCents(summary.totalCents, currency) : t("unknownAmount")}
-              />
-              {summary.months.length > 1 ? <MonthlyChart months={summary.months} isLoading={!isReady} /> : null}
-            </Card>}
+            {result.status === "error" ? null : (
+              <Card variant="brand">
+                <HeroAmount
+                  label={t("totals.paid")}
+                  amount={isReady ? formatCents(summary.totalCents, currency) : t("unknownAmount")}
+                />
+                {summary.months.length > 1 ? (
+                  <MonthlyChart months={summary.months} isLoading={!isReady} />
+                ) : null}
+              </Card>
+            )}
             <SegmentedControl<Grouping>
               options={GROUPINGS.map((value) => ({ value, label: t(`totals.groupings.${value}`) }))}
               value={grouping}

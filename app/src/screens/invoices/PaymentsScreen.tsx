@@ -56,10 +56,7 @@ export function PaymentsScreen() {
         renderItem={renderInvoice}
         header={
           <>
-            <PaymentsSummaryCard
-              routeName="PaymentTotals"
-              showsUnpaid
-            />
+            <PaymentsSummaryCard routeName="PaymentTotals" showsUnpaid />
             {funding.status === "ready" ? (
               <FundingAccountCard orgId={orgId} account={funding.data} />
             ) : null}
