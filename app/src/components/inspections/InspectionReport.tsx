@@ -13,8 +13,10 @@ import { formatDayAndTime, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { Chip } from "../ui/Chip";
+import { Column } from "../ui/Layout";
 import { ListGroup, ListRow, type ListRowProps } from "../ui/ListRow";
 import { SectionHeader } from "../ui/SectionHeader";
+import { Text } from "../ui/Text";
 import { FreeFormAnswerList } from "./FreeFormAnswerList";
 import { IssueCard } from "./IssueCard";
 
@@ -53,10 +55,10 @@ function AnswerRow({ item: { itemId, result, note, photoKeys } }: { item: Answer
   const { t } = useTranslation("inspections");
   const isFine = result === "fine";
   return (
-    <View style={photoKeys.length > 0 && styles.withPhotos}>
+    <View>
       <ListRow
         title={t(`items.${itemId}.title`)}
-        subtitle={note ?? undefined}
+
         trailing={
           <Chip
             label={t(`results.${result}`)}
@@ -65,7 +67,16 @@ function AnswerRow({ item: { itemId, result, note, photoKeys } }: { item: Answer
           />
         }
       />
-      <PhotoStrip photoKeys={photoKeys} />
+      {note || photoKeys.length > 0 ? (
+        <Column gap="sm" style={styles.details}>
+          {note ? (
+            <Text selectable color="textSecondary">
+              {note}
+            </Text>
+          ) : null}
+          <PhotoStrip photoKeys={photoKeys} />
+        </Column>
+      ) : null}{" "}
     </View>
   );
 }
@@ -109,4 +120,6 @@ export function InspectionReport({ inspection }: { inspection: Inspection }) {
   );
 }
 
-const styles = StyleSheet.create({ withPhotos: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  details: { marginTop: -spacing.xs, paddingBottom: spacing.md },
+});

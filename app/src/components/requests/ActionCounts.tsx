@@ -7,6 +7,7 @@ import {
 } from "../../api/requests";
 import { ACTIONS_BY_GROUP, type ActionGroup } from "../../hooks/requests/useManagerRequests";
 import { useCount } from "../../hooks/useCount";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useCommunity } from "../../hooks/useSession";
 import { radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
@@ -35,6 +36,7 @@ function ActionCount({
 }: ActionCountsProps & { group: ActionGroup }) {
   const { t } = useTranslation("requests");
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { orgId } = useCommunity();
   // Counting reviews by status includes the requests that have no pending action yet.
   const count = useCount(
@@ -53,7 +55,7 @@ function ActionCount({
       aria-checked={isSelected}
       label={count === undefined ? label : t("managerList.groupCount", { label, count })}
       onPress={() => onSelect(isSelected ? null : group)}
-      style={[styles.cell, isSelected && styles.selected]}
+      style={[styles.cell, isTextLarge && styles.halfWidth, isSelected && styles.selected]}
     >
       <Text variant="title" color={count ? countColor : "textSecondary"}>
         {count ?? "–"}
@@ -93,5 +95,6 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.surface,
   },
+  halfWidth: { width: "50%" },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

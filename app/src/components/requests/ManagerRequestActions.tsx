@@ -72,6 +72,7 @@ function ReviewActions({ request, onOpenSheet }: ManagerRequestActionsProps) {
 export function ManagerRequestActions(props: ManagerRequestActionsProps) {
   const { t } = useTranslation("requests");
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { request, onOpenSheet } = props;
   const { pendingAction, job } = getRequestState(request);
 
@@ -83,6 +84,7 @@ export function ManagerRequestActions(props: ManagerRequestActionsProps) {
       return (
         <ActionRow gap="sm">
           <SubmitButton
+            fill={isTextLarge}
             variant="secondary"
             label={t("external.shortAction")}
             onPress={() => onOpenSheet("external")}

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SEGMENTS, type RequestListOptions } from "../../hooks/requests/useManagerRequests";
+import { useBackHandler } from "../../hooks/useBackHandler";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { SearchField } from "../ui/SearchField";
@@ -27,6 +29,8 @@ export function RequestListControls({
     setIsSearchOpen(false);
     onChange({ searchText: "" });
   }
+
+  useBackHandler(useIsFocused() && isSearchOpen ? closeSearch : undefined);
 
   return (
     <>
