@@ -7,30 +7,32 @@ import {
 } from "@commonkeep/functions/messages/references";
 import { randomUUID } from "node:crypto";
 import type { LoginName } from "../logins";
+import { getDaytimeInstant } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 import { seedJobAtStatus } from "./seedJobAtStatus";
 import { seedPhoto } from "./seedPhoto";
+import { backdateByWorkingHours } from "./workingHours";
 
 const MINUTE_MS = 60_000;
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
 
-type ChatLine = [sender: LoginName, ageMinutes: number, text: string, artNames?: string[]];
+type ChatLine = [senderId: string, sentAt: Date, text: string, artNames?: string[]];
 
-function getPastTime(ageMinutes: number): Date {
-  return new Date(Date.now() - ageMinutes * MINUTE_MS);
+function getDaytime(ageMinutes: number): Date {
+  return getDaytimeInstant(new Date(), ageMinutes * MINUTE_MS);
 }
 
 /** Writes a message as the sender's client would, runs its trigger, and returns its id. */
 export async function seedMessage(seed: SeedContext, threadId: string, line: ChatLine) {
-  const [senderId, ageMinutes, text, artNames = []] = line;
+  const [senderId, createdAt, text, artNames = []] = line;
   const photoKeys = await Promise.all(artNames.map((name) => seedPhoto(seed, senderId, name)));
   const message = {
     id: randomUUID(),
     senderId,
     text,
     photoKeys,
-    createdAt: getPastTime(ageMinutes),
+    createdAt,
   };
   await getMessageCollection(seed.firestore, threadId).doc(message.id).set(message);
   const params = { threadId, messageId: message.id };
@@ -56,10 +58,9 @@ async function seedChat(
 ) {
   const messageIds: string[] = [];
   for (const line of lines) messageIds.push(await seedMessage(seed, threadId, line));
-  const readAges = new Map(lines.map(([senderId, ageMinutes]) => [senderId, ageMinutes]));
-  for (const readerId of readerIds) readAges.set(readerId, 0);
-  for (const [userId, ageMinutes] of readAges)
-    await seedReadMarker(seed, threadId, userId, getPastTime(ageMinutes));
+  const readTimes = new Map(lines.map(([senderId, sentAt]) => [senderId, sentAt]));
+  for (const readerId of readerIds) readTimes.set(readerId, new Date());
+  for (const [userId, readAt] of readTimes) await seedReadMarker(seed, threadId, userId, readAt);
   return messageIds;
 }
 
@@ -75,8 +76,12 @@ async function seedMemberChat(
 }
 
 async function seedJobChats(seed: SeedContext): Promise<void> {
-  seed.setAge({ minutes: 40 });
-  const plumbingJobId = await seedJobAtStatus(seed, {
+  const backdateByMinutes = (minuteCount: number) =>
+    backdateByWorkingHours(seed, minuteCount / HOUR_MINUTES);
+  const getWorkingTime = (ageMinutes: number) => backdateByMinutes(ageMinutes).services.clock.now();
+  const lightingAgeMinutes = 24 * HOUR_MINUTES;
+
+  const plumbingJobId = await seedJobAtStatus(backdateByMinutes(40), {
     status: "in_progress",
     provider: "provider",
     reporter: "neighbor",
@@ -85,8 +90,7 @@ async function seedJobChats(seed: SeedContext): Promise<void> {
     locationInUnit: "Bathroom",
     artNames: ["sink-leak"],
   });
-  seed.setAge({ days: 3 });
-  const lightingJobId = await seedJobAtStatus(seed, {
+  const lightingJobId = await seedJobAtStatus(backdateByMinutes(lightingAgeMinutes), {
     status: "confirmed",
     provider: "electrician",
     reporter: "secondNeighbor",
@@ -95,27 +99,34 @@ async function seedJobChats(seed: SeedContext): Promise<void> {
     locationInUnit: "Hallway",
     rating: 5,
   });
-  seed.setAge(null);
 
   await Promise.all([
     seedChat(seed, getJobThreadId(plumbingJobId), [
       [
         "manager",
-        22 * HOUR_MINUTES,
-        "Thanks for taking this. If the gate is locked, call (512) 555-0142.",
+        getWorkingTime(7.4 * HOUR_MINUTES),
+        "Thanks for taking this. If the gate is locked, call (512) 555-0117.",
       ],
-      ["provider", 65, "On my way"],
-      ["provider", 31, "I'm here. The washer has split.", ["sink-leak"]],
-      ["manager", 28, "Go ahead and replace it."],
-      ["provider", 6, "New washer is in."],
-      ["provider", 5, "Running the tap for ten minutes to be sure."],
+      ["provider", getWorkingTime(65), "On my way"],
+      ["provider", getWorkingTime(31), "I'm here. The washer has split.", ["sink-leak"]],
+      ["manager", getWorkingTime(28), "Go ahead and replace it."],
+      ["provider", getWorkingTime(6), "New washer is in."],
+      ["provider", getWorkingTime(5), "Running the tap for ten minutes to be sure."],
     ]),
     seedChat(
       seed,
       getJobThreadId(lightingJobId),
       [
-        ["electrician", 3 * DAY_MINUTES + 140, "It was a loose neutral in the fixture. All fixed."],
-        ["manager", 3 * DAY_MINUTES - 5, "Confirmed, thanks. Send the invoice when you can."],
+        [
+          "electrician",
+          getWorkingTime(lightingAgeMinutes + 115),
+          "It was a loose neutral in the fixture. All fixed.",
+        ],
+        [
+          "manager",
+          getWorkingTime(lightingAgeMinutes - 5),
+          "Confirmed, thanks. Send the invoice when you can.",
+        ],
       ],
       ["electrician"],
     ),
@@ -129,7 +140,7 @@ async function seedReportedChat(seed: SeedContext): Promise<void> {
     [
       [
         "secondNeighbor",
-        9 * DAY_MINUTES,
+        getDaytime(9 * DAY_MINUTES),
         "Claim your FREE gift card at example.com/prize before midnight!",
       ],
     ],
@@ -143,24 +154,36 @@ export async function seedMessages(seed: SeedContext): Promise<void> {
   await seedJobChats(seed);
   await Promise.all([
     seedMemberChat(seed, "member", [
-      ["member", 2 * DAY_MINUTES, "Hi Dana, do I need to be home when the plumber comes?"],
-      ["manager", 2 * DAY_MINUTES - 12, "No need. With your OK, we let them in and lock up after."],
-      ["member", 2 * DAY_MINUTES - 14, "Perfect, thank you!"],
-      ["manager", 2 * DAY_MINUTES - 15, "Any time."],
       [
         "member",
-        95,
+        getDaytime(2 * DAY_MINUTES),
+        "Hi Dana, do I need to be home when the plumber comes?",
+      ],
+      [
+        "manager",
+        getDaytime(2 * DAY_MINUTES - 12),
+        "No need. With your OK, we let them in and lock up after.",
+      ],
+      ["member", getDaytime(2 * DAY_MINUTES - 14), "Perfect, thank you!"],
+      ["manager", getDaytime(2 * DAY_MINUTES - 15), "Any time."],
+      [
+        "member",
+        getDaytime(95),
         "There's a new stain on the bathroom ceiling. Should I worry?",
         ["ceiling-stain"],
       ],
     ]),
     seedMemberChat(seed, "neighbor", [
-      ["neighbor", 5 * DAY_MINUTES, "The recycling bins behind Building A are overflowing."],
-      ["manager", 5 * DAY_MINUTES - 40, "Thanks, Tom. Someone will come on Friday."],
+      [
+        "neighbor",
+        getDaytime(5 * DAY_MINUTES),
+        "The recycling bins behind Building A are overflowing.",
+      ],
+      ["manager", getDaytime(5 * DAY_MINUTES - 40), "Thanks, Tom. Someone will come on Friday."],
     ]),
     seedMemberChat(seed, "tenant", [
-      ["tenant", DAY_MINUTES, "Could I get a second key fob for my partner?"],
-      ["landlord", 3 * HOUR_MINUTES, "Sure. It will be at the office after 2 PM."],
+      ["tenant", getDaytime(DAY_MINUTES), "Could I get a second key fob for my partner?"],
+      ["landlord", getDaytime(3 * HOUR_MINUTES), "Sure. You can pick it up at the office."],
     ]),
     seedReportedChat(seed),
   ]);

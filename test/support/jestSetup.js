@@ -13,12 +13,6 @@ jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID 
 jest.mock("expo-linking", () => ({
   createURL: (path) => `commonkeep://${path.replace(/^\//, "")}`,
 }));
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
-}));
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 30_000 });
 

@@ -6,6 +6,8 @@ export const radius = { tile: 12, control: 16, card: 20, tabBar: 22, pill: 999 }
 export const sizes = { touchTarget: 44, field: 52, button: 54, tabBar: 62 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers do not scroll, so their text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export const fontFamilies = {
   regular: "Inter_400Regular",

@@ -1,4 +1,5 @@
 import type { Page } from "playwright-core";
+import { seedLongNamedCommunity } from "../../seed/seedLongNamedOrganization";
 import { seedAccount } from "../../seed/seedOrganizations";
 import type { Screenshot } from "../types";
 
@@ -16,6 +17,15 @@ export const accountScreenshots: Screenshot[] = [
   { name: "sign-up-invited", login: null, path: "join?code=7KQ4MXW92D" },
   { name: "reset-password", login: null, path: "reset-password" },
   {
+    name: "reset-password-sent",
+    login: null,
+    path: "reset-password?email=maya@example.com",
+    async interact(page) {
+      await page.getByRole("button", { name: "Send reset link" }).click();
+      await page.getByText("Check your email").waitFor();
+    },
+  },
+  {
     name: "profile-setup",
     login: "unfinished",
     async path(seed) {
@@ -31,6 +41,33 @@ export const accountScreenshots: Screenshot[] = [
     login: "member",
     path: "account",
     interact: (page) => page.getByRole("button", { name: "Edit name and phone" }).click(),
+  },
+  {
+    name: "contact-details-offline",
+    login: "member",
+    path: "account",
+    async interact(page) {
+      await page.getByRole("button", { name: "Edit name and phone" }).click();
+      await page.context().setOffline(true);
+    },
+  },
+  {
+    name: "discard-edits",
+    login: "member",
+    path: "account",
+    async interact(page) {
+      await page.getByRole("button", { name: "Edit name and phone" }).click();
+      await page.getByLabel("Your name").fill("Maya Lopez");
+      await page.getByRole("button", { name: "Close" }).click();
+    },
+  },
+  {
+    name: "account-long-text",
+    login: "bartholomew-vandenberghe-oyelaran",
+    async path(seed) {
+      await seedLongNamedCommunity(seed, "longAccountManager", "bartholomew-vandenberghe-oyelaran");
+      return "account";
+    },
   },
   { name: "delete-account", login: "member", path: "account/delete" },
 ];

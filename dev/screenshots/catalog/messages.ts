@@ -2,6 +2,7 @@ import { getMemberThreadId } from "@commonkeep/domain/messages/documents";
 import type { Page } from "playwright-core";
 import type { LoginName } from "../../logins";
 import type { SeedContext } from "../../seed/seedContext";
+import { seedLongNamedCommunity } from "../../seed/seedLongNamedOrganization";
 import { seedMessage } from "../../seed/seedMessages";
 import type { Screenshot } from "../types";
 
@@ -14,6 +15,13 @@ async function getJobChatPath(seed: SeedContext) {
 
 async function getMemberChatPath(seed: SeedContext, memberId: LoginName = "member") {
   return `messages/${getMemberThreadId((await seed.getMembership(memberId)).orgId, memberId)}`;
+}
+
+async function seedLongNamedChat(seed: SeedContext, managerId: string, memberId: string) {
+  const { orgId } = await seedLongNamedCommunity(seed, managerId, memberId);
+  const { threadId } = await seed.call(memberId, "getOrCreateThread", { orgId });
+  await seedMessage(seed, threadId, [memberId, new Date(), LONG_TEXT]);
+  return { orgId, threadId };
 }
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -33,6 +41,21 @@ export const messageScreenshots: Screenshot[] = [
     login: "manager",
     path: "messages",
     interact: (page) => page.getByRole("textbox").fill("maya"),
+  },
+  {
+    name: "inbox-no-match",
+    login: "manager",
+    path: "messages",
+    async interact(page) {
+      await page.getByRole("textbox").fill("zebra");
+      await page.getByText("No conversations found").waitFor();
+    },
+  },
+  {
+    name: "new-message",
+    login: "manager",
+    path: "messages",
+    interact: (page) => pressButton(page, "New message"),
   },
   { name: "member-tab", login: "member", path: "messages" },
   { name: "member-tab-empty", login: "newMember", path: "messages" },
@@ -82,9 +105,28 @@ export const messageScreenshots: Screenshot[] = [
     async path(seed) {
       const { orgId } = await seed.getMembership("boardMember");
       const { threadId } = await seed.call("boardMember", "getOrCreateThread", { orgId });
-      await seedMessage(seed, threadId, ["boardMember", 3, "", ["gate", "outlet"]]);
-      await seedMessage(seed, threadId, ["boardMember", 2, LONG_TEXT]);
+      await seedMessage(seed, threadId, ["boardMember", new Date(), "", ["gate", "outlet"]]);
+      await seedMessage(seed, threadId, ["boardMember", new Date(), LONG_TEXT]);
       return `messages/${threadId}`;
     },
+  },
+  {
+    name: "inbox-long-text",
+    login: "longInboxManager",
+    async path(seed) {
+      await seedLongNamedChat(seed, "longInboxManager", "longInboxMember");
+      return "messages";
+    },
+  },
+  {
+    name: "chat-closed-long-text",
+    login: "closedChatManager",
+    async path(seed) {
+      const userId = "closedChatMember";
+      const { orgId, threadId } = await seedLongNamedChat(seed, "closedChatManager", userId);
+      await seed.call("closedChatManager", "removeMembership", { orgId, userId });
+      return `messages/${threadId}`;
+    },
+    interact: (page) => page.getByText(/^This resident has left/).waitFor(),
   },
 ];

@@ -1,10 +1,11 @@
 import type { Page } from "playwright-core";
 import type { SeedContext } from "../../seed/seedContext";
+import {
+  seedLongNamedCommunity,
+  seedLongNamedOrganization,
+} from "../../seed/seedLongNamedOrganization";
 import { seedAccount } from "../../seed/seedOrganizations";
 import type { Screenshot } from "../types";
-
-const LONG_NAME =
-  "The Reserve at Barton Creek Wilderness Condominium Owners' Association, Phase II";
 
 async function fillApplication(page: Page, address: string, expectedText: RegExp) {
   await page.getByLabel("Organization name").fill("Maple Court HOA");
@@ -19,21 +20,6 @@ function createOpenApplication(uid: string) {
   };
 }
 
-/** Creates an approved organization whose texts are all very long, managed by a new account `uid`. */
-async function seedLongNamedOrganization(seed: SeedContext, uid: string) {
-  await seedAccount(seed, uid, "Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh", "manager");
-  const result = await seed.call(uid, "submitApplication", {
-    name: LONG_NAME,
-    type: "association",
-    address: "12800 North Capital of Texas Highway Frontage Road, West Lake Hills, TX 78746",
-  });
-  await seed.call("platformAdmin", "reviewApplication", {
-    orgId: result.orgId,
-    decision: "approved",
-  });
-  return result;
-}
-
 async function findInviteCode(seed: SeedContext, propertyName: string) {
   const propertyId = await seed.findId("properties", { name: propertyName });
   return seed.findId("inviteCodes", { propertyId, status: "active" });
@@ -41,6 +27,20 @@ async function findInviteCode(seed: SeedContext, propertyName: string) {
 
 function clickButton(name: string | RegExp) {
   return (page: Page) => page.getByRole("button", { name }).click();
+}
+
+/** Returns an entry that opens `path` as the manager of a new community with very long names. */
+function defineLongTextScreenshot(
+  name: string,
+  getPath: (propertyId: string) => string,
+): Screenshot {
+  const login = `${name}-manager`;
+  return {
+    name: `${name}-long-text`,
+    login,
+    path: async (seed) =>
+      getPath((await seedLongNamedCommunity(seed, login, `${name}-member`)).propertyId),
+  };
 }
 
 export const organizationScreenshots: Screenshot[] = [
@@ -58,6 +58,15 @@ export const organizationScreenshots: Screenshot[] = [
   },
   { name: "application-pending", login: "pendingApplicant", path: "application" },
   { name: "application-declined", login: "declinedApplicant", path: "application" },
+  {
+    name: "application-resubmit",
+    login: "declinedApplicant",
+    path: "application",
+    async interact(page) {
+      await clickButton("Edit and resubmit")(page);
+      await page.getByText(/^Address found/).waitFor();
+    },
+  },
   {
     name: "application-approved-long-text",
     login: "approved",
@@ -87,10 +96,7 @@ export const organizationScreenshots: Screenshot[] = [
     name: "removed",
     login: "removed",
     async path(seed) {
-      await seedAccount(seed, "removed", "Alex Kim", "member");
-      const { orgId } = await seedLongNamedOrganization(seed, "remover");
-      const { code } = await seed.call("remover", "createInviteCode", { orgId, role: "member" });
-      await seed.call("removed", "joinOrganization", { code, unit: "5A" });
+      const { orgId } = await seedLongNamedCommunity(seed, "remover", "removed");
       await seed.call("remover", "removeMembership", { orgId, userId: "removed" });
       return "join";
     },
@@ -109,6 +115,16 @@ export const organizationScreenshots: Screenshot[] = [
     login: "landlord",
     path: async (seed) =>
       `property-editor?propertyId=${await seed.findId("properties", { name: "Cedar Row" })}`,
+  },
+  { name: "property-new", login: "landlord", path: "property-editor" },
+  {
+    name: "people-no-match",
+    login: "manager",
+    path: "people",
+    async interact(page) {
+      await page.getByRole("textbox").fill("zebra");
+      await page.getByText("Nobody matches").waitFor();
+    },
   },
   { name: "people", login: "landlord", path: "people" },
   {
@@ -134,4 +150,9 @@ export const organizationScreenshots: Screenshot[] = [
   },
   { name: "settings", login: "manager", path: "organization-settings" },
   { name: "switch", login: "boardMember", path: "switch-organization" },
+  defineLongTextScreenshot("more", () => "more"),
+  defineLongTextScreenshot("properties", () => "properties"),
+  defineLongTextScreenshot("property", (propertyId) => `properties/${propertyId}`),
+  defineLongTextScreenshot("people", () => "people"),
+  defineLongTextScreenshot("switch", () => "switch-organization"),
 ];

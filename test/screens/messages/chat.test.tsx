@@ -1,3 +1,4 @@
+import * as messagesApi from "@commonkeep/app/src/api/messages";
 import { runAction } from "@commonkeep/functions/core/runAction";
 import { appendJobEvent } from "@commonkeep/functions/messages/jobThreads";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -93,6 +94,18 @@ describe("sending", () => {
     ]);
   });
 
+  it("a failed write shows as not sent, and a tap sends it", async () => {
+    const { manager, threadId, path } = await createJobChat();
+    jest.spyOn(messagesApi, "sendMessage").mockRejectedValueOnce(new Error("The write failed"));
+    await renderApp(manager, { path });
+
+    await sendText("Go ahead");
+    await pressControl(NOT_SENT);
+
+    await expectText(/· Sent$/);
+    expect(await listTexts(threadId)).toEqual(["Go ahead"]);
+  });
+
   it("an unsent message survives a restart, and a retry stores it once", async () => {
     const chat = await createJobChat();
     await sendWithoutConnection(chat);
@@ -183,6 +196,15 @@ describe("reading", () => {
     expect(
       await screen.findByRole("button", { name: "View job: Kitchen sink leak" }),
     ).toBeOnTheScreen();
+  });
+
+  it("a technician opens the job's thread from the job", async () => {
+    const { provider, job } = await createJobChat();
+    await renderApp(provider, { path: `jobs/${job.id}` });
+
+    await pressControl("Open chat");
+
+    await expectText("Say hello to Dana Whitfield.");
   });
 
   it("earlier messages load on request", async () => {

@@ -1,4 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
+import { useIsInFront } from "@commonkeep/app/src/hooks/useIsInFront";
+import { act, renderHook, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -76,6 +77,12 @@ describe("a sheet", () => {
     await pressControl("Discard");
 
     await expectText("Edit name and phone");
+  });
+
+  it("counts as in front when it is opened from outside the navigator", () => {
+    const { result } = renderHook(useIsInFront);
+
+    expect(result.current).toBe(true);
   });
 
   it("closes after a long drag down, and not after a short one", async () => {

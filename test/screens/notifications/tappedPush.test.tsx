@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
+import { createMessage } from "../../factories/messages";
 import { createNotification } from "../../factories/notifications";
 import { createCommunity } from "../../factories/people";
 import { createFakePushRegistrar } from "../../fakes/fakePushRegistrar";
@@ -68,6 +69,20 @@ describe("a tapped push", () => {
     await pressControl("Back");
 
     expect(await screen.findByDisplayValue("Dana Lopez")).toBeOnTheScreen();
+  });
+
+  it("keeps a member's typed report when it opens the same thread above their tab", async () => {
+    const { organization, member, manager, threadId } = await createMemberChat();
+    await createMessage(server, threadId, manager, { text: "Pay me in cash" });
+    const { services } = await renderApp(member, { path: "messages" });
+    await pressControl(/: Pay me in cash$/);
+    await pressControl("Report message");
+    await enterText("Reason", "Asked for cash");
+
+    services.pushRegistrar.tapPush(buildThreadTap(member, organization.id, threadId));
+    await pressControl("Back");
+
+    expect(await screen.findByDisplayValue("Asked for cash")).toBeOnTheScreen();
   });
 
   it("cancels an open dialog", async () => {

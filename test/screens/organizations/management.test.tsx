@@ -1,6 +1,8 @@
 import { formatInviteCode } from "@commonkeep/domain/organizations/inviteCodes";
 import { screen } from "@testing-library/react-native";
-import { Share } from "react-native";
+import jsQR from "jsqr";
+import { Share, StyleSheet } from "react-native";
+import sharp from "sharp";
 import { createRequest } from "../../factories/maintenance";
 import { createInviteCode } from "../../factories/organizations";
 import { addManager, addMember, createCommunity } from "../../factories/people";
@@ -12,6 +14,21 @@ import {
   openTab,
   pressControl,
 } from "../../support/userActions";
+
+/** Paints `view` and its absolutely positioned children, and decodes the picture. */
+async function scanQrCode(view: ReturnType<typeof screen.getByRole>) {
+  const styles = view
+    .findAll(({ type }) => type === "View")
+    .map(({ props }) => StyleSheet.flatten(props.style));
+  const rectangles = styles.map(
+    ({ left = 0, top = 0, width, height, backgroundColor }) =>
+      `<rect x="${left}" y="${top}" width="${width}" height="${height}" fill="${backgroundColor}"/>`,
+  );
+  const [{ width, height }] = styles;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${rectangles.join("")}</svg>`;
+  const pixels = await sharp(Buffer.from(svg)).ensureAlpha().raw().toBuffer();
+  return jsQR(new Uint8ClampedArray(pixels), width, height)?.data;
+}
 
 async function renderAsManager(path: string, organizationFields = {}) {
   const community = await createCommunity(server, organizationFields);
@@ -128,6 +145,16 @@ describe("invites", () => {
         `${formatInviteCode(code)}.\ncommonkeep://join?code=${code}`,
       ),
     });
+  });
+
+  it("the QR code scans as the join link", async () => {
+    const community = await createCommunity(server);
+    const code = await createInviteCode(server, community);
+    await renderApp(community.manager, { path: "invites" });
+
+    const qrCode = await screen.findByRole("img", { name: /QR code/ });
+
+    expect(await scanQrCode(qrCode)).toBe(`commonkeep://join?code=${code}`);
   });
 
   it("a manager replaces a code", async () => {

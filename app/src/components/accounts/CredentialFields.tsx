@@ -1,9 +1,6 @@
 import { useState } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { spacing } from "../../theme/scales";
-import { IconButton } from "../ui/IconButton";
 import { FormTextField, type TextFieldProps } from "../ui/TextField";
 
 interface CredentialFieldProps<Values extends FieldValues, Output> extends Pick<
@@ -57,19 +54,12 @@ export function PasswordField<Values extends FieldValues, Output>({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="go"
-      trailing={
-        <View style={styles.toggle}>
-          <IconButton
-            variant="plain"
-            label={t(isVisible ? "hidePassword" : "showPassword")}
-            icon={isVisible ? "eye-off-outline" : "eye-outline"}
-            onPress={() => setIsVisible(!isVisible)}
-          />
-        </View>
-      }
+      action={{
+        label: t(isVisible ? "hidePassword" : "showPassword"),
+        icon: isVisible ? "eye-off-outline" : "eye-outline",
+        onPress: () => setIsVisible(!isVisible),
+      }}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({ toggle: { marginRight: -spacing.md } });

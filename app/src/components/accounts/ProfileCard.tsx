@@ -1,6 +1,7 @@
 import type { User } from "@commonkeep/domain/accounts/documents";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -10,11 +11,12 @@ import { ContactDetailsSheet } from "./ContactDetailsSheet";
 
 export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation("accounts");
+  const isTextLarge = useIsTextLarge();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card>
       <Row gap="lg">
-        <Avatar name={user.displayName} size={64} />
+        {isTextLarge ? null : <Avatar name={user.displayName} size={64} />}
         <Column gap="none" fill>
           <Text variant="heading">{user.displayName}</Text>
           <Text variant="detail" color="textSecondary">

@@ -6,7 +6,7 @@ import { selectThreads } from "../../api/messages";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useOperation } from "../../hooks/useOperation";
 import { useCommunity } from "../../hooks/useSession";
-import { spacing } from "../../theme/scales";
+import { MAX_HEADER_FONT_SCALE, spacing } from "../../theme/scales";
 import { NotificationBell } from "../notifications/NotificationBell";
 import { Avatar } from "../ui/Avatar";
 import { Card } from "../ui/Card";
@@ -25,10 +25,15 @@ function ContactCard({ thread }: { thread: Thread }) {
     <Card style={styles.contact}>
       <Avatar name={name} />
       <Column gap="none" fill>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {name}
         </Text>
-        <Text variant="detail" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="detail"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {t("maintenanceContact")}
         </Text>
       </Column>

@@ -8,6 +8,14 @@ import { ActionSheet, type SheetAction } from "../ui/ActionSheet";
 import { splitLinks } from "../ui/splitLinks";
 
 const MAX_LINK_ACTION_COUNT = 3;
+const MAX_EXCERPT_LENGTH = 80;
+
+/** Returns the start of `text` on one line, since the sheet can cover its message. */
+function formatExcerpt(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, " "));
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join("");
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
+}
 
 interface MessageActionsSheetProps {
   row: ChatRow;
@@ -34,6 +42,7 @@ export function MessageActionsSheet({ row, thread, ...handlers }: MessageActions
   return (
     <ActionSheet
       title={t("messageActions")}
+      subtitle={formatExcerpt(message.text)}
       onClose={handlers.onClose}
       actions={[
         createRequest !== undefined &&

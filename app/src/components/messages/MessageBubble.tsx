@@ -9,13 +9,20 @@ interface MessageBubbleProps {
   /** The accessible name, with the sender and the time. */
   label: string;
   isOwn: boolean;
+  isFailed: boolean;
   /** The last bubble of a group points at its sender's side. */
   hasTail: boolean;
   onPress(): void;
   onLongPress(): void;
 }
 
-export function MessageBubble({ text, isOwn, hasTail, ...touchableProps }: MessageBubbleProps) {
+export function MessageBubble({
+  text,
+  isOwn,
+  isFailed,
+  hasTail,
+  ...touchableProps
+}: MessageBubbleProps) {
   const { t } = useTranslation("messages");
   const styles = useStyles();
   return (
@@ -25,6 +32,7 @@ export function MessageBubble({ text, isOwn, hasTail, ...touchableProps }: Messa
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.other,
+        isFailed && styles.failed,
         hasTail && (isOwn ? styles.ownTail : styles.otherTail),
       ]}
     >
@@ -47,6 +55,7 @@ const useStyles = createStyles((colors) => ({
   },
   own: { borderColor: colors.brandSurface, backgroundColor: colors.brandSurface },
   other: { borderColor: colors.border, backgroundColor: colors.surface },
+  failed: { opacity: 0.72 },
   ownTail: { borderBottomRightRadius: 6 },
   otherTail: { borderBottomLeftRadius: 6 },
 }));

@@ -8,6 +8,7 @@ import { spacing } from "../../theme/scales";
 import { Button } from "../ui/Button";
 import type { EmptyStateProps } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
+import { Divider } from "../ui/Layout";
 import { QueryFallback, useMirrorAge } from "../ui/QueryView";
 import { MessageRow, type MessageRowHandlers } from "./MessageRow";
 
@@ -54,6 +55,7 @@ export function MessageList({
   }
   return (
     <View style={styles.fill}>
+      <Divider />
       <FlatList
         ref={listRef}
         inverted

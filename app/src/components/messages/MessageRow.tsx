@@ -56,6 +56,7 @@ function MessageContent({ message, deliveryStatus, endsGroup, ...props }: Messag
           text={message.text}
           label={`${name}, ${time}: ${message.text}`}
           isOwn={isOwn}
+          isFailed={deliveryStatus === "failed"}
           hasTail={endsGroup}
           onPress={retry ?? openActions}
           onLongPress={openActions}

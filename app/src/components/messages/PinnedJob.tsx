@@ -2,6 +2,7 @@ import type { Job } from "@commonkeep/domain/jobs/documents";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatUnit, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { JobStatusChip } from "../jobs/JobStatusChip";
@@ -13,11 +14,12 @@ import { Text } from "../ui/Text";
 /** On a narrower screen the title needs the thumbnail's space. */
 const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
-/** The job that a thread is about. It opens the job. */
+/** The job that a thread is about. It opens the job. With large text, only its title and unit fit. */
 export function PinnedJob({ job }: { job: Job }) {
   const { t } = useTranslation("messages");
   const navigation = useNavigation();
-  const hasThumbnail = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAIL;
+  const isTextLarge = useIsTextLarge();
+  const hasThumbnail = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAIL && !isTextLarge;
   return (
     <PressableCard
       label={t("pinnedJob", { title: job.title })}
@@ -33,9 +35,11 @@ export function PinnedJob({ job }: { job: Job }) {
           {joinDetails(job.requestNumber !== null && `#${job.requestNumber}`, formatUnit(job.unit))}
         </Text>
       </Column>
-      <View style={styles.status}>
-        <JobStatusChip job={job} />
-      </View>
+      {isTextLarge ? null : (
+        <View style={styles.status}>
+          <JobStatusChip job={job} />
+        </View>
+      )}
     </PressableCard>
   );
 }

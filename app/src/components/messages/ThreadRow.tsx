@@ -5,6 +5,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useUnsentState } from "../../hooks/messages/useUnsentState";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useSession } from "../../hooks/useSession";
 import { formatInstant } from "../../i18n/formatters";
 import { i18n } from "../../i18n/i18n";
@@ -16,10 +17,11 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { describeThread } from "./describeThread";
 
-/** "2:14 PM" today, "Mon" within a week, "Jan 8" this year, and then the full date. */
+/** "2:14 PM" today, "Yesterday", "Mon" within a week, "Jan 8" this year, and then the full date. */
 function formatActivityTime(instant: Date): string {
   const today = DateTime.now().startOf("day");
   if (instant >= today.toJSDate()) return formatInstant(instant, "time");
+  if (instant >= today.minus({ days: 1 }).toJSDate()) return i18n.t("time.yesterday");
   if (instant >= today.minus({ days: 6 }).toJSDate()) return formatInstant(instant, "weekday");
   return formatInstant(instant, instant.getFullYear() === today.year ? "monthDay" : "full");
 }
@@ -40,6 +42,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const { t } = useTranslation("messages");
   const navigation = useNavigation();
   const { uid } = useSession();
+  const isTextLarge = useIsTextLarge();
   const { name, topic } = describeThread(thread, uid);
   const unreadCount = thread.unreadCounts[uid] ?? 0;
   const isUnread = unreadCount > 0;
@@ -55,7 +58,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
       onPress={() => navigation.navigate("Chat", { threadId: thread.id })}
       style={styles.row}
     >
-      <Avatar name={name} />
+      {isTextLarge ? null : <Avatar name={name} />}
       <Column fill style={styles.texts}>
         <Row gap="sm">
           <Text variant="bodyStrong" numberOfLines={1} fill>
@@ -65,7 +68,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
             {time}
           </Text>
         </Row>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color={thread.jobId ? "text" : "textSecondary"} numberOfLines={1}>
           {topic}
         </Text>
         <Row gap="sm">

@@ -8,7 +8,8 @@ export function describeThread(thread: Thread, uid: string) {
   const counterpartId = thread.memberId ?? thread.providerId;
   const isCounterpart = uid === counterpartId;
   const otherSideId = isCounterpart ? contactId : counterpartId;
-  const home = joinDetails(thread.propertyName, thread.unit && formatUnit(thread.unit));
+  // The unit comes first, so that a long property name cannot truncate it.
+  const home = joinDetails(thread.unit && formatUnit(thread.unit), thread.propertyName);
   const affiliation = isCounterpart ? orgName : (thread.businessName ?? home);
   const jobLabel = [requestNumber && `#${requestNumber}`, jobTitle].filter(Boolean).join(" ");
   return {

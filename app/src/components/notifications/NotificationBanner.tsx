@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { radius, spacing } from "../../theme/scales";
+import { MAX_HEADER_FONT_SCALE, radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
 import { IconButton } from "../ui/IconButton";
 import { Column } from "../ui/Layout";
@@ -49,10 +49,19 @@ export function NotificationBanner({ notification, onOpen, onDismiss }: Notifica
       <Touchable label={label} accessibilityHint={body} onPress={onOpen} style={styles.content}>
         <NotificationIcon kind={kind} />
         <Column gap="none" fill>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {body}
           </Text>
         </Column>

@@ -22,7 +22,7 @@ import { OnboardingHeader } from "./OnboardingHeader";
 function InviteIntroduction() {
   const { t } = useTranslation("organizations");
   return (
-    <Column gap="xs" align="center" style={styles.introduction}>
+    <Column gap="sm" align="center" style={styles.introduction}>
       <IconBox icon="key" tone="primary" size={56} round />
       <Text role="heading" variant="heading" align="center">
         {t("join.heading")}

@@ -20,12 +20,13 @@ export interface SheetAction {
 
 interface ActionSheetProps {
   title: string;
+  subtitle?: string;
   /** False and null entries are skipped. */
   actions: readonly (SheetAction | false | null)[];
   onClose(): void;
 }
 
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetProps) {
   const isOffline = useIsOffline();
 
   async function runAction(action: SheetAction) {
@@ -34,7 +35,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <View>
         {actions.map((action, index) => {
           if (!action) return null;

@@ -1,9 +1,10 @@
+import { use } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import type { ColorName } from "../../theme/colors";
 import { radius, sizes, spacing } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
-import { useFillStyle } from "./ActionRow";
+import { IsWrappingRowContext, useFillStyle } from "./ActionRow";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -48,6 +49,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const fillStyle = useFillStyle();
+  const isInWrappingRow = use(IsWrappingRowContext);
   const { runAction, isPending } = useAsyncAction(onPress);
   const isBusy = isPending || busy === true;
   const { background, foreground: enabledForeground } = VARIANTS[variant];
@@ -66,7 +68,7 @@ export function Button({
         background
           ? { backgroundColor: colors[disabled ? "surfaceMuted" : background] }
           : styles.link,
-        fill && fillStyle,
+        (fill || isInWrappingRow) && fillStyle,
         disabled && styles.disabled,
       ]}
     >

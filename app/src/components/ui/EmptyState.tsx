@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Tone } from "../../theme/colors";
 import { spacing } from "../../theme/scales";
 import { Button } from "./Button";
@@ -7,6 +7,9 @@ import { IconBox } from "./IconBox";
 import { Column } from "./Layout";
 import { SubmitButton } from "./SubmitButton";
 import { Text } from "./Text";
+
+/** Below this window height, relative to the text size, the full-size layout would push the action under the tab bar. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -26,14 +29,17 @@ export function EmptyState({
   action,
   compact,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_FULL_SIZE_HEIGHT;
+  const isDense = compact || isShortWindow;
   const ActionButton = action?.requiresNetwork ? SubmitButton : Button;
   return (
     <Column
-      gap={compact ? "md" : "lg"}
+      gap={isDense ? "md" : "lg"}
       align="center"
-      style={compact ? styles.compact : styles.full}
+      style={isDense ? styles.compact : styles.full}
     >
-      <IconBox icon={icon} tone={tone} size={compact ? 56 : 96} round />
+      <IconBox icon={icon} tone={tone} size={isDense ? 56 : 96} round />
       <Column gap="xs" align="center" style={styles.texts}>
         <Text role="heading" variant={compact ? "subheading" : "heading"} align="center">
           {title}

@@ -3,13 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useBackHandler } from "../../hooks/useBackHandler";
-import { sizes, spacing } from "../../theme/scales";
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from "../../theme/scales";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
-
-/** Headers do not scroll, so their text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface HeaderProps {
   title: string;

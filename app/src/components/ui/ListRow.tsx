@@ -44,6 +44,7 @@ export function ListRow({
   // With large text, a wide `trailing` moves below the title and does not squeeze it.
   const isTextLarge = useIsTextLarge();
   const rowStyle = [styles.row, isTextLarge && styles.wrappingRow];
+  const hasChevron = onPress !== undefined && !hideChevron && !(isTextLarge && trailing);
   const content = (
     <>
       {leading ?? (icon ? <IconBox icon={icon} tone={tone} /> : null)}
@@ -58,9 +59,7 @@ export function ListRow({
         ) : null}
       </Column>
       {trailing}
-      {onPress && !hideChevron ? (
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      ) : null}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;

@@ -39,7 +39,7 @@ export function PickerField({
         <Text color={valueText ? "text" : "textSecondary"} fill>
           {valueText ?? placeholder}
         </Text>
-        {icon ? null : <Icon name="chevron-down" size={18} color="textSecondary" />}
+        {icon || disabled ? null : <Icon name="chevron-down" size={18} color="textSecondary" />}
       </Touchable>
     </FieldFrame>
   );

@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, FlatList, View, type ListRenderItem } from "react-native";
 import type { LiveQuery } from "../../hooks/useLiveQuery";
 import { useIsOffline } from "../../stores/sessionStore";
 import { radius, spacing } from "../../theme/scales";
@@ -10,6 +9,9 @@ import { Column, Divider } from "./Layout";
 import { QueryFallback, useMirrorAge } from "./QueryView";
 import { useContentBottomPadding } from "./Screen";
 import type { SkeletonShape } from "./Skeleton";
+
+const INITIAL_ROW_COUNT = 12;
+const RENDERED_VIEWPORT_COUNT = 7;
 
 interface QueryListProps<Item> {
   /** To show derived rows, pass `{ ...query, data: rows }`. */
@@ -29,7 +31,10 @@ function getItemKey(item: { id: string }): string {
   return item.id;
 }
 
-/** The paged, virtualized list of a `<Screen scroll={false}>`, with every state of its query. */
+/**
+ * The paged, virtualized list of a `<Screen scroll={false}>`, with every state of its query.
+ * It is a `FlatList` because FlashList 2 can throw "index out of bounds" when its data shrinks.
+ */
 export function QueryList<Item extends { id: string }>({
   query,
   renderItem,
@@ -66,12 +71,14 @@ export function QueryList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       renderItem={renderRow}
       keyExtractor={getItemKey}
-      // New items at the top must come into view, not push the scroll position down.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      // Android's default of true can detach a field in the header while it has the focus.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
@@ -88,6 +95,7 @@ export function QueryList<Item extends { id: string }>({
         canLoadMore ? <ActivityIndicator color={colors.primary} style={styles.spinner} /> : null
       }
       onEndReached={canLoadMore ? query.loadMore : undefined}
+      onEndReachedThreshold={0.5}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -28,15 +27,10 @@ export function SearchField({ label, value, onChange, ...props }: SearchFieldPro
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
-      trailing={
-        value ? (
-          <IconButton
-            label={t("clearSearch")}
-            icon="close-circle"
-            variant="plain"
-            onPress={() => onChange("")}
-          />
-        ) : null
+      action={
+        value
+          ? { label: t("clearSearch"), icon: "close-circle", onPress: () => onChange("") }
+          : undefined
       }
     />
   );

@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { spacing } from "../../theme/scales";
+import { useFillStyle } from "./ActionRow";
 import { Button } from "./Button";
 import { Row } from "./Layout";
 import { Text } from "./Text";
@@ -11,9 +13,11 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
+  const isTextLarge = useIsTextLarge();
+  const fillStyle = useFillStyle();
   return (
-    <Row style={action ? styles.withAction : styles.withoutAction}>
-      <Text role="heading" variant="subheading" fill>
+    <Row wrap={isTextLarge} style={[styles.row, action && !isTextLarge && styles.withAction]}>
+      <Text role="heading" variant="subheading" style={fillStyle}>
         {title}
       </Text>
       {detail ? (
@@ -28,6 +32,6 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
 
 // The action's touch target is taller than the title; the margins keep both variants equally high.
 const styles = StyleSheet.create({
-  withoutAction: { marginTop: spacing.sm },
+  row: { marginTop: spacing.sm, rowGap: 0 },
   withAction: { marginTop: -3, marginBottom: -11 },
 });

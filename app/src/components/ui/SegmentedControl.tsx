@@ -54,6 +54,7 @@ const useStyles = createStyles((colors) => ({
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
+    minWidth: sizes.touchTarget - 2 * TRACK_PADDING,
     paddingHorizontal: spacing.sm,
     justifyContent: "center",
     borderRadius: radius.tile,

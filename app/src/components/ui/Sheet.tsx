@@ -9,7 +9,7 @@ import { confirmDiscard } from "../../hooks/useDiscardGuard";
 import { IsSheetInFrontContext, useIsInFront } from "../../hooks/useIsInFront";
 import { removeLayer, setLayer } from "../../stores/overlayStore";
 import { useTrackUnsavedEdits } from "../../stores/unsavedEdits";
-import { radius, spacing } from "../../theme/scales";
+import { MAX_HEADER_FONT_SCALE, radius, spacing } from "../../theme/scales";
 import { createStyles } from "../../theme/useTheme";
 import { Backdrop } from "./Backdrop";
 import { IconButton } from "./IconButton";
@@ -90,11 +90,20 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
                 <View style={styles.handle} />
                 <Row style={styles.header}>
                   <Column gap="none" fill>
-                    <Text role="heading" variant="heading" numberOfLines={2}>
+                    <Text
+                      role="heading"
+                      variant="heading"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {title}
                     </Text>
                     {subtitle ? (
-                      <Text variant="detail" color="textSecondary">
+                      <Text
+                        variant="detail"
+                        color="textSecondary"
+                        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                      >
                         {subtitle}
                       </Text>
                     ) : null}
@@ -103,7 +112,7 @@ function SheetFrame({ title, subtitle, onClose, hasUnsavedEdits, footer, childre
                     label={t("close")}
                     icon="close"
                     variant="plain"
-                    onPress={dismissSheet}
+                    onPress={() => void dismissSheet()}
                   />
                 </Row>
               </View>
@@ -160,7 +169,12 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

@@ -6,6 +6,7 @@ import { sizes, spacing, typography } from "../../theme/scales";
 import { useTheme } from "../../theme/useTheme";
 import { FieldFrame, useFieldStyles } from "./FieldFrame";
 import { Icon, type IconName } from "./Icon";
+import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { useInputAppearance } from "./useInputAppearance";
 
@@ -21,6 +22,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   /** Text inside the box, before the input: "$". */
   prefix?: string;
   trailing?: ReactNode;
+  /** A button at the trailing edge of the box. */
+  action?: { label: string; icon: IconName; onPress(): void };
   /** Takes the remaining width of a `Row`. */
   fill?: boolean;
   ref?: Ref<TextInput>;
@@ -35,6 +38,7 @@ export function TextField({
   icon,
   prefix,
   trailing,
+  action,
   fill,
   onFocus,
   onBlur,
@@ -77,6 +81,11 @@ export function TextField({
           ]}
         />
         {trailing}
+        {action ? (
+          <View style={styles.action}>
+            <IconButton variant="plain" {...action} />
+          </View>
+        ) : null}
       </View>
     </FieldFrame>
   );
@@ -119,6 +128,7 @@ const styles = StyleSheet.create({
     fontSize: typography.subheading.fontSize,
     fontFamily: typography.body.fontFamily,
   },
+  action: { marginRight: -spacing.md },
   multiline: {
     minHeight: 104,
     paddingTop: spacing.md,

@@ -23,19 +23,18 @@ async function readUnsentState(uid: string, thread: Thread): Promise<UnsentState
 export function useUnsentState(thread: Thread): UnsentState {
   const { uid } = useSession();
   const isFocused = useIsFocused();
-  // A list reuses a row for another thread, so the state names its thread.
-  const [result, setResult] = useState<{ threadId: string; state: UnsentState }>();
+  const [unsentState, setUnsentState] = useState<UnsentState>(null);
 
   useEffect(() => {
     if (!isFocused) return undefined;
     let isActive = true;
     void readUnsentState(uid, thread).then((state) => {
-      if (isActive) setResult({ threadId: thread.id, state });
+      if (isActive) setUnsentState(state);
     });
     return () => {
       isActive = false;
     };
   }, [uid, thread, isFocused]);
 
-  return result?.threadId === thread.id ? result.state : null;
+  return unsentState;
 }

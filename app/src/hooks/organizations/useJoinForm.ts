@@ -1,4 +1,5 @@
 import {
+  formatInviteCode,
   INVITE_CODE_LENGTH,
   normalizeInviteCode,
 } from "@commonkeep/domain/organizations/inviteCodes";
@@ -28,7 +29,9 @@ export function useJoinForm(initialCode: string) {
   const joinOrganization = useOperation("joinOrganization");
   const { control, handleSubmit, setError } = useSchemaForm(unitFormSchema, { unit: "" });
 
-  const [codeText, setCodeText] = useState(initialCode);
+  const [codeText, setCodeText] = useState(
+    initialCode.length === INVITE_CODE_LENGTH ? formatInviteCode(initialCode) : initialCode,
+  );
   const code = normalizeInviteCode(codeText);
   const lookup = useLookup(
     code.length === INVITE_CODE_LENGTH ? code : null,

@@ -25,7 +25,7 @@ export const commonStrings = {
   map: "Map of {{address}}",
   chooseDate: "Set date",
   chooseTime: "Set time",
-  unit: "Unit {{unit}}",
+  unit: "Unit\u00a0{{unit}}",
   commonArea: "Common area",
   withCount: "{{label}}, {{count}} new",
   tabs: {
@@ -56,7 +56,7 @@ export const commonStrings = {
   states: {
     loading: "Loading",
     errorTitle: "We couldn't load this",
-    errorMessage: "Something went wrong on our side. Nothing was lost.",
+    errorMessage: "The problem is on our side, and nothing that you saved was lost.",
     unavailableTitle: "No longer available",
     unavailableMessage: "It was removed, or you no longer have access to it.",
     offlineTitle: "You're offline",

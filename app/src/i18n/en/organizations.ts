@@ -91,7 +91,7 @@ export const organizationStrings = {
     peopleCount_one: "Just you so far",
     peopleCount_other: "{{count}} people",
     technicians: "Technicians",
-    techniciansHint: "Your own vendors",
+    techniciansHint: "Ones you trust",
     invite: "Invite people",
     myHome: "My home",
     myHomeHint: "If you live here too",

@@ -15,7 +15,7 @@ import { Text } from "../../components/ui/Text";
 import { useFormAttempt } from "../../hooks/accounts/useFormAttempt";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useServices } from "../../services/useServices";
-import { spacing } from "../../theme/scales";
+import { MAX_HEADER_FONT_SCALE, spacing } from "../../theme/scales";
 
 export function SignInScreen() {
   const { t } = useTranslation(["accounts", "common"]);
@@ -28,7 +28,9 @@ export function SignInScreen() {
     <AuthScreen>
       <Column gap="xs" align="center" style={styles.brand}>
         <Image aria-hidden source={logoImage} style={styles.logo} />
-        <Text variant="title">{t("common:appName")}</Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {t("common:appName")}
+        </Text>
         <Text color="textSecondary" align="center">
           {t("signIn.tagline")}
         </Text>

@@ -24,8 +24,7 @@ import { useRouteParams } from "../../navigation/useRouteParams";
 const ROLE_ORDER = ["member", "manager"] as const;
 
 function renderInviteCode(inviteCode: InviteCode) {
-  // The key keeps a recycled cell from carrying an open sheet over to another code.
-  return <InviteCodeCard key={inviteCode.id} inviteCode={inviteCode} />;
+  return <InviteCodeCard inviteCode={inviteCode} />;
 }
 
 export function InvitesScreen() {
@@ -92,6 +91,7 @@ export function InvitesScreen() {
         query={usableCodes}
         renderItem={renderInviteCode}
         header={listHeader}
+        skeleton="detail"
         empty={{
           icon: "qr-code-outline",
           title: t(`invites.${role}.emptyTitle`),

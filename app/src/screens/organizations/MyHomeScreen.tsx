@@ -89,7 +89,7 @@ export function MyHomeScreen() {
           icon="home-outline"
           title={t("myHome.emptyTitle")}
           message={t("myHome.emptyMessage")}
-          action={{ label: t("myHome.add"), onPress: openUnitSheet }}
+          action={{ label: t("myHome.add"), requiresNetwork: true, onPress: openUnitSheet }}
         />
       )}
       {isEditing ? <UnitSheet membership={membership} onClose={() => setIsEditing(false)} /> : null}

@@ -11,6 +11,7 @@ import { ListGroup, ListRow } from "../../components/ui/ListRow";
 import { MapPreview } from "../../components/ui/MapPreview";
 import { QueryView } from "../../components/ui/QueryView";
 import { Screen } from "../../components/ui/Screen";
+import { SubmitButton } from "../../components/ui/SubmitButton";
 import { Text } from "../../components/ui/Text";
 import { useMaintenanceContacts } from "../../hooks/organizations/useMaintenanceContacts";
 import { useCount } from "../../hooks/useCount";
@@ -60,7 +61,7 @@ export function PropertyDetailScreen() {
   const { propertyId } = useRouteParams<"PropertyDetail">();
   const property = useLiveDocument(selectProperty(propertyId));
   const editButton = (
-    <Button
+    <SubmitButton
       variant="link"
       label={t("common:edit")}
       accessibleName={t("properties.edit")}
