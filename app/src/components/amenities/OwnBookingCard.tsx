@@ -100,7 +100,7 @@ export const OwnBookingCard = memo(function OwnBookingCard({
               accessibleName={t("mine.showRules", { name: amenityName })}
               onPress={() => onShowRules(booking.amenityId)}
             />
-            {hasStarted ? null : <CancelButton key={booking.id} booking={booking} />}
+            {hasStarted ? null : <CancelButton booking={booking} />}
           </Row>
         </>
       ) : null}

@@ -38,7 +38,7 @@ export const InspectionRow = memo(function InspectionRow({
           onPress={() => navigation.navigate("InspectionDetail", { inspectionId: inspection.id })}
         />
       </Column>
-      {canRemind ? <ReminderButton key={inspection.id} inspection={inspection} inline /> : null}
+      {canRemind ? <ReminderButton inspection={inspection} inline /> : null}
     </Row>
   );
 });

@@ -9,8 +9,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 
 function renderProperty(property: Property) {
-  // The key keeps a recycled cell from carrying an open sheet over to another property.
-  return <PropertyInspectionsCard key={property.id} property={property} />;
+  return <PropertyInspectionsCard property={property} />;
 }
 
 export function InspectionsScreen() {
