@@ -3,16 +3,14 @@ rules_version = '2';
 // A client writes only documents that it owns. Everything without a rule here is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Reading `request.auth.uid` when signed out, or the data of a missing document, is an error.
+    // An error denies, unless another branch of `||` allows.
     function isUser(uid) {
-      return request.auth != null && request.auth.uid == uid;
-    }
-
-    function isListedUser(uids) {
-      return request.auth != null && request.auth.uid in uids;
+      return request.auth.uid == uid;
     }
 
     function isPlatformAdmin() {
-      return request.auth != null && request.auth.token.get('platformAdmin', false) == true;
+      return request.auth.token.get('platformAdmin', false) == true;
     }
 
     function getData(collection, id) {
@@ -24,16 +22,15 @@ service cloud.firestore {
     }
 
     function belongsTo(orgId) {
-      return request.auth != null
-        && exists(/databases/$(database)/documents/memberships/$(orgId + '_' + request.auth.uid));
+      return exists(/databases/$(database)/documents/memberships/$(orgId + '_' + request.auth.uid));
     }
 
     function isManager(orgId) {
-      return belongsTo(orgId) && getMembership(orgId).role == 'manager';
+      return getMembership(orgId).role == 'manager';
     }
 
     function livesAt(orgId, propertyId) {
-      return belongsTo(orgId) && getMembership(orgId).propertyId == propertyId;
+      return getMembership(orgId).propertyId == propertyId;
     }
 
     function isProviderOrManager(data) {
@@ -45,7 +42,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+      return value is string && value.size() <= 200 && value.matches('[A-Za-z0-9][A-Za-z0-9_-]*');
     }
 
     function isIdAt(values, index) {
@@ -152,10 +149,15 @@ service cloud.firestore {
           && isText(data.get('entryNotes', ''), 0, 500);
       }
 
+      function isOwnRequest(data) {
+        return isUser(data.reporterId) || isUser(data.residentId);
+      }
+
       function isFiledByResident(data) {
+        let membership = getMembership(data.orgId);
         return data.keys().hasOnly(listMemberKeys())
-          && livesAt(data.orgId, data.propertyId)
-          && data.unit in ['', getMembership(data.orgId).unit];
+          && membership.propertyId == data.propertyId
+          && data.unit in ['', membership.unit];
       }
 
       function isFiledByManager(data) {
@@ -168,8 +170,8 @@ service cloud.firestore {
             && getData('memberships', data.orgId + '_' + data.residentId).propertyId == data.propertyId));
       }
 
-      allow read: if isManager(resource.data.orgId)
-        || (belongsTo(resource.data.orgId) && (isUser(resource.data.reporterId) || isUser(resource.data.residentId)));
+      allow read: if (isOwnRequest(resource.data) && belongsTo(resource.data.orgId))
+        || isManager(resource.data.orgId);
       allow create: if isId(requestId) && isValidRequest(request.resource.data)
         && (isFiledByResident(request.resource.data) || isFiledByManager(request.resource.data));
 
@@ -205,16 +207,21 @@ service cloud.firestore {
     // Messages
 
     match /threads/{threadId} {
+      function getThread() {
+        return get(/databases/$(database)/documents/threads/$(threadId)).data;
+      }
+
       function isParticipant(thread) {
-        return isUser(thread.providerId) || (isListedUser(thread.participantIds) && belongsTo(thread.orgId));
+        return isUser(thread.providerId) || (request.auth.uid in thread.participantIds && belongsTo(thread.orgId));
       }
 
       function isValidMessage(data) {
         return data.keys().hasOnly(['senderId', 'text', 'photoKeys', 'createdAt'])
           && isUser(data.senderId)
           && data.createdAt == request.time
-          && isPhotoKeys(data.photoKeys)
-          && isText(data.text, data.photoKeys.size() > 0 ? 0 : 1, 4000);
+          && (data.photoKeys == []
+            ? isText(data.text, 1, 4000)
+            : isPhotoKeys(data.photoKeys) && isText(data.text, 0, 4000));
       }
 
       function acceptsMessages(thread) {
@@ -224,17 +231,17 @@ service cloud.firestore {
       allow read: if isParticipant(resource.data);
 
       match /messages/{messageId} {
-        allow read: if isParticipant(getData('threads', threadId));
+        allow read: if isParticipant(getThread());
         allow create: if isId(messageId) && isValidMessage(request.resource.data)
-          && acceptsMessages(getData('threads', threadId));
+          && acceptsMessages(getThread());
       }
 
       match /readMarkers/{uid} {
-        allow read: if isParticipant(getData('threads', threadId));
+        allow read: if isParticipant(getThread());
         allow create, update: if isUser(uid)
           && request.resource.data.keys().hasOnly(['readAt'])
           && request.resource.data.readAt == request.time
-          && isParticipant(getData('threads', threadId));
+          && isParticipant(getThread());
       }
     }
 
@@ -309,7 +316,7 @@ service cloud.firestore {
 
     match /inspections/{inspectionId} {
       allow read: if isManager(resource.data.orgId)
-        || (isListedUser(resource.data.memberIds) && belongsTo(resource.data.orgId));
+        || (request.auth.uid in resource.data.memberIds && belongsTo(resource.data.orgId));
     }
   }
 }
