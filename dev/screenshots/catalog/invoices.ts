@@ -78,7 +78,7 @@ export const invoiceScreenshots: Screenshot[] = [
   {
     name: "editor-long-text",
     login: "provider",
-    path: createEditorPath(LONG_TEXT.slice(0, 70)),
+    path: createEditorPath("Kitchen riser"),
     interact: createEditorInteraction([LONG_TEXT, "1234.125", "640.99"]),
   },
   {

@@ -1,6 +1,7 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { OfferForm } from "../../hooks/dispatch/useOfferForm";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { useCommunity } from "../../hooks/useSession";
 import { AmountField } from "../invoices/AmountField";
 import { Column, Row } from "../ui/Layout";
@@ -10,19 +11,22 @@ import { Text } from "../ui/Text";
 export function MatchFooter({ form, offerCount }: { form: OfferForm; offerCount: number }) {
   const { t } = useTranslation(["dispatch", "common"]);
   const { organization } = useCommunity();
+  const isTextLarge = useIsTextLarge();
   const { field, fieldState } = useController({ control: form.control, name: "capAmount" });
   return (
     <>
       <Row>
-        <Column gap="none" fill>
-          <Text variant="bodyStrong">{t("match.cap")}</Text>
-          <Text variant="detail" color="textSecondary">
-            {t("common:optional")}
-          </Text>
-        </Column>
+        {isTextLarge ? null : (
+          <Column gap="none" fill>
+            <Text variant="bodyStrong">{t("match.cap")}</Text>
+            <Text variant="detail" color="textSecondary">
+              {t("common:optional")}
+            </Text>
+          </Column>
+        )}
         <AmountField
           fill
-          hideLabel
+          hideLabel={!isTextLarge}
           label={t("match.cap")}
           placeholder={t("match.noCap")}
           currency={organization.currency}

@@ -2,6 +2,7 @@ import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatAge, joinDetails } from "../../i18n/formatters";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
@@ -16,6 +17,7 @@ import { OfferStatusChip } from "./OfferStatusChip";
 export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
   const { t } = useTranslation(["dispatch", "common"]);
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { status, jobId, urgency, capAmount } = offer;
   const isOpen = status === "sent";
   const isUrgent = isOpen && (urgency === "high" || urgency === "emergency");
@@ -43,11 +45,13 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
       }
     >
       <Row>
-        <PhotoThumbnail
-          photoKey={offer.photoKeys?.[0]}
-          size={64}
-          fallbackIcon={CATEGORY_ICONS[offer.category]}
-        />
+        {isTextLarge ? null : (
+          <PhotoThumbnail
+            photoKey={offer.photoKeys?.[0]}
+            size={64}
+            fallbackIcon={CATEGORY_ICONS[offer.category]}
+          />
+        )}
         <Column gap="xs" align="flex-start" fill>
           <Column gap="none">
             <Text variant="subheading" numberOfLines={2}>

@@ -6,6 +6,7 @@ import {
 } from "@commonkeep/domain/dispatch/ranking";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatDate, joinDetails } from "../../i18n/formatters";
 import { Avatar } from "../ui/Avatar";
 import { PressableCard } from "../ui/Card";
@@ -56,6 +57,7 @@ export function RankedProviderCard({
   onToggle,
 }: RankedProviderCardProps) {
   const { t } = useTranslation("dispatch");
+  const isTextLarge = useIsTextLarge();
   const score = convertToPoints(provider.score);
   const details = joinDetails(
     formatDistance(provider.distanceKm),
@@ -87,7 +89,7 @@ export function RankedProviderCard({
       onPress={() => onToggle(provider.providerId)}
     >
       <Row>
-        <Avatar name={provider.displayName} />
+        {isTextLarge ? null : <Avatar name={provider.displayName} />}
         <Column gap="none" fill>
           <Text variant="subheading">{provider.businessName}</Text>
           <Text variant="detail" color="textSecondary">

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useGatewayOnboarding } from "../../hooks/invoices/useGatewayOnboarding";
 import { showToast } from "../../stores/overlayStore";
+import { spacing } from "../../theme/scales";
 import { Card } from "../ui/Card";
-import { IconBox } from "../ui/IconBox";
-import { Column, Row } from "../ui/Layout";
+import { ListRow } from "../ui/ListRow";
 import { SubmitButton } from "../ui/SubmitButton";
-import { Text } from "../ui/Text";
 
 interface GatewayAccountCardProps {
   kind: "payout" | "funding";
@@ -32,30 +32,32 @@ export function GatewayAccountCard({
   }
 
   return (
-    <Card>
-      <Row>
-        <IconBox
-          icon={isReady ? "checkmark-circle" : "card"}
-          tone={isReady ? "primary" : "warning"}
-        />
-        <Column gap="none" fill>
-          <Text variant="bodyStrong">{t(`accounts.${kind}.${state}.title`)}</Text>
-          <Text variant="detail" color="textSecondary">
-            {(isReady && accountName) || t(`accounts.${kind}.${state}.message`)}
-          </Text>
-        </Column>
-        {isReady ? (
-          <SubmitButton
-            variant="link"
-            label={t("accounts.manage")}
-            accessibleName={t(`accounts.${kind}.ready.action`)}
-            onPress={handlePress}
-          />
-        ) : null}
-      </Row>
+    <Card gap="xs" style={isReady ? styles.readyCard : styles.unreadyCard}>
+      <ListRow
+        icon={isReady ? "checkmark-circle" : "card"}
+        tone={isReady ? "primary" : "warning"}
+        title={t(`accounts.${kind}.${state}.title`)}
+        subtitle={(isReady && accountName) || t(`accounts.${kind}.${state}.message`)}
+        trailing={
+          isReady ? (
+            <SubmitButton
+              variant="link"
+              label={t("accounts.manage")}
+              accessibleName={t(`accounts.${kind}.ready.action`)}
+              onPress={handlePress}
+            />
+          ) : null
+        }
+      />
       {isReady ? null : (
         <SubmitButton compact label={t(`accounts.${kind}.${state}.action`)} onPress={handlePress} />
       )}
     </Card>
   );
 }
+
+// The row brings its own vertical padding.
+const styles = StyleSheet.create({
+  readyCard: { paddingVertical: spacing.xs },
+  unreadyCard: { paddingTop: spacing.xs },
+});

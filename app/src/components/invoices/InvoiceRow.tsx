@@ -6,8 +6,10 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatInstant, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
+import { useFillStyle } from "../ui/ActionRow";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -21,6 +23,8 @@ interface InvoiceRowProps {
 export const InvoiceRow = memo(function InvoiceRow({ invoice, side }: InvoiceRowProps) {
   const { t } = useTranslation("invoices");
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
+  const fillStyle = useFillStyle();
   const amount = formatMoney(invoice.total, invoice.currency);
   const date = formatInstant(invoice.paidAt ?? invoice.createdAt, "monthDay", invoice.timeZone);
   const details =
@@ -36,16 +40,16 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice, side }: InvoiceRow
       style={styles.row}
     >
       <Column gap="xs">
-        <Row align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={2} fill>
+        <Row gap="sm" align="flex-start" wrap={isTextLarge}>
+          <Text variant="bodyStrong" numberOfLines={2} style={fillStyle}>
             {invoice.title}
           </Text>
           <Text variant="bodyStrong" color={invoice.voidedAt ? "textSecondary" : "text"}>
             {amount}
           </Text>
         </Row>
-        <Row>
-          <Text variant="detail" color="textSecondary" numberOfLines={2} fill>
+        <Row gap="sm" wrap={isTextLarge}>
+          <Text variant="detail" color="textSecondary" numberOfLines={2} style={fillStyle}>
             {details}
           </Text>
           <InvoiceStatusChip invoice={invoice} side={side} />

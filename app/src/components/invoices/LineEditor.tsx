@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
 import type { InvoiceFormControl } from "../../hooks/invoices/useInvoiceForm";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { spacing } from "../../theme/scales";
 import { Card } from "../ui/Card";
 import { FieldFrame } from "../ui/FieldFrame";
@@ -53,6 +54,7 @@ function useNumberField({ control, schemas, index }: LineEditorProps, name: "qty
 export const LineEditor = memo(function LineEditor(props: LineEditorProps) {
   const { control, schemas, index, currency, onRemove } = props;
   const { t } = useTranslation("invoices");
+  const isTextLarge = useIsTextLarge();
   const priceInputRef = useRef<TextInput>(null);
   const quantity = useNumberField(props, "qty");
   const price = useNumberField(props, "unitPrice");
@@ -94,7 +96,11 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps) {
       </Row>
       <FieldFrame hint={reading} error={quantity.error ?? price.error}>
         <Row gap="sm" wrap>
-          <Row gap="sm" style={styles.factors}>
+          <Row
+            gap="sm"
+            wrap={isTextLarge}
+            style={[styles.factors, isTextLarge && styles.fullWidth]}
+          >
             <View style={styles.quantity}>
               <TextField
                 {...quantity.inputProps}
@@ -105,7 +111,7 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps) {
             <Text aria-hidden color="textSecondary">
               ×
             </Text>
-            <View style={styles.price}>
+            <View style={isTextLarge ? styles.fullWidth : styles.price}>
               <TextField
                 {...price.inputProps}
                 ref={(input) => {
@@ -128,10 +134,12 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps) {
 });
 
 // The line total moves to a row of its own where the two fields need the whole width.
+// With large text, so does the price.
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   removeButton: { marginTop: spacing.xs, marginRight: -spacing.xs },
   factors: { flexBasis: 236, flexGrow: 1, flexShrink: 1 },
+  fullWidth: { flexBasis: "100%" },
   quantity: { flex: 7 },
   price: { flex: 8 },
   lineTotal: { minWidth: 76, marginLeft: "auto" },

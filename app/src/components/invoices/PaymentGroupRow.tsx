@@ -1,7 +1,9 @@
 import type { PaymentGroup } from "@commonkeep/domain/invoices/summarizePayments";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { spacing } from "../../theme/scales";
+import { useFillStyle } from "../ui/ActionRow";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { ProgressBar } from "../ui/ProgressBar";
@@ -26,13 +28,15 @@ export function PaymentGroupRow({
   onOpenMonth,
 }: PaymentGroupRowProps) {
   const { t } = useTranslation("invoices");
+  const isTextLarge = useIsTextLarge();
+  const fillStyle = useFillStyle();
   const amount = formatCents(totalCents, currency);
   const countText = t("totals.invoiceCount", { count: invoiceCount });
   const label = `${name}, ${amount}, ${countText}`;
   const content = (
     <>
-      <Row>
-        <Column gap="none" fill>
+      <Row wrap={isTextLarge}>
+        <Column gap="none" style={fillStyle}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="detail" color="textSecondary">
             {countText}

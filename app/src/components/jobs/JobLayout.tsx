@@ -51,7 +51,11 @@ function ReportCard({ job, side }: { job: Job; side: JobSide }) {
           <Chip icon="star" tone="primary" label={t("detail.rated", { rating: job.rating })} />
         ) : null}
       </Row>
-      <CompletionReport report={job} />
+      {hasReport ? (
+        <CompletionReport report={job} />
+      ) : (
+        <Text color="textSecondary">{t("completion.noReport")}</Text>
+      )}
     </Card>
   );
 }
@@ -64,6 +68,8 @@ export function JobLayout({ job, query, side, footer, completionFields }: JobLay
       ? t("detail.title")
       : t("detail.numberedTitle", { number: job.requestNumber });
   const subtitle = joinDetails(formatUnit(job.unit), job.propertyName);
+  // Before a revisit, the provider needs the address first.
+  const isInProgress = job.status === "in_progress";
   const actions = (
     <>
       <JobChatButton job={job} />
@@ -81,8 +87,9 @@ export function JobLayout({ job, query, side, footer, completionFields }: JobLay
             <JobStatusCard job={job} side={side} />
             <JobNotices job={job} side={side} />
             <ReportCard job={job} side={side} />
+            {isInProgress ? completionFields : null}
             <JobFacts job={job} side={side} />
-            {completionFields}
+            {isInProgress ? null : completionFields}
             <JobContacts job={job} side={side}>
               {side === "manager" && hasJobReached(job, "completed") ? (
                 <OwnTechnicianToggle job={job} />

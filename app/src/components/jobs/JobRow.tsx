@@ -4,6 +4,7 @@ import { isAwaitingConfirmation, isJobOpen } from "@commonkeep/domain/jobs/jobSt
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatDay, formatInstant, formatUnit, joinDetails } from "../../i18n/formatters";
 import { PhotoThumbnail } from "../photos/PhotoThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
@@ -18,6 +19,7 @@ import { JobStatusChip } from "./JobStatusChip";
 export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading?: string }) {
   const { t } = useTranslation("jobs");
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const { visitAt, timeZone } = job;
   const phase = getJobPhase(job);
   const isUpcoming = isJobOpen(job) && !isAwaitingConfirmation(job);
@@ -40,11 +42,13 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
         onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       >
         <Row>
-          <PhotoThumbnail
-            photoKey={job.photoKeys[0]}
-            size={64}
-            fallbackIcon={CATEGORY_ICONS[job.category]}
-          />
+          {isTextLarge ? null : (
+            <PhotoThumbnail
+              photoKey={job.photoKeys[0]}
+              size={64}
+              fallbackIcon={CATEGORY_ICONS[job.category]}
+            />
+          )}
           <Column gap="sm" fill>
             <Column gap="none">
               {visitTime ? (

@@ -1,7 +1,7 @@
 import type { DispatchRefusalReason } from "@commonkeep/domain/dispatch/operations";
 
 export const dispatchStrings = {
-  distance: "{{miles}}\u00A0mi\u00A0({{kilometers}}\u00A0km)",
+  distance: "{{miles}}\u00A0mi ({{kilometers}}\u00A0km)",
   miles: "{{miles}}\u00A0mi",
   upTo: "Up\u00A0to\u00A0{{amount}}",
   rating: "★\u00A0{{rating}}",
@@ -84,7 +84,7 @@ export const dispatchStrings = {
   },
   offer: {
     title: "Job offer",
-    terms: { cap: "Spending limit", distance: "Away", timeLeft: "Left to answer" },
+    terms: { cap: "Limit", distance: "Distance", timeLeft: "Time left" },
     noCap: "None",
     scope: "Scope",
     likelyCause: "Likely cause: {{cause}}",

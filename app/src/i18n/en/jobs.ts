@@ -161,6 +161,7 @@ export const jobStrings = {
     emptyMessage: "They help the manager confirm your work sooner, and can't be added afterward.",
     emptyConfirm: "Complete anyway",
     emptyCancel: "Add them first",
+    noReport: "No photos or notes were added.",
     reportTitle: { provider: "Your report", manager: "Technician's report" },
   },
   noAccess: {

@@ -55,7 +55,7 @@ function EditorLoader({ job, disputedInvoice }: { job: Job; disputedInvoice?: In
   if (!isReady) {
     return (
       <FallbackScreen>
-        <Skeleton shape="detail" />
+        <Skeleton shape="form" />
       </FallbackScreen>
     );
   }
@@ -101,7 +101,7 @@ export function InvoiceEditorScreen() {
   if (!job) {
     return (
       <FallbackScreen>
-        <QueryFallback query={jobResult} skeleton="detail" />
+        <QueryFallback query={jobResult} skeleton="form" />
       </FallbackScreen>
     );
   }
@@ -111,7 +111,7 @@ export function InvoiceEditorScreen() {
     const status = invoiceResult.status === "ready" ? "loading" : invoiceResult.status;
     return (
       <FallbackScreen>
-        <QueryFallback query={{ ...invoiceResult, status }} skeleton="detail" />
+        <QueryFallback query={{ ...invoiceResult, status }} skeleton="form" />
       </FallbackScreen>
     );
   }

@@ -81,7 +81,7 @@ export function ProviderSetupScreen() {
   if (isLoaded) return <SetupSteps draftStore={draftStore} />;
   return (
     <Screen>
-      <Skeleton shape="detail" />
+      <Skeleton shape="form" />
     </Screen>
   );
 }
