@@ -71,7 +71,8 @@ export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Prom
   const getStepSeed = (step: JobSeed["status"]) =>
     backdateByWorkingHours(seed, STEP_HOURS[status] - STEP_HOURS[step]);
 
-  const offerSeed = backdateSeed(getStepSeed("assigned"), OFFER_ANSWER_HOURS);
+  const acceptanceSeed = getStepSeed("assigned");
+  const offerSeed = backdateSeed(acceptanceSeed, OFFER_ANSWER_HOURS);
   const requestId = await seedApprovedRequest(offerSeed, {
     classification: DEFAULT_CLASSIFICATIONS[provider] ?? PLUMBING,
     ...requestSeed,
@@ -84,7 +85,7 @@ export async function seedJobAtStatus(seed: SeedContext, jobSeed: JobSeed): Prom
     capAmount,
     note,
   });
-  const { jobId } = await getStepSeed("assigned").call(provider, "acceptOffer", { offerId });
+  const { jobId } = await acceptanceSeed.call(provider, "acceptOffer", { offerId });
 
   if (hasJobReached(jobSeed, "scheduled")) {
     const startTime = floorToQuarterHour(getStepSeed("in_progress").services.clock.now());

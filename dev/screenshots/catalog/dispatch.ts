@@ -118,9 +118,11 @@ export const dispatchScreenshots: Screenshot[] = [
     path: findOfferPath("Laundry room drain is clogged"),
   },
   { name: "offer-long-text", login: "secondProvider", path: createLongOfferPath },
+  // Lists the offer that `offer-long-text` creates.
   { name: "offers-long-text", login: "secondProvider", path: "offers" },
   { name: "own-technicians", login: "manager", path: "technicians" },
   { name: "own-technicians-empty", login: "newManager", path: "technicians" },
+  // Lists the technician that `match-long-text` creates.
   { name: "own-technicians-long-text", login: "landlord", path: "technicians" },
   { name: "clients", login: "provider", path: "clients" },
   { name: "clients-empty", login: "newProvider", path: "clients" },

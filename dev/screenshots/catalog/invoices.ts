@@ -137,6 +137,7 @@ export const invoiceScreenshots: Screenshot[] = [
       return `invoices/${invoiceId}`;
     },
   },
+  // These list the invoice that `review-long-text` creates.
   { name: "list-long-text", login: "provider", path: "invoices" },
   { name: "payments-long-text", login: "manager", path: "payments" },
 ];

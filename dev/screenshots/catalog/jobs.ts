@@ -80,6 +80,7 @@ export const jobScreenshots: Screenshot[] = [
   { name: "in-progress", login: "provider", path: findJobPath(CAP_REQUEST_JOB) },
   { name: "another-visit", login: "provider", path: findJobPath({ title: "Washer hookup leaks" }) },
   { name: "long-text", login: "secondProvider", path: createLongJobPath },
+  // Lists the job that `long-text` creates.
   { name: "agenda-long-text", login: "secondProvider", path: "jobs" },
   { name: "confirmed", login: "provider", path: findJobPath({ title: "Kitchen faucet is loose" }) },
   { name: "manager-paid", login: "manager", path: findJobPath({ title: "Toilet rebuild" }) },

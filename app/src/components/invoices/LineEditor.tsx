@@ -108,9 +108,11 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps) {
                 prefix={t("editor.quantityPrefix")}
               />
             </View>
-            <Text aria-hidden color="textSecondary">
-              ×
-            </Text>
+            {isTextLarge ? null : (
+              <Text aria-hidden color="textSecondary">
+                ×
+              </Text>
+            )}
             <View style={isTextLarge ? styles.fullWidth : styles.price}>
               <TextField
                 {...price.inputProps}

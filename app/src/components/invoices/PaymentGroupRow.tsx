@@ -42,8 +42,10 @@ export function PaymentGroupRow({
             {countText}
           </Text>
         </Column>
-        <Text variant="bodyStrong">{amount}</Text>
-        {onOpenMonth ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
+        <Row>
+          <Text variant="bodyStrong">{amount}</Text>
+          {onOpenMonth ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
+        </Row>
       </Row>
       <ProgressBar fraction={totalCents / periodCents} />
     </>

@@ -55,7 +55,7 @@ export const providerStrings = {
     insuredThrough: "Insured through {{date}}",
     insuranceEnded: "Insurance ended {{date}}",
     organizations: "Your clients",
-    organizationsSubtitle: "Enter a code, or block a client",
+    organizationsSubtitle: "Enter the code of a new client",
   },
   readiness: {
     readyTitle: "You're open for offers",

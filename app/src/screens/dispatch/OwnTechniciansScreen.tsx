@@ -10,8 +10,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useCommunity } from "../../hooks/useSession";
 
 function renderTechnician(relation: ProviderRelation) {
-  // The key keeps a recycled cell from carrying an open sheet over to another technician.
-  return <TechnicianRow key={relation.id} relation={relation} />;
+  return <TechnicianRow relation={relation} />;
 }
 
 export function OwnTechniciansScreen() {

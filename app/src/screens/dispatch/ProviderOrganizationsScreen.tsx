@@ -10,8 +10,7 @@ import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useSession } from "../../hooks/useSession";
 
 function renderOrganization(relation: ProviderRelation) {
-  // The key keeps a recycled cell from carrying an open sheet over to another organization.
-  return <OrganizationRow key={relation.id} relation={relation} />;
+  return <OrganizationRow relation={relation} />;
 }
 
 export function ProviderOrganizationsScreen() {
