@@ -7,9 +7,12 @@ import { endSession, signUp } from "@commonkeep/app/src/api/accounts";
 import type { FirebaseClient } from "@commonkeep/app/src/api/client";
 import { createFirebaseClient } from "@commonkeep/app/src/services/createFirebaseClient";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { waitFor } from "@testing-library/react-native";
 import { deleteApp, getApps } from "firebase/app";
 import { connectAuthEmulator } from "firebase/auth";
 import { randomUUID } from "node:crypto";
+
+const AUTH_EMULATOR_URL = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
 
 function deleteApps() {
   return Promise.all(getApps().map(deleteApp));
@@ -22,7 +25,7 @@ async function launchClient() {
     projectId: process.env.GCLOUD_PROJECT,
     apiKey: "test-key",
   });
-  connectAuthEmulator(client.auth, `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`, {
+  connectAuthEmulator(client.auth, AUTH_EMULATOR_URL, {
     disableWarnings: true,
   });
   await client.auth.authStateReady();
@@ -33,6 +36,9 @@ async function signUpUser(client: FirebaseClient) {
   const credentials = { email: `${randomUUID()}@example.com`, password: "correct horse" };
   return (await signUp(client, credentials)).user.uid;
 }
+
+// A connection that an earlier test file left in the pool can be closed by now, and Auth does not retry.
+beforeAll(() => waitFor(() => fetch(AUTH_EMULATOR_URL)));
 
 afterEach(async () => {
   jest.restoreAllMocks();

@@ -77,6 +77,28 @@ describe("the notification center", () => {
     });
   });
 
+  it("shows an older notification that a page of one chat's messages has displaced", async () => {
+    const { manager } = await createCommunity(server);
+    const fields = { shouldPush: false, readAt: new Date() };
+    await createNotification(server, manager, {
+      ...fields,
+      createdAt: new Date(Date.now() - DAY_MS),
+    });
+    const target = { type: "thread", id: "thread" } as const;
+    for (let index = 0; index < 20; index++)
+      await createNotification(server, manager, {
+        ...fields,
+        kind: "messages",
+        title: "Maya Chen",
+        target,
+      });
+    await renderApp(manager, { path: "notifications" });
+
+    await pressControl("Show more");
+
+    await expectText("Request approved");
+  });
+
   it("a user mutes a kind, and has no switch for emergencies", async () => {
     const { manager } = await createCommunity(server);
     await renderApp(manager, { path: "notifications" });

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
+import { createRequest } from "../../factories/maintenance";
 import { createMessage } from "../../factories/messages";
 import { createNotification } from "../../factories/notifications";
 import { createCommunity } from "../../factories/people";
+import { createPhoto } from "../../factories/photos";
 import { createFakePushRegistrar } from "../../fakes/fakePushRegistrar";
 import { renderApp, server } from "../../support/renderApp";
 import type { Caller } from "../../support/testServer";
@@ -83,6 +85,23 @@ describe("a tapped push", () => {
     await pressControl("Back");
 
     expect(await screen.findByDisplayValue("Asked for cash")).toBeOnTheScreen();
+  });
+
+  it("covers the photo viewer", async () => {
+    const community = await createMemberChat();
+    const { organization, manager, member, threadId } = community;
+    const photoKeys = [await createPhoto(server, member)];
+    const request = await createRequest(server, community, { photoKeys });
+    const { services } = await renderApp(manager, { path: `requests/${request.id}` });
+    await pressControl("Photo 1 of 1");
+    await screen.findByRole("button", { name: /^Close/ });
+
+    services.pushRegistrar.tapPush(buildThreadTap(manager, organization.id, threadId));
+
+    await expectText("Say hello to Maya Chen.");
+    expect(
+      screen.queryByRole("button", { name: /^Close/, includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it("cancels an open dialog", async () => {

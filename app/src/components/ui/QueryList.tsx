@@ -1,13 +1,14 @@
 import { useCallback, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, FlatList, View, type ListRenderItem } from "react-native";
+import { FlatList, View, type ListRenderItem } from "react-native";
 import type { LiveQuery } from "../../hooks/useLiveQuery";
 import { useIsOffline } from "../../stores/sessionStore";
 import { radius, spacing } from "../../theme/scales";
-import { createStyles, useTheme } from "../../theme/useTheme";
+import { createStyles } from "../../theme/useTheme";
 import type { EmptyStateProps } from "./EmptyState";
 import { Column, Divider } from "./Layout";
 import { QueryFallback, useMirrorAge } from "./QueryView";
 import { useContentBottomPadding } from "./Screen";
+import { ShowMoreButton } from "./ShowMoreButton";
 import type { SkeletonShape } from "./Skeleton";
 
 const INITIAL_ROW_COUNT = 12;
@@ -44,7 +45,6 @@ export function QueryList<Item extends { id: string }>({
   skeleton,
 }: QueryListProps<Item>) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const paddingBottom = useContentBottomPadding();
   const canLoadMore = !useIsOffline() && query.hasMore;
   const lastIndex = query.data.length - 1;
@@ -91,9 +91,8 @@ export function QueryList<Item extends { id: string }>({
           skeleton={grouped ? "group" : skeleton}
         />
       }
-      ListFooterComponent={
-        canLoadMore ? <ActivityIndicator color={colors.primary} style={styles.spinner} /> : null
-      }
+      // `onEndReached` does not fire again after a page that adds no height, so a button remains.
+      ListFooterComponent={canLoadMore ? <ShowMoreButton onPress={query.loadMore} /> : null}
       onEndReached={canLoadMore ? query.loadMore : undefined}
       onEndReachedThreshold={0.5}
     />
@@ -119,5 +118,4 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  spinner: { padding: spacing.lg },
 }));
