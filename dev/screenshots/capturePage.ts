@@ -42,6 +42,8 @@ async function emulatePhone(
   devtoolsByPage.set(page, devtools);
   await devtools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize(viewport);
+  // The page learns of a new size or color scheme with its next frame.
+  await page.evaluate("new Promise(requestAnimationFrame)");
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 

@@ -2,7 +2,7 @@ import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
 import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { OperationInput } from "@commonkeep/domain/operations";
 import type { LoginName } from "../logins";
-import { SEED_TIME_ZONE } from "./getDaytimeInstant";
+import { SEED_TIME_ZONE } from "./workingHours";
 import type { SeedContext } from "./seedContext";
 
 /** Bookings are made this long ago, so that they can fall on past days and on today's past hours. */

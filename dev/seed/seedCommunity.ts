@@ -5,7 +5,7 @@ import { deliverBroadcast } from "@commonkeep/functions/community/deliverBroadca
 import { DateTime, type DurationLikeObject } from "luxon";
 import { randomUUID } from "node:crypto";
 import type { LoginName } from "../logins";
-import { SEED_TIME_ZONE } from "./getDaytimeInstant";
+import { SEED_TIME_ZONE } from "./workingHours";
 import type { SeedContext } from "./seedContext";
 
 const SATURDAY = 6;

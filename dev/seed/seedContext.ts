@@ -12,7 +12,7 @@ import { createDevContext } from "../functions/createDevContext";
 import { keywordDiagnosisModel } from "../functions/keywordDiagnosisModel";
 import { TEST_LOGINS, type LoginName } from "../logins";
 import { DEV_PROJECT_ID } from "../settings";
-import { getDaytimeInstant } from "./getDaytimeInstant";
+import { getDaytimeInstant } from "./workingHours";
 
 /** Connects to the running emulators. The result is a `ServerContext`, so trigger handlers accept it. */
 export function createSeedContext() {

@@ -7,11 +7,10 @@ import {
 } from "@commonkeep/functions/messages/references";
 import { randomUUID } from "node:crypto";
 import type { LoginName } from "../logins";
-import { getDaytimeInstant } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
 import { seedJobAtStatus } from "./seedJobAtStatus";
 import { seedPhoto } from "./seedPhoto";
-import { backdateByWorkingHours } from "./workingHours";
+import { backdateByWorkingHours, getDaytimeInstant } from "./workingHours";
 
 const MINUTE_MS = 60_000;
 const HOUR_MINUTES = 60;

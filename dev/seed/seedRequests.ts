@@ -1,7 +1,7 @@
 import { DateTime } from "luxon";
 import { randomUUID } from "node:crypto";
 import { fileRequest } from "./fileRequest";
-import { SEED_TIME_ZONE } from "./getDaytimeInstant";
+import { SEED_TIME_ZONE } from "./workingHours";
 import type { SeedContext } from "./seedContext";
 
 async function seedEndedRequests(seed: SeedContext): Promise<void> {

@@ -1,10 +1,15 @@
+import { HOUR_MS } from "@commonkeep/domain/common/time";
 import { DateTime } from "luxon";
 import { backdateSeed } from "./backdateSeed";
-import { SEED_TIME_ZONE } from "./getDaytimeInstant";
 import type { SeedContext } from "./seedContext";
+
+/** The zone of every seeded property. */
+export const SEED_TIME_ZONE = "America/Chicago";
 
 const OPENING_HOUR = 8;
 const CLOSING_HOUR = 17;
+/** Ages up to this are exact, so that the demo has recent activity at any hour. */
+const MAX_EXACT_AGE_MS = HOUR_MS;
 
 /** Returns the next time that the properties' clocks show `hour`. */
 export function findNextHour(hour: number): Date {
@@ -25,6 +30,14 @@ function subtractWorkingHours(time: DateTime, hourCount: number): DateTime {
   return hourCount <= workedHourCount
     ? end.minus({ hours: hourCount })
     : subtractWorkingHours(previousClosing, hourCount - workedHourCount);
+}
+
+/** Returns an instant about `ageMs` before `now`. Each 24 hours of age count as one day's working hours. */
+export function getDaytimeInstant(now: Date, ageMs: number): Date {
+  if (ageMs <= MAX_EXACT_AGE_MS) return new Date(now.getTime() - ageMs);
+  const origin = DateTime.fromJSDate(now, { zone: SEED_TIME_ZONE }).minus(MAX_EXACT_AGE_MS);
+  const dayCount = (ageMs - MAX_EXACT_AGE_MS) / (24 * HOUR_MS);
+  return subtractWorkingHours(origin, dayCount * (CLOSING_HOUR - OPENING_HOUR)).toJSDate();
 }
 
 /**

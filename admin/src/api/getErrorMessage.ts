@@ -6,7 +6,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   "auth/invalid-credential": WRONG_CREDENTIALS,
   "auth/user-not-found": WRONG_CREDENTIALS,
   "auth/wrong-password": WRONG_CREDENTIALS,
-  "auth/invalid-email": "Enter an email address, such as name@example.com.",
+  "auth/invalid-email": "Enter an email address, with an @ and a domain.",
   "auth/user-disabled": "This account has been disabled.",
   "auth/too-many-requests": "That was too many tries. Please wait a while and try again.",
   "auth/network-request-failed": "Offline. Check your connection and try again.",

@@ -1,7 +1,7 @@
 import { resolveLocalTime } from "@commonkeep/domain/amenities/slots";
 import { addDays, getLocalDate } from "@commonkeep/domain/common/time";
 import type { Page } from "playwright-core";
-import { SEED_TIME_ZONE } from "../../seed/getDaytimeInstant";
+import { SEED_TIME_ZONE } from "../../seed/workingHours";
 import type { SeedContext } from "../../seed/seedContext";
 import type { Screenshot } from "../types";
 
