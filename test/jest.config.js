@@ -23,6 +23,7 @@ function createProject(platform) {
     rootDir: path.join(__dirname, ".."),
     roots: ["<rootDir>/test", "<rootDir>/app/src"],
     testMatch: ["<rootDir>/test/(screens|acceptance)/**/*.test.ts?(x)"],
+    testPathIgnorePatterns: platform === "android" ? [] : ["\\.android\\.test\\."],
     testEnvironment: "node",
     testEnvironmentOptions: { customExportConditions: ["node", "require", "react-native"] },
     resolver: "react-native-worklets/jest/resolver.js",
