@@ -3,17 +3,13 @@ import type { organizationOperations } from "@commonkeep/domain/organizations/op
 import { randomUUID } from "node:crypto";
 import { APPLICATION, createApplication, createInviteCode } from "../factories/organizations";
 import { addMember } from "../factories/people";
-import type { TestServer } from "../support/testServer";
+import { resetRateLimits } from "../support/resetRateLimits";
 import { ALL_ACTORS } from "./accounts";
 import type { Scenarios } from "./types";
 
 const ALL_BUT_PROVIDERS = ALL_ACTORS.filter((actor) => !/provider/i.test(actor));
 
 /** Lets a rate-limited operation run any number of times. */
-function resetRateLimits({ firestore }: TestServer) {
-  return firestore.recursiveDelete(firestore.collection("rateLimits"));
-}
-
 export const organizationScenarios: Scenarios<keyof typeof organizationOperations> = {
   geocodeAddress: {
     allowedActors: ALL_ACTORS,
