@@ -12,6 +12,12 @@ const IMPURE = {
   regex: "^(node:|@?firebase|react|expo)",
   message: "domain/ has no I/O, React or Firebase.",
 };
+/** Prettier turns a stray space between two elements into `{" "}`. */
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > :matches(JSXText[value=' '], JSXExpressionContainer[expression.value=' '])",
+  message: "React Native renders a string only inside <Text>.",
+};
 
 function forbidWorkspaces(...names) {
   return {
@@ -50,6 +56,10 @@ export default defineConfig(
       globals: { __dirname: "readonly", process: "readonly", jest: "readonly" },
     },
     rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["app/**/*.tsx", "dev/app/**/*.tsx"],
+    rules: { "no-restricted-syntax": ["error", SPACE_OUTSIDE_TEXT] },
   },
   restrictImports(["domain/**"], [TOOLING, IMPURE, forbidWorkspaces("app", "functions", "admin")]),
   restrictImports(["functions/**"], [TOOLING, forbidWorkspaces("app", "admin")]),

@@ -55,7 +55,6 @@ export function AmenitySummary({ amenity, now }: { amenity: ZonedAmenity; now: D
   ];
   return (
     <>
-      {" "}
       <Card>
         <Row>
           <AmenityThumbnail cover={amenity} style={styles.cover} />

@@ -58,7 +58,7 @@ export const ScheduleRow = memo(function ScheduleRow({ booking, now, onCancel }:
           accessibleName={t("cancel.accessibleName", { name: party, time })}
           onPress={() => onCancel(booking)}
         />
-      ) : null}{" "}
+      ) : null}
     </Container>
   );
 });

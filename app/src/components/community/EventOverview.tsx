@@ -66,7 +66,7 @@ export function EventOverview({ event, isOpen }: EventOverviewProps) {
         <Column gap="sm">
           <HeroDetail icon="calendar-outline" text={firstLine} isOpen={isOpen} />
           <HeroDetail icon="time-outline" text={secondLine} isOpen={isOpen} />
-          <HeroDetail icon="location-outline" text={place} isOpen={isOpen} />{" "}
+          <HeroDetail icon="location-outline" text={place} isOpen={isOpen} />
         </Column>
         {timeZoneHint ? (
           <Text variant="detail" color={isOpen ? "onBrandSurfaceSecondary" : "textSecondary"}>

@@ -63,7 +63,6 @@ export function MissingDiagnosisCard({ request, onClassify }: MissingDiagnosisCa
       </Row>
       {onClassify ? (
         <ActionRow gap="sm">
-          {" "}
           <SubmitButton
             compact
             fill
@@ -79,9 +78,9 @@ export function MissingDiagnosisCard({ request, onClassify }: MissingDiagnosisCa
               label={t("common:retry")}
               onPress={retry.runAction}
             />
-          )}{" "}
+          )}
         </ActionRow>
-      ) : null}{" "}
+      ) : null}
     </Card>
   );
 }

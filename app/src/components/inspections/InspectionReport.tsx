@@ -76,7 +76,7 @@ function AnswerRow({ item: { itemId, result, note, photoKeys } }: { item: Answer
           ) : null}
           <PhotoStrip photoKeys={photoKeys} />
         </Column>
-      ) : null}{" "}
+      ) : null}
     </View>
   );
 }

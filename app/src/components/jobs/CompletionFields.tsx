@@ -25,7 +25,7 @@ export function CompletionFields({ form }: { form: CompletionForm }) {
           maxLength={MAX_COMPLETION_NOTES_LENGTH}
           multiline
         />
-      </Column>{" "}
+      </Column>
     </Card>
   );
 }

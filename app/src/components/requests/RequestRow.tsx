@@ -72,7 +72,7 @@ export const RequestRow = memo(function RequestRow({
               </Text>
             </Row>
             <Text variant="detail" color="textSecondary" numberOfLines={2}>
-              {details}{" "}
+              {details}
             </Text>
             {visitText ? <Text variant="label">{visitText}</Text> : null}
           </Column>
