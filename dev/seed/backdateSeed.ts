@@ -1,7 +1,6 @@
+import { HOUR_MS } from "@commonkeep/domain/common/time";
 import { executeOperation } from "@commonkeep/functions/core/executeOperation";
 import type { SeedContext } from "./seedContext";
-
-const HOUR_MS = 3_600_000;
 
 /** Returns a copy of `seed` whose clock is `hourCount` behind. Unlike `setAge`, it does not affect concurrent steps. */
 export function backdateSeed(seed: SeedContext, hourCount: number): SeedContext {

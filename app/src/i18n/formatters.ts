@@ -63,6 +63,14 @@ export function formatDayAndTime(instant: Date, timeZone?: string, now = new Dat
   });
 }
 
+/** "Mon, Jan 11 at 10:00 AM": never "Today", which is ambiguous in text that is read later. */
+export function formatDateAndTime(instant: Date, timeZone?: string): string {
+  return i18n.t("time.dayAtTime", {
+    day: formatInstant(instant, "weekdayMonthDay", timeZone),
+    time: formatInstant(instant, "time", timeZone),
+  });
+}
+
 /** "10:00 – 11:00 AM", or "11:00 AM – 12:00 PM" across noon. */
 export function formatTimeRange(
   { startsAt, endsAt }: { startsAt: Date; endsAt: Date },

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { getErrorReason } from "../../api/errors";
 import { useOperation } from "../../hooks/useOperation";
-import { formatDay, formatInstant, formatTimeRange } from "../../i18n/formatters";
+import { formatDateAndTime, formatDay, formatTimeRange } from "../../i18n/formatters";
 import { getErrorMessage } from "../../i18n/getErrorMessage";
 import { showDialog, showToast } from "../../stores/overlayStore";
 import { useIsOffline } from "../../stores/sessionStore";
@@ -44,10 +44,7 @@ export function ConfirmBookingSheet({
   // One id per sheet, so that a retry after a lost response cannot book twice.
   const [bookingId] = useState(randomUUID);
   const { timeZone, houseRules } = amenity;
-  const time = t("common:time.dayAtTime", {
-    day: formatInstant(slot.startsAt, "weekdayMonthDay", timeZone),
-    time: formatInstant(slot.startsAt, "time", timeZone),
-  });
+  const time = formatDateAndTime(slot.startsAt, timeZone);
 
   async function bookSlot() {
     try {

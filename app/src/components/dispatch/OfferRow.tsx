@@ -2,9 +2,8 @@ import type { Offer } from "@commonkeep/domain/dispatch/documents";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatAge, joinDetails } from "../../i18n/formatters";
-import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { RowThumbnail } from "../photos/RowThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
 import { Column, Divider, Row } from "../ui/Layout";
@@ -17,7 +16,6 @@ import { OfferStatusChip } from "./OfferStatusChip";
 export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
   const { t } = useTranslation(["dispatch", "common"]);
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
   const { status, jobId, urgency, capAmount } = offer;
   const isOpen = status === "sent";
   const isUrgent = isOpen && (urgency === "high" || urgency === "emergency");
@@ -45,13 +43,11 @@ export const OfferRow = memo(function OfferRow({ offer }: { offer: Offer }) {
       }
     >
       <Row>
-        {isTextLarge ? null : (
-          <PhotoThumbnail
-            photoKey={offer.photoKeys?.[0]}
-            size={64}
-            fallbackIcon={CATEGORY_ICONS[offer.category]}
-          />
-        )}
+        <RowThumbnail
+          photoKey={offer.photoKeys?.[0]}
+          size={64}
+          fallbackIcon={CATEGORY_ICONS[offer.category]}
+        />
         <Column gap="xs" align="flex-start" fill>
           <Column gap="none">
             <Text variant="subheading" numberOfLines={2}>

@@ -4,9 +4,8 @@ import { isAwaitingConfirmation, isJobOpen } from "@commonkeep/domain/jobs/jobSt
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatDay, formatInstant, formatUnit, joinDetails } from "../../i18n/formatters";
-import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { RowThumbnail } from "../photos/RowThumbnail";
 import { CATEGORY_ICONS } from "../requests/categoryIcons";
 import { PressableCard } from "../ui/Card";
 import { Column, Divider, Row } from "../ui/Layout";
@@ -19,7 +18,6 @@ import { JobStatusChip } from "./JobStatusChip";
 export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading?: string }) {
   const { t } = useTranslation("jobs");
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
   const { visitAt, timeZone } = job;
   const phase = getJobPhase(job);
   const isUpcoming = isJobOpen(job) && !isAwaitingConfirmation(job);
@@ -42,13 +40,11 @@ export const JobRow = memo(function JobRow({ job, heading }: { job: Job; heading
         onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       >
         <Row>
-          {isTextLarge ? null : (
-            <PhotoThumbnail
-              photoKey={job.photoKeys[0]}
-              size={64}
-              fallbackIcon={CATEGORY_ICONS[job.category]}
-            />
-          )}
+          <RowThumbnail
+            photoKey={job.photoKeys[0]}
+            size={64}
+            fallbackIcon={CATEGORY_ICONS[job.category]}
+          />
           <Column gap="sm" fill>
             <Column gap="none">
               {visitTime ? (

@@ -1,8 +1,7 @@
 import type { Message } from "@commonkeep/domain/messages/documents";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatInstant, joinDetails } from "../../i18n/formatters";
-import { i18n } from "../../i18n/i18n";
+import { formatDateAndTime, formatInstant, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
 import { Icon, type IconName } from "../ui/Icon";
 import { Row } from "../ui/Layout";
@@ -35,14 +34,6 @@ const ICONS: Record<ThreadEvent["type"], IconName> = {
 /** Either side can cause these, so the line says who did. */
 const ATTRIBUTED_TYPES: ThreadEvent["type"][] = ["cancelled", "voided"];
 
-/** Always a date, because "Today" would be ambiguous below the separator of an earlier day. */
-function formatVisitTime(visitAt: Date, timeZone: string | undefined): string {
-  return i18n.t("time.dayAtTime", {
-    day: formatInstant(visitAt, "weekdayMonthDay", timeZone),
-    time: formatInstant(visitAt, "time", timeZone),
-  });
-}
-
 interface EventLineProps {
   event: ThreadEvent;
   createdAt: Date;
@@ -60,7 +51,7 @@ export function EventLine({ event, createdAt, actorName, timeZone }: EventLinePr
       : eventText,
     "amountText" in event && event.amountText,
     "visitAt" in event && event.visitAt
-      ? formatVisitTime(event.visitAt, timeZone)
+      ? formatDateAndTime(event.visitAt, timeZone)
       : formatInstant(createdAt, "time"),
   );
   return (

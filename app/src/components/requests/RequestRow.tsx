@@ -4,10 +4,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useIsTextLarge } from "../../hooks/useIsTextLarge";
 import { formatAge, joinDetails } from "../../i18n/formatters";
 import { spacing } from "../../theme/scales";
-import { PhotoThumbnail } from "../photos/PhotoThumbnail";
+import { RowThumbnail } from "../photos/RowThumbnail";
 import { PressableCard } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -26,7 +25,6 @@ export const RequestRow = memo(function RequestRow({
 }: RequestViewProps & { showsProperty?: boolean }) {
   const { t } = useTranslation(["requests", "common"]);
   const navigation = useNavigation();
-  const isTextLarge = useIsTextLarge();
   const { request, audience, now } = props;
   const isManager = audience === "manager";
   const title = getRequestTitle(request);
@@ -54,13 +52,11 @@ export const RequestRow = memo(function RequestRow({
       style={styles.card}
     >
       <Row align="flex-start">
-        {isTextLarge ? null : (
-          <PhotoThumbnail
-            photoKey={request.photoKeys[0]}
-            size={72}
-            fallbackIcon={CATEGORY_ICONS[request.diagnosis?.category ?? "other"]}
-          />
-        )}
+        <RowThumbnail
+          photoKey={request.photoKeys[0]}
+          size={72}
+          fallbackIcon={CATEGORY_ICONS[request.diagnosis?.category ?? "other"]}
+        />
         <Column gap="sm" fill>
           <Column gap="none">
             <Row gap="sm" align="baseline">
